@@ -1,0 +1,25 @@
+import { clearRecords, eraseFreeSpace } from '../db/records';
+import { writeSettings } from '../db/settings';
+import type { Garden } from '../garden';
+import { DEFAULT_SETTINGS, type Settings } from '../model';
+import { sweepPhotos } from './photos';
+import { TEST_REMINDER_ID } from './reminders';
+
+export function changeSettings(garden: Garden, changes: Partial<Settings>): Promise<void> {
+  return garden.write((sql) => writeSettings(sql, changes));
+}
+
+/** Keeps only the language. Rejects only if the records are still there. */
+export async function deleteAllData(garden: Garden): Promise<void> {
+  await garden.write(async (sql) => {
+    await clearRecords(sql);
+    await writeSettings(sql, DEFAULT_SETTINGS);
+  });
+  const removeTraces = [
+    () => garden.read(eraseFreeSpace),
+    () => sweepPhotos(garden),
+    async () => garden.backupFiles.clearExports(),
+    () => garden.reminders.dismiss(TEST_REMINDER_ID),
+  ];
+  await Promise.all(removeTraces.map((remove) => remove().catch(garden.logError)));
+}

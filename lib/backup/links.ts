@@ -1,0 +1,67 @@
+// The rules that span rows: unique ids and names, and references that lead somewhere.
+import type { Problem } from '../fields';
+import { nameKey } from '../names';
+import type { BackupLists, BadRow, ListName } from './format';
+
+type Rule<Row> = [field: string, problem: Problem, isBroken: (row: Row) => boolean];
+
+/** True from the second row on that has the same key. Null is no key. */
+function repeats<Row>(keyOf: (row: Row) => string | null): (row: Row) => boolean {
+  const seen = new Set<string>();
+  return (row) => {
+    const key = keyOf(row);
+    return key !== null && seen.size === seen.add(key).size;
+  };
+}
+
+function pairKey(first: string, second: string | null): string | null {
+  // No id holds a NUL.
+  return second === null ? null : `${first}\0${second}`;
+}
+
+function uniqueId<Row extends { id: string }>(): Rule<Row> {
+  return ['id', 'duplicateId', repeats((row) => row.id)];
+}
+
+function uniqueName<Row extends { name: string }>(problem: Problem): Rule<Row> {
+  return ['name', problem, repeats((row) => nameKey(row.name))];
+}
+
+function refersTo<Field extends string>(
+  field: Field,
+  targets: { id: string }[],
+): Rule<Record<Field, string | null>> {
+  const ids = new Set<string | null>([null, ...targets.map(({ id }) => id)]);
+  return [field, 'brokenReference', (row) => !ids.has(row[field])];
+}
+
+export function findBrokenLink(lists: BackupLists): BadRow | null {
+  function check<Name extends ListName>(
+    table: Name,
+    rules: Rule<BackupLists[Name][number]>[],
+  ): BadRow | null {
+    for (const [field, problem, isBroken] of rules) {
+      const index = lists[table].findIndex(isBroken);
+      if (index !== -1) return { reason: 'badRow', table, row: index + 1, field, problem };
+    }
+    return null;
+  }
+
+  const knownGroup = refersTo('groupId', lists.groups);
+  const knownFertilizer = refersTo('fertilizerId', lists.fertilizers);
+  return (
+    check('groups', [uniqueId(), uniqueName('duplicateGroup')]) ??
+    check('fertilizers', [uniqueId(), uniqueName('duplicateFertilizer')]) ??
+    check('feedingEvents', [uniqueId(), knownFertilizer]) ??
+    check('eventGroups', [
+      refersTo('eventId', lists.feedingEvents),
+      knownGroup,
+      ['groupId', 'duplicateRow', repeats((row) => pairKey(row.eventId, row.groupId))],
+    ]) ??
+    check('schedules', [
+      knownGroup,
+      knownFertilizer,
+      ['fertilizerId', 'duplicateRow', repeats((row) => pairKey(row.groupId, row.fertilizerId))],
+    ])
+  );
+}

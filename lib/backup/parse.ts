@@ -1,0 +1,108 @@
+import * as v from 'valibot';
+
+import { problemOf } from '../fields';
+import { accept, refuse, type Result } from '../result';
+import type { PickedFile } from '../services';
+import {
+  BACKUP_VERSION,
+  BATCH_SIZE,
+  LIST_NAMES,
+  MAX_BACKUP_BYTES,
+  ROW_SCHEMAS,
+  settingsSchema,
+  type Backup,
+  type BackupLists,
+  type BackupRefusal,
+  type BadRow,
+  type ListName,
+  type OnProgress,
+} from './format';
+import { findBrokenLink } from './links';
+
+type Unchecked = Record<ListName, unknown[]> & { settings: unknown };
+
+/** Checks the whole file and touches no stored data. */
+export async function parseBackup(
+  file: Pick<PickedFile, 'size' | 'read'>,
+  onProgress: OnProgress,
+): Promise<Result<Backup, BackupRefusal>> {
+  if (file.size > MAX_BACKUP_BYTES) return refuse({ reason: 'tooLarge' });
+  const json = parseJson(await file.read());
+  if (!json.ok) return json;
+  const outline = checkOutline(json.value);
+  if (!outline.ok) return outline;
+
+  const lists = await checkLists(outline.value, onProgress);
+  if (!lists.ok) return lists;
+  const settings = checkRow(settingsSchema, outline.value.settings, 'settings', 0);
+  if (!settings.ok) return settings;
+  const brokenLink = findBrokenLink(lists.value);
+  return brokenLink ? refuse(brokenLink) : accept({ ...lists.value, settings: settings.value });
+}
+
+function parseJson(bytes: Uint8Array): Result<unknown, BackupRefusal> {
+  let reason: 'notUtf8' | 'notJson' = 'notUtf8';
+  try {
+    // The decoder drops a byte-order mark, and refuses bytes that would come out as the wrong letters.
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    reason = 'notJson';
+    return accept(JSON.parse(text));
+  } catch {
+    return refuse({ reason });
+  }
+}
+
+function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function checkOutline(json: unknown): Result<Unchecked, BackupRefusal> {
+  if (!isRecord(json) || !('schemaVersion' in json)) return refuse({ reason: 'notABackup' });
+  const version = json.schemaVersion;
+  if (version !== BACKUP_VERSION) {
+    const newer = typeof version === 'number' && version > BACKUP_VERSION;
+    return refuse({ reason: newer ? 'newerVersion' : 'unknownVersion' });
+  }
+  const table = LIST_NAMES.find((name) => !Array.isArray(json[name]));
+  if (table) return refuse({ reason: 'missingTable', table });
+  if (!isRecord(json.settings)) return refuse({ reason: 'missingTable', table: 'settings' });
+  return accept(json as Unchecked);
+}
+
+async function checkLists(file: Unchecked, onProgress: OnProgress): Promise<Result<BackupLists, BadRow>> {
+  const total = LIST_NAMES.reduce((sum, name) => sum + file[name].length, 0);
+  let done = 0;
+  for (const table of LIST_NAMES) {
+    const rows = file[table];
+    for (let index = 0; index < rows.length; index++) {
+      const row = checkRow<unknown>(ROW_SCHEMAS[table], rows[index], table, index);
+      if (!row.ok) return row;
+      // Replaced in place, so that a large file is not held twice.
+      rows[index] = row.value;
+      if (++done % BATCH_SIZE === 0) {
+        onProgress(done / total);
+        // Lets the screen draw the progress.
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+    }
+  }
+  return accept(Object.fromEntries(LIST_NAMES.map((name) => [name, file[name]])) as BackupLists);
+}
+
+function checkRow<Row>(
+  schema: v.GenericSchema<unknown, Row>,
+  row: unknown,
+  table: BadRow['table'],
+  index: number,
+): Result<Row, BadRow> {
+  const checked = v.safeParse(schema, row, { abortEarly: true });
+  if (checked.success) return accept(checked.output);
+  const [issue] = checked.issues;
+  return refuse({
+    reason: 'badRow',
+    table,
+    row: index + 1,
+    field: v.getDotPath(issue),
+    problem: problemOf(issue),
+  });
+}

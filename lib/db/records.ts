@@ -1,0 +1,63 @@
+// Reads and writes of whole tables, for backups and "Delete all data".
+import type { LocalDate } from '../model';
+import { onlyRow, type Sql } from './database';
+import type { Row, Table } from './rows';
+
+export interface Totals {
+  groups: number;
+  fertilizers: number;
+  feedings: number;
+  latestFeeding: LocalDate | null;
+}
+
+export function readTotals(sql: Sql): Promise<Totals> {
+  return onlyRow(
+    sql,
+    `SELECT (SELECT count(*) FROM groups) AS groups,
+       (SELECT count(*) FROM fertilizers) AS fertilizers,
+       (SELECT count(*) FROM feedingEvents) AS feedings,
+       (SELECT max(date) FROM feedingEvents) AS latestFeeding`,
+  );
+}
+
+export async function countRows(sql: Sql, tables: readonly Table[]): Promise<number> {
+  const counts = tables.map((table) => `(SELECT count(*) FROM ${table})`);
+  return (await onlyRow<{ total: number }>(sql, `SELECT ${counts.join(' + ')} AS total`)).total;
+}
+
+/** Hands over the table's rows in stored order, a batch at a time. */
+export async function readInBatches(
+  sql: Sql,
+  table: Table,
+  columns: string[],
+  batchSize: number,
+  take: (rows: Row[]) => void,
+): Promise<void> {
+  for (let offset = 0; ; offset += batchSize) {
+    const rows = await sql.all<Row>(
+      `SELECT ${columns.join()} FROM ${table} ORDER BY rowid LIMIT ? OFFSET ?`,
+      [batchSize, offset],
+    );
+    if (rows.length > 0) take(rows);
+    if (rows.length < batchSize) return;
+  }
+}
+
+/** Empties everything but the settings. Children go first, which leaves the foreign keys nothing to do. */
+export async function clearRecords(sql: Sql): Promise<void> {
+  for (const table of [
+    'schedules',
+    'eventGroups',
+    'feedingEvents',
+    'fertilizers',
+    'groups',
+    'answeredOffers',
+  ]) {
+    await sql.run(`DELETE FROM ${table}`);
+  }
+}
+
+/** Deleted rows stay readable in free pages and in the write-ahead log until this rewrites both. */
+export function eraseFreeSpace(sql: Sql): Promise<void> {
+  return sql.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+}

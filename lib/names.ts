@@ -1,0 +1,11 @@
+const ZERO_WIDTH = /[\u200B-\u200F\u2060\uFEFF]/g;
+
+/** Names with the same key are duplicates. SQLite's NOCASE folds only ASCII, so the key is made here. */
+export function nameKey(name: string): string {
+  return name.replace(ZERO_WIDTH, '').normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
+export function searchByName<Item extends { name: string }>(items: Item[], search: string): Item[] {
+  const key = nameKey(search);
+  return key === '' ? items : items.filter((item) => nameKey(item.name).includes(key));
+}
