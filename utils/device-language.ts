@@ -1,0 +1,7 @@
+import { getLocales } from 'expo-localization';
+
+import type { Language } from '@/lib/model';
+
+export function deviceLanguage(): Language {
+  return getLocales()[0].languageCode === 'hi' ? 'hi' : 'en';
+}

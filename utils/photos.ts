@@ -1,0 +1,65 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { FertilizerForm } from '@/lib/forms';
+import { accept, refuse } from '@/lib/result';
+import type { Photos } from '@/lib/services';
+
+import { logError } from './log';
+
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 0.6 };
+
+const folder = (): Directory => new Directory(Paths.document, 'photos');
+const formBehindPicker = (): File => new File(Paths.cache, 'form-behind-picker.json');
+
+/** Moves the picker's cached copy into the photo folder under a new name. */
+async function keep({ uri }: ImagePicker.ImagePickerAsset): Promise<string> {
+  const source = new File(uri);
+  const name = randomUUID() + source.extension;
+  folder().create({ idempotent: true, intermediates: true });
+  await source.copy(new File(folder(), name));
+  if (uri.startsWith(Paths.cache.uri)) source.delete();
+  return name;
+}
+
+async function keepPendingPhoto(): Promise<string | null> {
+  const pending = await ImagePicker.getPendingResultAsync();
+  const asset = pending && 'assets' in pending ? pending.assets?.[0] : undefined;
+  return asset ? keep(asset) : null;
+}
+
+export const photos: Photos = {
+  async add(source, form) {
+    // The system's library picker needs no permission.
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
+      return refuse('denied');
+    const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+    const savedForm = formBehindPicker();
+    await savedForm.write(JSON.stringify(form));
+    try {
+      const asset = (await launch(PICKER_OPTIONS)).assets?.[0];
+      return asset ? accept(await keep(asset)) : refuse('cancelled');
+    } finally {
+      if (savedForm.exists) savedForm.delete();
+    }
+  },
+
+  async recover() {
+    const savedForm = formBehindPicker();
+    if (!savedForm.exists) return null;
+    const text = await savedForm.text();
+    savedForm.delete();
+    const form = JSON.parse(text) as FertilizerForm;
+    // What was typed is worth having back even without the photo.
+    const photo = await keepPendingPhoto().catch(logError);
+    return { ...form, photoUri: photo ?? form.photoUri };
+  },
+
+  list: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
+  locate: async (name) => new File(folder(), name).uri,
+  async remove(name) {
+    const file = new File(folder(), name);
+    if (file.exists) file.delete();
+  },
+};
