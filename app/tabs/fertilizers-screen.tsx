@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FertilizerCard } from '@/components/fertilizers/fertilizer-card';
+import { GalleryFilter } from '@/components/fertilizers/gallery-filter';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { SPACE } from '@/constants/tokens';
+import { useFertilizers } from '@/hooks/queries';
+import { useStack } from '@/hooks/routes';
+import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
+import { useWords } from '@/hooks/use-words';
+import type { Fertilizer } from '@/lib/model';
+import { searchByName } from '@/lib/names';
+
+/** With text this large, two cards side by side would break their words. */
+const ONE_COLUMN_FONT_SCALE = 1.4;
+
+export function FertilizersScreen(): ReactElement {
+  const { t } = useWords();
+  const stack = useStack();
+  const fertilizers = useFertilizers();
+  const { search, type } = useGalleryFilter();
+  const columns = useWindowDimensions().fontScale < ONE_COLUMN_FONT_SCALE ? 2 : 1;
+  const open = (fertilizer?: Fertilizer): void => stack.navigate('fertilizerEditor', { fertilizer });
+
+  return (
+    <Screen
+      title={t('tabs.fertilizers')}
+      actions={
+        <Button
+          variant="outlined"
+          icon="plus"
+          label={t('common.add')}
+          spokenLabel={t('fertilizer.add')}
+          onPress={open}
+          testID="add-fertilizer"
+        />
+      }
+    >
+      {fertilizers && fertilizers.length > 0 && <GalleryFilter />}
+      {fertilizers && (
+        <List
+          key={columns}
+          numColumns={columns}
+          initialNumToRender={3}
+          data={searchByName(fertilizers, search).filter((item) => type === 'all' || item.type === type)}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+              <FertilizerCard fertilizer={item} onOpen={open} />
+            </View>
+          )}
+          ListEmptyComponent={
+            <View style={styles.cell}>
+              <EmptyState
+                icon="sack"
+                message={t(fertilizers.length === 0 ? 'fertilizer.empty' : 'fertilizer.noMatch')}
+              />
+            </View>
+          }
+          contentContainerStyle={styles.grid}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: SPACE.gutter, paddingHorizontal: SPACE.snug },
+  cell: { paddingHorizontal: SPACE.snug },
+});

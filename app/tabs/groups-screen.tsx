@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { LogButton } from '@/components/feeding/log-button';
+import { GroupRow } from '@/components/groups/group-row';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { useGroupSummaries } from '@/hooks/queries';
+import { useStack } from '@/hooks/routes';
+import { useWords } from '@/hooks/use-words';
+
+export function GroupsScreen(): ReactElement {
+  const { t } = useWords();
+  const stack = useStack();
+  const groups = useGroupSummaries();
+  const open = (id: string): void => stack.navigate('groupDetail', { id });
+  return (
+    <Screen
+      title={t('tabs.groups')}
+      actions={
+        <Button
+          variant="outlined"
+          icon="plus"
+          label={t('common.add')}
+          spokenLabel={t('group.add')}
+          onPress={() => stack.navigate('groupEditor', {})}
+          testID="add-group"
+        />
+      }
+    >
+      {groups && (
+        <List
+          underButton
+          data={groups}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <GroupRow group={item} onOpen={open} />}
+          ListEmptyComponent={<EmptyState icon="sprout" message={t('group.empty')} />}
+        />
+      )}
+      <LogButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { useFertilizers, useGroups } from '@/hooks/queries';
+import { useStack } from '@/hooks/routes';
+import { useWords } from '@/hooks/use-words';
+
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+
+/** The Calendar's empty state, with a button for the next step. */
+export function FirstSteps(): ReactElement {
+  const { t } = useWords();
+  const stack = useStack();
+  const groups = useGroups();
+  const fertilizers = useFertilizers();
+  return (
+    <EmptyState icon="watering-can" message={t('calendar.empty')}>
+      {groups?.length === 0 && (
+        <Button
+          variant="slim"
+          icon="plus"
+          label={t('group.add')}
+          onPress={() => stack.navigate('groupEditor', {})}
+        />
+      )}
+      {groups?.length !== 0 && fertilizers?.length === 0 && (
+        <Button
+          variant="slim"
+          icon="plus"
+          label={t('fertilizer.add')}
+          onPress={() => stack.navigate('fertilizerEditor', {})}
+        />
+      )}
+    </EmptyState>
+  );
+}

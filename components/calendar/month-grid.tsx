@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ROW_TEXT_SCALE, SPACE } from '@/constants/tokens';
+import { useFeedingCounts } from '@/hooks/queries';
+import { useToday } from '@/hooks/stores/now';
+import { useWords } from '@/hooks/use-words';
+import { firstOfMonth, monthWeeks } from '@/lib/dates';
+import type { LocalDate } from '@/lib/model';
+
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { IconButton } from '../ui/icon-button';
+import { Column, Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { DayCell } from './day-cell';
+
+interface Props {
+  onOpenDay: (date: LocalDate) => void;
+}
+
+export function MonthGrid({ onOpenDay }: Props): ReactElement {
+  const { t, showDate } = useWords();
+  const today = useToday();
+  // Null follows today, so that the grid turns over at the end of the month.
+  const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);
+  const month = chosenMonth ?? firstOfMonth(today);
+  const counts = useFeedingCounts(month);
+  const weeks = monthWeeks(month);
+
+  return (
+    <Column>
+      <Row wrap gap="none" style={styles.head}>
+        <Text role="heading" aria-live="polite" variant="heading" testID="month">
+          {showDate(month, 'month')}
+        </Text>
+        <Row gap="none">
+          <IconButton
+            icon="chevron-left"
+            label={t('calendar.previousMonth')}
+            onPress={() => setChosenMonth(firstOfMonth(month, -1))}
+            testID="previous-month"
+          />
+          <Button
+            variant="slim"
+            label={t('calendar.today')}
+            onPress={() => setChosenMonth(null)}
+            testID="today"
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('calendar.nextMonth')}
+            onPress={() => setChosenMonth(firstOfMonth(month, 1))}
+            testID="next-month"
+          />
+        </Row>
+      </Row>
+      <Card style={styles.grid}>
+        <View aria-hidden style={styles.week}>
+          {/* The second week is always whole. */}
+          {weeks[1]?.map((date, weekday) => (
+            <Text
+              key={weekday}
+              variant="tag"
+              tone="inkMuted"
+              maxFontSizeMultiplier={ROW_TEXT_SCALE}
+              style={styles.weekday}
+            >
+              {showDate(date ?? month, 'weekday')}
+            </Text>
+          ))}
+        </View>
+        {weeks.map((week, index) => (
+          <View key={index} style={styles.week}>
+            {week.map((date, weekday) => (
+              <View key={weekday} style={styles.day}>
+                {date !== null && (
+                  <DayCell
+                    date={date}
+                    isToday={date === today}
+                    feedings={counts?.[date] ?? 0}
+                    onOpen={onOpenDay}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { justifyContent: 'space-between', marginRight: -SPACE.snug },
+  // Wider than the page's gutter, which gives each day a full touch target on a 360-point phone.
+  grid: { gap: 0, padding: 0, marginHorizontal: -SPACE.snug },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, paddingVertical: SPACE.hair, textAlign: 'center', letterSpacing: 0 },
+  day: { flex: 1, flexDirection: 'row' },
+});

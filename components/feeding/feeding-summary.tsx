@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { useWords } from '@/hooks/use-words';
+import { formatDose, formatPastName, joinFacts } from '@/lib/format';
+import type { FedGroup, Feeding } from '@/lib/model';
+
+import { Column } from '../ui/layout';
+import { Text } from '../ui/text';
+
+interface Props {
+  feeding: Feeding;
+  /** The first line: its time, with the date where the screen does not give that. */
+  when: string;
+  groups?: FedGroup[];
+}
+
+export function FeedingSummary({ feeding, when, groups = [] }: Props): ReactElement {
+  const { t } = useWords();
+  const fertilizer = formatPastName(t, feeding.fertilizerId, feeding.fertilizerName);
+  return (
+    <Column gap="none">
+      <Text variant="label" tone="brand">
+        {when}
+      </Text>
+      <Text variant="strong">{joinFacts(fertilizer, formatDose(t, feeding.amount, feeding.unit))}</Text>
+      {groups.length > 0 && (
+        <Text variant="detail">
+          {groups.map(({ groupId, groupName }) => formatPastName(t, groupId, groupName)).join(', ')}
+        </Text>
+      )}
+      {feeding.note !== '' && (
+        <Text variant="detail" tone="inkMuted">
+          {feeding.note}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/constants/tokens';
+import { usePhotoAddress } from '@/hooks/queries';
+import { themedStyles } from '@/hooks/themed-styles';
+import { useWords } from '@/hooks/use-words';
+import type { Fertilizer, FertilizerType } from '@/lib/model';
+
+import { Icon, type IconName } from '../ui/icon';
+
+const TYPE_ICONS: Record<FertilizerType, IconName> = {
+  compost: 'recycle',
+  npk: 'grain',
+  vermicompost: 'shovel',
+  liquid: 'water',
+  bone_meal: 'bone',
+  organic_other: 'leaf',
+  chemical_other: 'flask',
+};
+
+interface Props extends Pick<Fertilizer, 'type' | 'photoUri'> {
+  height: number;
+}
+
+/** The fertilizer's photo, or the icon of its type. */
+export function FertilizerPicture({ type, photoUri, height }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useWords();
+  const uri = usePhotoAddress(photoUri);
+  return (
+    <View style={[styles.frame, { height }]}>
+      <Icon name={TYPE_ICONS[type]} tone="brand" size={48} />
+      {uri !== undefined && (
+        // Not cached on disk, where a copy would outlive a deleted photo.
+        <Image
+          source={{ uri }}
+          accessibilityLabel={t('photo.of')}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    frame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderRadius: RADIUS.tag,
+      backgroundColor: palette.well,
+    },
+  }),
+);

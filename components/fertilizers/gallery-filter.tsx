@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
+import { useWords } from '@/hooks/use-words';
+import { FERTILIZER_TYPES } from '@/lib/model';
+
+import { Chip } from '../ui/chip';
+import { Column, Row } from '../ui/layout';
+import { SearchBox } from '../ui/search-box';
+
+export function GalleryFilter(): ReactElement {
+  const { t } = useWords();
+  const { search, type } = useGalleryFilter();
+  return (
+    <Column style={styles.filter}>
+      <SearchBox
+        label={t('fertilizer.search')}
+        value={search}
+        onChangeText={(text) => useGalleryFilter.setState({ search: text })}
+        testID="search"
+      />
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+      >
+        <Row role="radiogroup" aria-label={t('fertilizer.type')} style={styles.types}>
+          {(['all', ...FERTILIZER_TYPES] as const).map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(option === 'all' ? 'fertilizer.allTypes' : `type.${option}`)}
+              selected={option === type}
+              onPress={() => useGalleryFilter.setState({ type: option })}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  bleed: { marginHorizontal: -SPACE.gutter },
+  types: { paddingHorizontal: SPACE.gutter },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { useWords } from '@/hooks/use-words';
+import type { GroupSummary } from '@/lib/db/groups';
+import { joinFacts } from '@/lib/format';
+
+import { DueDate } from '../due-date';
+import { Card } from '../ui/card';
+import { Row } from '../ui/layout';
+import { Swatch } from '../ui/swatch';
+import { Text } from '../ui/text';
+
+interface Props {
+  group: GroupSummary;
+  onOpen: (id: string) => void;
+}
+
+export function GroupRow({ group, onOpen }: Props): ReactElement {
+  const { t, showDate } = useWords();
+  const { plantCount, lastFedDate, nextDueDate } = group;
+  return (
+    <Card variant="row" onPress={() => onOpen(group.id)} testID="group-row">
+      <Row>
+        <Swatch color={group.color} />
+        <Text variant="heading" verbatim>
+          {group.name}
+        </Text>
+      </Row>
+      <Text variant="detail" tone="inkMuted">
+        {joinFacts(
+          plantCount === null ? '' : t('count.plants', { count: plantCount }),
+          lastFedDate === null ? t('group.neverFed') : t('group.lastFed', { date: showDate(lastFedDate) }),
+        )}
+      </Text>
+      {nextDueDate !== null && <DueDate date={nextDueDate} wording="group.nextDue" />}
+    </Card>
+  );
+}

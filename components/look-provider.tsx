@@ -1,0 +1,66 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  ThemeProvider,
+  type MD3Theme,
+} from 'react-native-paper';
+
+import { FONT, PALETTES, RADIUS, type Scheme } from '@/constants/tokens';
+import { LookContext } from '@/contexts/look';
+import { TRANSLATIONS } from '@/lib/i18n';
+import type { Language, Theme } from '@/lib/model';
+import { logError } from '@/utils/log';
+import { applySystemLook } from '@/utils/system-look';
+
+interface Props {
+  children: ReactNode;
+  theme: Theme;
+  language: Language;
+}
+
+function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
+  const { brand, onBrand, page, panel, ink, danger } = PALETTES[scheme];
+  return {
+    ...base,
+    roundness: RADIUS.tag,
+    fonts: configureFonts({ config: { fontFamily: FONT.plain, letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary: brand,
+      onPrimary: onBrand,
+      background: page,
+      surface: panel,
+      onSurface: ink,
+      error: danger,
+    },
+  };
+}
+
+const PAPER_THEMES = { light: paperTheme(MD3LightTheme, 'light'), dark: paperTheme(MD3DarkTheme, 'dark') };
+
+/** Gives the theme and the language to everything below it, and to the system's bars and dialogs. */
+export function LookProvider({ children, theme, language }: Props): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  const palette = PALETTES[scheme];
+
+  useEffect(() => applySystemLook(theme, language), [theme, language]);
+  useEffect(() => void setBackgroundColorAsync(palette.page).catch(logError), [palette]);
+
+  return (
+    <LookContext value={{ scheme, palette, language }}>
+      <I18nextProvider i18n={TRANSLATIONS[language]}>
+        <ThemeProvider theme={PAPER_THEMES[scheme]}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {children}
+        </ThemeProvider>
+      </I18nextProvider>
+    </LookContext>
+  );
+}

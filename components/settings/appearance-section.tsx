@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { useSettings } from '@/contexts/settings';
+import { useAction } from '@/hooks/use-action';
+import { useWords } from '@/hooks/use-words';
+import { changeSettings } from '@/lib/actions/settings';
+import { LANGUAGES, THEMES } from '@/lib/model';
+
+import { ChoiceField } from '../ui/choice-field';
+import { Section } from '../ui/section';
+
+export function AppearanceSection(): ReactElement {
+  const { t } = useWords();
+  const settings = useSettings();
+  const change = useAction(changeSettings).run;
+  return (
+    <Section title={t('settings.appearance')}>
+      <ChoiceField
+        label={t('settings.language')}
+        options={LANGUAGES}
+        value={settings.language}
+        onChange={(language) => change({ language })}
+        labelOf={(language) => t(`language.${language}`)}
+      />
+      <ChoiceField
+        label={t('settings.theme')}
+        options={THEMES}
+        value={settings.theme}
+        onChange={(theme) => change({ theme })}
+        labelOf={(theme) => t(`theme.${theme}`)}
+      />
+    </Section>
+  );
+}

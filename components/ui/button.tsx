@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { hardShadow, RADIUS, SPACE, STROKE, type Palette } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/themed-styles';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type Variant = 'filled' | 'destructive' | 'outlined' | 'slim' | 'slimDestructive';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  variant?: Variant;
+  icon?: IconName;
+  /** For screen readers, where the label alone would not say which item it acts on. */
+  spokenLabel?: string;
+  disabled?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const TONES: Record<Variant, keyof Palette> = {
+  filled: 'onBrand',
+  destructive: 'onDanger',
+  outlined: 'brand',
+  slim: 'brand',
+  slimDestructive: 'danger',
+};
+
+export function Button({
+  label,
+  variant = 'filled',
+  icon,
+  spokenLabel,
+  style,
+  ...props
+}: Props): ReactElement {
+  const styles = useStyles();
+  const slim = variant === 'slim' || variant === 'slimDestructive';
+  return (
+    <Touchable
+      {...props}
+      aria-label={spokenLabel}
+      style={[styles.frame, slim ? styles.flat : styles.raised, styles[variant], style]}
+      pressedStyle={slim ? undefined : styles.sunk}
+    >
+      {icon && <Icon name={icon} tone={TONES[variant]} size={20} />}
+      <Text variant="label" tone={TONES[variant]} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    frame: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.snug,
+      maxWidth: '100%',
+      paddingVertical: SPACE.hair,
+      borderRadius: RADIUS.control,
+      borderColor: palette.brand,
+      backgroundColor: palette.panel,
+    },
+    raised: { borderWidth: STROKE.bold, paddingHorizontal: SPACE.gutter, boxShadow: hardShadow(palette) },
+    flat: { borderWidth: STROKE.fine, paddingHorizontal: SPACE.snug },
+    sunk: { transform: [{ translateX: 4 }, { translateY: 4 }], boxShadow: '0 0 0 transparent' },
+    filled: { backgroundColor: palette.brand },
+    destructive: { backgroundColor: palette.danger, borderColor: palette.danger },
+    outlined: {},
+    slim: {},
+    slimDestructive: { borderColor: palette.danger },
+    label: { textAlign: 'center' },
+  }),
+);

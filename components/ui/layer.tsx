@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+interface Props {
+  children: ReactNode;
+  /** Whether an overlay lies on top of it. */
+  covered: boolean;
+}
+
+/** A full-screen layer that screen readers and the Tab key leave alone while it is covered. */
+export function Layer({ children, covered }: Props): ReactElement {
+  const outOfReach = Platform.OS === 'web' ? { inert: covered } : null;
+  return (
+    <View {...outOfReach} aria-hidden={covered} collapsable={false} style={styles.full}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  full: { flex: 1 },
+});

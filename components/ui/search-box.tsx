@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { useLook } from '@/contexts/look';
+
+import { useInputStyles } from './input-styles';
+
+interface Props {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  testID?: string;
+}
+
+export function SearchBox({ label, ...input }: Props): ReactElement {
+  const styles = useInputStyles();
+  const { palette, scheme } = useLook();
+  return (
+    <TextInput
+      {...input}
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={palette.inkMuted}
+      autoCorrect={false}
+      autoComplete="off"
+      enterKeyHint="search"
+      keyboardAppearance={scheme}
+      style={[styles.well, styles.typed]}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+
+import { useGarden } from '@/contexts/garden';
+import { useLook } from '@/contexts/look';
+import { useWords } from '@/hooks/use-words';
+
+import type { PickerProps } from './picker-props';
+import { Touchable } from './touchable';
+
+interface Dialog {
+  isVisible: boolean;
+  date: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+/** Opens the system's date or time dialog when its children are tapped. */
+export function SystemPicker(props: PickerProps): ReactElement {
+  const { mode, label, value, shown, onChange, min, max, testID, children } = props;
+  const { clock } = useGarden();
+  const { scheme, palette } = useLook();
+  const { t } = useWords();
+  // Fixed on opening: Android restarts its dialog whenever it is handed another Date.
+  const [dialog, setDialog] = useState<Dialog | null>(null);
+
+  function open(): void {
+    const { zone, today, time } = clock();
+    const at = (day: string, clockTime: string): Date => new Date(zone.instantOf(day, clockTime));
+    Keyboard.dismiss();
+    setDialog({
+      isVisible: true,
+      date: mode === 'date' ? at(value ?? min ?? today, '12:00') : at(today, value ?? time),
+      minimumDate: min === undefined ? undefined : at(min, '00:00'),
+      maximumDate: max === undefined ? undefined : at(max, '23:59'),
+    });
+  }
+
+  function close(): void {
+    setDialog((current) => current && { ...current, isVisible: false });
+  }
+
+  return (
+    <>
+      <Touchable aria-label={label} aria-valuetext={shown} testID={testID} onPress={open}>
+        {children}
+      </Touchable>
+      {dialog && (
+        <DateTimePickerModal
+          {...dialog}
+          mode={mode}
+          is24Hour
+          isDarkModeEnabled={scheme === 'dark'}
+          themeVariant={scheme}
+          buttonTextColorIOS={palette.brand}
+          confirmTextIOS={t('common.done')}
+          cancelTextIOS={t('common.cancel')}
+          onCancel={close}
+          onConfirm={(picked) => {
+            close();
+            onChange(clock().zone.wallClock(picked.getTime())[mode]);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+
+import { FONT, LINE_HEIGHT, TYPE_SIZE, type Palette } from '@/constants/tokens';
+import { useLook } from '@/contexts/look';
+
+type Variant = keyof typeof variants;
+
+interface Props extends TextProps {
+  children: ReactNode;
+  variant?: Variant;
+  tone?: keyof Palette;
+  /** Set for what the grower typed, which keeps its case and spacing. */
+  verbatim?: boolean;
+}
+
+const CAPITALISED: Variant[] = ['title', 'heading', 'label', 'tag'];
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  verbatim = false,
+  style,
+  ...props
+}: Props): ReactElement {
+  const { palette, language } = useLook();
+  // Letter-spacing breaks the head line that joins Devanagari letters.
+  const capitals = language === 'en' && !verbatim && CAPITALISED.includes(variant);
+  return (
+    <PaperText
+      {...props}
+      style={[variants[variant], capitals && styles.capitals, { color: palette[tone] }, style]}
+    />
+  );
+}
+
+function face(fontFamily: string, fontSize: number): TextStyle {
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight: Math.ceil(fontSize * LINE_HEIGHT),
+    letterSpacing: 0,
+    flexShrink: 1,
+  };
+}
+
+const variants = StyleSheet.create({
+  title: face(FONT.loud, TYPE_SIZE.title),
+  heading: face(FONT.loud, TYPE_SIZE.heading),
+  label: face(FONT.loud, TYPE_SIZE.detail),
+  tag: face(FONT.loud, TYPE_SIZE.caption),
+  strong: face(FONT.strong, TYPE_SIZE.body),
+  body: face(FONT.plain, TYPE_SIZE.body),
+  strongDetail: face(FONT.strong, TYPE_SIZE.detail),
+  detail: face(FONT.plain, TYPE_SIZE.detail),
+});
+
+const styles = StyleSheet.create({
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.5 },
+});

@@ -1,0 +1,5 @@
+import type { Garden } from '@/lib/garden';
+
+import { createRequiredContext } from './required-context';
+
+export const [GardenContext, useGarden] = createRequiredContext<Garden>('GardenContext');

@@ -1,0 +1,27 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { FertilizerForm } from '@/lib/forms';
+import type { Fertilizer, Group, LocalDate } from '@/lib/model';
+
+export type TabRoutes = Record<'calendar' | 'groups' | 'fertilizers' | 'settings', undefined>;
+
+/** Set when the Log Feeding sheet opened the editor, and so comes back after it. */
+interface FromSheet {
+  fromSheet?: boolean;
+}
+
+export type StackRoutes = {
+  tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  calendarOverEditor: undefined;
+  dayDetail: { date: LocalDate };
+  groupDetail: { id: string };
+  groupEditor: FromSheet & { group?: Group };
+  fertilizerEditor: FromSheet & { fertilizer?: Fertilizer; recovered?: FertilizerForm };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useStack(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation() as NativeStackNavigationProp<StackRoutes>;
+}

@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+import type { FertilizerType } from '@/lib/model';
+
+interface GalleryFilter {
+  search: string;
+  type: FertilizerType | 'all';
+}
+
+export const useGalleryFilter = create<GalleryFilter>(() => ({ search: '', type: 'all' }));
+
+export function clearGalleryFilter(): void {
+  useGalleryFilter.setState(useGalleryFilter.getInitialState());
+}

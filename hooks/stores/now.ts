@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+
+import { deviceClock, type Moment } from '@/lib/clock';
+import type { LocalDate } from '@/lib/model';
+
+/** The clock as screens see it. `useKeepingTime` moves it on whenever that could change what they show. */
+export const useNow = create<Moment>(deviceClock);
+
+export function useToday(): LocalDate {
+  return useNow((moment) => moment.today);
+}
