@@ -3,13 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { FONT, PALETTES, RADIUS, type Scheme } from '@/constants/tokens';
 import { LookContext } from '@/contexts/look';
@@ -28,6 +22,7 @@ function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
   const { brand, onBrand, page, panel, ink, danger } = PALETTES[scheme];
   return {
     ...base,
+    dark: scheme === 'dark',
     roundness: RADIUS.tag,
     fonts: configureFonts({ config: { fontFamily: FONT.plain, letterSpacing: 0 } }),
     colors: {
@@ -42,13 +37,13 @@ function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
   };
 }
 
-const PAPER_THEMES = { light: paperTheme(MD3LightTheme, 'light'), dark: paperTheme(MD3DarkTheme, 'dark') };
-
 /** Gives the theme and the language to everything below it, and to the system's bars and dialogs. */
 export function LookProvider({ children, theme, language }: Props): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const palette = PALETTES[scheme];
+  // Read through the hook, because importing Paper's default theme by name bundles the whole library.
+  const paperDefaults = useTheme();
 
   useEffect(() => applySystemLook(theme, language), [theme, language]);
   useEffect(() => void setBackgroundColorAsync(palette.page).catch(logError), [palette]);
@@ -56,7 +51,7 @@ export function LookProvider({ children, theme, language }: Props): ReactElement
   return (
     <LookContext value={{ scheme, palette, language }}>
       <I18nextProvider i18n={TRANSLATIONS[language]}>
-        <ThemeProvider theme={PAPER_THEMES[scheme]}>
+        <ThemeProvider theme={paperTheme(paperDefaults, scheme)}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           {children}
         </ThemeProvider>

@@ -52,7 +52,7 @@ export const GROUP_COLORS = {
 export const STROKE = { fine: 2, bold: 4 };
 export const RADIUS = { tag: 2, control: 4, card: 8 };
 export const SPACE = { hair: 4, snug: 8, gutter: 16, section: 24, roomy: 32 };
-export const TYPE_SIZE = { caption: 12, detail: 14, body: 16, heading: 18, title: 24, poster: 32 };
+export const TYPE_SIZE = { caption: 12, detail: 14, body: 16, heading: 18, title: 24 };
 export const FONT = {
   plain: 'Poppins_400Regular',
   strong: 'Poppins_600SemiBold',
@@ -66,6 +66,8 @@ export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
 /** How far large text may grow where seven days or four tabs must share one row. */
 export const ROW_TEXT_SCALE = 1.2;
+/** Titles start large, and past this they would break inside a word. */
+export const TITLE_TEXT_SCALE = 1.5;
 
 export function hardShadow(palette: Palette): string {
   return `4px 4px 0 ${palette.drop}`;

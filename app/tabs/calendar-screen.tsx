@@ -56,6 +56,7 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
         ref={list}
         underButton
         testID="calendar"
+        contentContainerStyle={styles.list}
         data={[...dueRounds(dueSoon, today), ...dueSoon]}
         keyExtractor={(item) => JSON.stringify([item.fertilizerId, 'groupId' in item && item.groupId])}
         renderItem={({ item }) =>
@@ -90,5 +91,6 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingTop: 0 },
   top: { paddingTop: SPACE.snug, paddingBottom: SPACE.gutter },
 });

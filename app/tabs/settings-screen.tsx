@@ -24,5 +24,5 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACE.section, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
+  sections: { gap: SPACE.section, padding: SPACE.gutter, paddingBottom: SPACE.section },
 });

@@ -31,7 +31,7 @@ export function MonthGrid({ onOpenDay }: Props): ReactElement {
   return (
     <Column>
       <Row wrap gap="none" style={styles.head}>
-        <Text role="heading" aria-live="polite" variant="heading" testID="month">
+        <Text role="heading" aria-live="polite" variant="heading" testID="month" style={styles.month}>
           {showDate(month, 'month')}
         </Text>
         <Row gap="none">
@@ -56,7 +56,7 @@ export function MonthGrid({ onOpenDay }: Props): ReactElement {
         </Row>
       </Row>
       <Card style={styles.grid}>
-        <View aria-hidden style={styles.week}>
+        <View aria-hidden testID="weekdays" style={styles.week}>
           {/* The second week is always whole. */}
           {weeks[1]?.map((date, weekday) => (
             <Text
@@ -93,6 +93,8 @@ export function MonthGrid({ onOpenDay }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   head: { justifyContent: 'space-between', marginRight: -SPACE.snug },
+  // As wide as the longest month, so that the arrows stay under the thumb from one month to the next.
+  month: { minWidth: 162 },
   // Wider than the page's gutter, which gives each day a full touch target on a 360-point phone.
   grid: { gap: 0, padding: 0, marginHorizontal: -SPACE.snug },
   week: { flexDirection: 'row' },

@@ -118,5 +118,5 @@ export function FeedingForm({ fertilizers, groups }: Props): ReactElement | null
 
 const styles = StyleSheet.create({
   when: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 190 },
+  date: { flexGrow: 1, flexBasis: 176 },
 });

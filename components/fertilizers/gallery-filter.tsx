@@ -44,7 +44,7 @@ export function GalleryFilter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filter: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  filter: { padding: SPACE.gutter, paddingBottom: SPACE.hair },
   bleed: { marginHorizontal: -SPACE.gutter },
   types: { paddingHorizontal: SPACE.gutter },
 });

@@ -95,7 +95,7 @@ const useStyles = themedStyles((palette) =>
       padding: SPACE.snug,
       borderWidth: STROKE.fine,
       borderRadius: RADIUS.control,
-      borderColor: palette.well,
+      borderColor: palette.inkMuted,
       backgroundColor: palette.well,
     },
     alarming: { borderColor: palette.ink, backgroundColor: palette.due },

@@ -27,6 +27,6 @@ export function List<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.snug, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  content: { gap: SPACE.snug, padding: SPACE.gutter },
   underButton: { paddingBottom: 2 * TOUCH_TARGET },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { MAX_CONTENT_WIDTH, SPACE, STROKE, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
 import { useWords } from '@/hooks/use-words';
 
@@ -56,8 +56,11 @@ const useStyles = themedStyles((palette) =>
     content: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
     bar: {
       minHeight: TOUCH_TARGET + SPACE.gutter,
-      paddingVertical: SPACE.snug,
+      paddingTop: SPACE.hair,
+      paddingBottom: SPACE.snug,
       paddingHorizontal: SPACE.gutter,
+      borderBottomWidth: STROKE.fine,
+      borderColor: palette.brand,
     },
     barWithBack: { paddingHorizontal: SPACE.hair },
     title: { flexGrow: 1, maxWidth: '100%' },

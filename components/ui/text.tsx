@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
-import { FONT, LINE_HEIGHT, TYPE_SIZE, type Palette } from '@/constants/tokens';
+import { FONT, LINE_HEIGHT, TITLE_TEXT_SCALE, TYPE_SIZE, type Palette } from '@/constants/tokens';
 import { useLook } from '@/contexts/look';
 
 type Variant = keyof typeof variants;
@@ -29,6 +29,7 @@ export function Text({
   const capitals = language === 'en' && !verbatim && CAPITALISED.includes(variant);
   return (
     <PaperText
+      maxFontSizeMultiplier={variant === 'title' ? TITLE_TEXT_SCALE : undefined}
       {...props}
       style={[variants[variant], capitals && styles.capitals, { color: palette[tone] }, style]}
     />
@@ -42,6 +43,7 @@ function face(fontFamily: string, fontSize: number): TextStyle {
     lineHeight: Math.ceil(fontSize * LINE_HEIGHT),
     letterSpacing: 0,
     flexShrink: 1,
+    minWidth: 0,
   };
 }
 

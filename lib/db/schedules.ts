@@ -35,14 +35,14 @@ export async function recomputePairs(sql: Sql, pairs: Pair[]): Promise<void> {
   await sql.run(
     `WITH pair AS (
        SELECT DISTINCT value ->> 'groupId' AS groupId, value ->> 'fertilizerId' AS fertilizerId FROM jsonb_each(?)
-     ), fed AS MATERIALIZED (
+     ), lastFed AS MATERIALIZED (
        SELECT *, (SELECT max(date) FROM eventGroups WHERE fertilizerId = pair.fertilizerId AND groupId = pair.groupId)
          AS lastFedDate
        FROM pair
      )
      INSERT INTO schedules (groupId, fertilizerId, lastFedDate, nextDueDate)
      SELECT groupId, fertilizerId, lastFedDate, date(lastFedDate, cycleDays || ' days')
-     FROM fed JOIN fertilizers ON id = fertilizerId WHERE true
+     FROM lastFed JOIN fertilizers ON id = fertilizerId WHERE true
      ON CONFLICT DO UPDATE SET
        remindOn = iif(lastFedDate IS excluded.lastFedDate, remindOn, NULL),
        lastFedDate = excluded.lastFedDate,

@@ -1,0 +1,256 @@
+import fc from 'fast-check';
+
+import { exportBackup, pickBackup } from '@/lib/actions/backup';
+import { saveFeeding } from '@/lib/actions/feedings';
+import { deleteFertilizer } from '@/lib/actions/fertilizers';
+import { deleteGroup } from '@/lib/actions/groups';
+import { remindLater, sendTestReminder, togglePair, turnRemindersOn } from '@/lib/actions/reminders';
+import { changeSettings, deleteAllData } from '@/lib/actions/settings';
+import { describeTotals, totalsOf } from '@/lib/backup/describe';
+import { addDays } from '@/lib/dates';
+import { readTotals } from '@/lib/db/records';
+import { TRANSLATIONS } from '@/lib/i18n';
+import { DEFAULT_SETTINGS, UNITS } from '@/lib/model';
+import { formatNumber } from '@/lib/numbers';
+
+import { buildGarden } from '../../bench/gardens';
+import { Phone, ROSES, valueOf } from '../support/phone';
+
+let phone;
+let file;
+beforeEach(async () => {
+  phone = await Phone.planted();
+  await phone.feed(['Roses', 'Herbs'], '2026-03-01');
+  await phone.act(remindLater, ROSES, '2026-03-20');
+  await phone.act(togglePair, { ...ROSES, groupId: 'Herbs' }, false);
+  file = JSON.parse(await phone.exportFile());
+});
+
+test('the file has the documented shape', () => {
+  expect(phone.exported.name).toBe('fertilizer-tracker-2026-03-10.json');
+  expect(Object.keys(file).join()).toBe(
+    'schemaVersion,exportedAt,groups,fertilizers,feedingEvents,eventGroups,schedules,settings',
+  );
+  expect(file).toMatchObject({
+    schemaVersion: 1,
+    exportedAt: '2026-03-10T03:30:00.000Z',
+    settings: { remindersEnabled: true },
+  });
+  expect(file.schedules).toContainEqual({
+    ...ROSES,
+    enabled: true,
+    lastFedDate: '2026-03-01',
+    nextDueDate: '2026-03-15',
+    remindOn: '2026-03-20',
+    notificationId: 'due-2026-03-20',
+  });
+});
+
+test('every column is in the backup, unless it is derived or belongs to this phone', () => {
+  const missing = Object.entries(phone.connection.dump()).flatMap(([table, [row]]) =>
+    Object.keys(row)
+      .filter((column) => !(column in ([file[table]].flat()[0] ?? {})))
+      .map((column) => `${table}.${column}`),
+  );
+  expect(missing).toEqual([
+    'groups.nameKey',
+    'fertilizers.nameKey',
+    'eventGroups.fertilizerId',
+    'eventGroups.date',
+    'eventGroups.time',
+    'settings.id',
+    'answeredOffers.offer',
+  ]);
+});
+
+test('export, delete all and import restore every record', async () => {
+  const awkward = [
+    'गुड़हल',
+    'क्\u200Dष',
+    '🌹',
+    '👩\u200D🌾',
+    '"',
+    "'",
+    '\\',
+    '%',
+    '<b>',
+    '; DROP TABLE groups',
+    '\n',
+    '007',
+    '1e3',
+    'null',
+    '[1]',
+  ];
+  const text = fc
+    .array(fc.oneof(fc.constantFrom(...awkward), fc.string({ unit: 'grapheme', maxLength: 2 })), {
+      maxLength: 2,
+    })
+    .map((parts) => parts.join(''));
+  const amount = fc.oneof(
+    fc.double({ min: 1e-9, max: 10000, noNaN: true }),
+    fc.integer({ min: 1, max: 1e6 }).map((n) => n / 100),
+  );
+  const record = fc.record({
+    name: text,
+    note: text,
+    amount,
+    n: fc.nat(364),
+    unit: fc.constantFrom(...UNITS),
+    deleted: fc.boolean(),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(record, { minLength: 1, maxLength: 6 }), async (records) => {
+      phone = await Phone.start();
+      await phone.act(turnRemindersOn);
+      for (const [index, { name, note, amount, n, unit }] of records.entries()) {
+        const id = String(index);
+        const dose = formatNumber(amount);
+        valueOf(await phone.addGroup(index + name, { id, notes: note, plantCount: String(n) }));
+        valueOf(
+          await phone.addFertilizer(name + index, n || null, {
+            id,
+            notes: note,
+            dosageAmount: dose,
+            dosageUnit: unit,
+          }),
+        );
+        valueOf(
+          await phone.act(saveFeeding, { ...(await phone.draft('all', addDays(phone.today, -n), id)), note }),
+        );
+        await phone.act(togglePair, { groupId: '0', fertilizerId: id }, n % 2 === 0);
+        await phone.act(remindLater, { groupId: id, fertilizerId: id }, addDays(phone.today, n));
+        expect(phone.rows('fertilizers').find((row) => row.id === id)).toMatchObject({
+          dosageAmount: amount,
+          notes: note.trim().normalize(),
+        });
+      }
+      for (const [index, { deleted, n }] of records.entries()) {
+        if (deleted) await phone.act(n % 2 ? deleteGroup : deleteFertilizer, String(index));
+      }
+      await phone.act(changeSettings, {
+        theme: 'dark',
+        language: 'hi',
+        followUps: true,
+        reminderTime: '06:45',
+        pausedUntil: '2026-04-01',
+      });
+      const before = [phone.connection.dump(), phone.reminders.pending];
+
+      const exported = await phone.exportFile();
+      await phone.act(deleteAllData);
+      expect(phone.rows('feedingEvents')).toEqual([]);
+      valueOf(await phone.importFile(exported));
+      expect([phone.connection.dump(), phone.reminders.pending]).toEqual(before);
+    }),
+    { seed: Number(process.env.SEED ?? 2026), numRuns: Number(process.env.RUNS ?? 60) },
+  );
+});
+
+test('a nursery goes out and in whole, with progress that only moves forward', async () => {
+  const nursery = buildGarden('nursery', phone.today, 5);
+  valueOf(await phone.importFile(nursery));
+  const progress = [];
+  await phone.act(exportBackup, (done) => progress.push(done));
+  expect(progress).toEqual([...progress].sort());
+  expect([progress[0], progress.at(-1), progress.length > 5]).toEqual([0, 1, true]);
+  const exported = JSON.parse(await phone.exportFile());
+  expect(exported.eventGroups).toEqual(nursery.eventGroups);
+  expect(exported.feedingEvents).toEqual(nursery.feedingEvents);
+});
+
+test.each([
+  ['a byte-order mark', () => `\uFEFF${JSON.stringify(file)}`],
+  ['Windows line ends and tabs', () => JSON.stringify(file, null, '\t').replaceAll('\n', '\r\n')],
+  [
+    'unknown extra fields',
+    () => ({ ...file, app: 'x', groups: file.groups.map((row) => ({ ...row, 'a; --': [1] })) }),
+  ],
+  [
+    'no field that is null, empty or a default',
+    () =>
+      JSON.stringify(file, (key, value) =>
+        [null, '', '08:00', 'system'].includes(value) || (key === 'enabled' && value) ? undefined : value,
+      ),
+  ],
+  [
+    'wrong due dates and notification ids',
+    () => ({
+      ...file,
+      schedules: file.schedules.map((row) => ({
+        ...row,
+        lastFedDate: '2020-01-01',
+        nextDueDate: null,
+        notificationId: 'x',
+      })),
+    }),
+  ],
+])('a file with %s imports like the clean one', async (_name, variant) => {
+  const before = phone.connection.dump();
+  await phone.act(deleteAllData);
+  valueOf(await phone.importFile(variant()));
+  expect(phone.connection.dump()).toEqual(before);
+});
+
+test('missing schedule rows are made from the feedings', async () => {
+  valueOf(await phone.importFile({ ...file, schedules: [] }));
+  expect(phone.rows('schedules')).toMatchObject([
+    { enabled: 1, nextDueDate: '2026-03-15' },
+    { enabled: 1, nextDueDate: '2026-03-15' },
+  ]);
+});
+
+test.each([
+  ['here.jpg', 'here.jpg'],
+  ['absent.jpg', null],
+  ['../SQLite/garden.db', null],
+])('the photo %s becomes %s', async (photoUri, stored) => {
+  phone.photoFiles.add('here.jpg');
+  valueOf(await phone.importFile({ ...file, fertilizers: [{ ...file.fertilizers[0], photoUri }] }));
+  expect(phone.rows('fertilizers')[0].photoUri).toBe(stored);
+  expect([...phone.photoFiles]).toEqual(stored ? [stored] : []);
+});
+
+test('on a phone that has not permitted reminders they stay off, and are offered', async () => {
+  const other = await Phone.start({ language: 'hi' });
+  valueOf(await other.importFile({ ...file, settings: { remindersEnabled: true } }));
+  expect(await other.settings()).toEqual({ ...DEFAULT_SETTINGS, language: 'hi' });
+  expect(other.reminders.permission).toBe('unasked');
+  expect((await other.overview()).offer).toBe('remindersEnabled');
+});
+
+test("the confirmation gives both sides' counts and latest feeding", async () => {
+  const describe = (totals) => describeTotals(TRANSLATIONS.en.t, 'en', totals);
+  const expected = '2 groups, 1 fertilizer, 1 feeding, the latest on 1 March 2026';
+  expect(describe(totalsOf(file))).toBe(expected);
+  expect(describe(await phone.garden.read(readTotals))).toBe(expected);
+  await phone.act(deleteAllData);
+  expect(describe(await phone.garden.read(readTotals))).toBe('0 groups, 0 fertilizers, 0 feedings');
+});
+
+test('cancelling the file picker does nothing', async () => {
+  expect(await phone.act(pickBackup, () => {})).toBeNull();
+});
+
+test('export refuses to write a file that import would refuse', async () => {
+  phone.connection.sqlite.prepare('UPDATE fertilizers SET notes = ?').run('क'.repeat(23_000_000));
+  phone.exported = null;
+  expect(await phone.act(exportBackup, () => {})).toEqual({ ok: false, refusal: 'tooLarge' });
+  expect(phone.exported).toBeNull();
+});
+
+test('"Delete all data" leaves no record, photo, export or notification, and keeps the language', async () => {
+  await phone.act(changeSettings, { language: 'hi', theme: 'dark', followUps: true });
+  await phone.addFertilizer('Liquid feed', 14, { photoUri: valueOf(await phone.garden.photos.add()) });
+  await phone.act(sendTestReminder);
+  await phone.waitUntil('2026-03-20');
+  await phone.act(deleteAllData);
+
+  const { settings, ...tables } = phone.connection.dump();
+  expect(Object.values(tables).flat()).toEqual([]);
+  expect(settings).toMatchObject([{ language: 'hi', theme: 'system', remindersEnabled: 0, followUps: 0 }]);
+  expect([phone.photoFiles.size, phone.exported, phone.reminders.pending, phone.reminders.delivered]).toEqual(
+    [0, null, [], []],
+  );
+  expect(phone.connection.sqlite.serialize().includes('Roses')).toBe(false);
+});

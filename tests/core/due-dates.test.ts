@@ -1,0 +1,137 @@
+import { deleteFeeding } from '@/lib/actions/feedings';
+import { deleteFertilizer } from '@/lib/actions/fertilizers';
+import { deleteGroup } from '@/lib/actions/groups';
+import { togglePair } from '@/lib/actions/reminders';
+import { changeSettings } from '@/lib/actions/settings';
+import { listGroupSummaries } from '@/lib/db/groups';
+import { listGroupSchedules, listOtherFeedings } from '@/lib/db/schedules';
+import { dueRounds, dueStatus, previewDue } from '@/lib/due';
+
+import { Phone, ROSES } from '../support/phone';
+
+let phone;
+beforeEach(async () => {
+  phone = await Phone.planted();
+});
+
+const dueSoon = async () =>
+  (await phone.overview()).dueSoon.map(
+    (pair) => `${pair.nextDueDate} ${pair.groupName} ${pair.fertilizerName}`,
+  );
+const rosesDetail = () => phone.garden.read((sql) => listGroupSchedules(sql, 'Roses'));
+const rosesSummary = async () =>
+  (await phone.garden.read(listGroupSummaries)).find(({ id }) => id === 'Roses');
+
+test('the last fed date is the greatest, whatever the order of entry', async () => {
+  await phone.feed(['Roses'], '2026-03-10');
+  await phone.feed(['Roses'], '2026-03-05');
+  expect(phone.schedule()).toMatchObject({ lastFedDate: '2026-03-10', nextDueDate: '2026-03-24' });
+});
+
+test('at 05:00 in India a feeding is logged for that day', async () => {
+  await phone.waitUntil('2026-03-11', '05:00');
+  await phone.feed(['Roses']);
+  expect(phone.schedule().lastFedDate).toBe('2026-03-11');
+});
+
+test('"Due soon" reaches to today + 7, by due date, group and fertilizer', async () => {
+  await phone.addGroup('Tulsi');
+  await phone.addFertilizer('compost', 14);
+  await phone.feed(['Roses', 'Herbs'], '2026-03-03');
+  await phone.feed(['Roses'], '2026-03-03', 'compost');
+  await phone.feed(['Tulsi'], '2026-03-04');
+  await phone.feed(['Tulsi'], '2026-01-01', 'compost');
+  expect(await dueSoon()).toEqual([
+    '2026-01-15 Tulsi compost',
+    '2026-03-17 Herbs Liquid feed',
+    '2026-03-17 Roses compost',
+    '2026-03-17 Roses Liquid feed',
+  ]);
+});
+
+test('a pair due today is due, not overdue', () => {
+  expect(['2026-03-09', '2026-03-10', '2026-03-11'].map((date) => dueStatus(date, '2026-03-10'))).toEqual([
+    'overdue',
+    'due',
+    'upcoming',
+  ]);
+});
+
+test('an edit recomputes the old and the new pairs', async () => {
+  await phone.feed(['Roses'], '2026-03-01');
+  await phone.edit(await phone.feed(['Roses'], '2026-03-10'), { groupIds: ['Herbs'] });
+  expect(phone.schedule('Roses').nextDueDate).toBe('2026-03-15');
+  expect(phone.schedule('Herbs').nextDueDate).toBe('2026-03-24');
+});
+
+test('changing a cycle recomputes every pair of that fertilizer, and no cycle means no due date', async () => {
+  await phone.feed(['Roses', 'Herbs']);
+  await phone.addFertilizer('Liquid feed', 7);
+  expect(phone.rows('schedules').map((row) => row.nextDueDate)).toEqual(['2026-03-17', '2026-03-17']);
+  await phone.addFertilizer('Liquid feed', null);
+  expect(phone.schedule()).toMatchObject({
+    lastFedDate: '2026-03-10',
+    nextDueDate: null,
+    notificationId: null,
+  });
+  expect(phone.pendingDates).toEqual([]);
+});
+
+test('a toggle outlives every recomputation, and the last feeding', async () => {
+  const feeding = await phone.feed(['Roses']);
+  await phone.act(togglePair, ROSES, false);
+  await phone.addFertilizer('Liquid feed', 7);
+  await phone.act(deleteFeeding, feeding);
+  expect(phone.schedule()).toMatchObject({ enabled: 0, lastFedDate: null, nextDueDate: null });
+  expect(await rosesDetail()).toEqual([]);
+  await phone.feed(['Roses']);
+  expect(await rosesDetail()).toMatchObject([{ enabled: false, nextDueDate: '2026-03-17' }]);
+});
+
+test('a pair toggled off leaves "Due soon" and the Groups tab, and the global switch hides nothing', async () => {
+  await phone.feed(['Roses'], '2026-03-01');
+  await phone.act(changeSettings, { remindersEnabled: false });
+  expect(await dueSoon()).toHaveLength(1);
+  expect(await rosesSummary()).toMatchObject({ lastFedDate: '2026-03-01', nextDueDate: '2026-03-15' });
+  await phone.act(togglePair, ROSES, false);
+  expect(await dueSoon()).toEqual([]);
+  expect(await rosesSummary()).toMatchObject({ lastFedDate: '2026-03-01', nextDueDate: null });
+  expect(await rosesDetail()).toHaveLength(1);
+});
+
+test('deleting a group or a fertilizer removes its schedules and reminders', async () => {
+  await phone.feed(['Roses'], '2026-03-01');
+  await phone.feed(['Herbs'], '2026-03-02');
+  await phone.act(deleteGroup, 'Roses');
+  expect(phone.pendingDates).toEqual(['2026-03-16']);
+  await phone.act(deleteFertilizer, 'Liquid feed');
+  expect(phone.rows('schedules')).toEqual([]);
+  expect(phone.pendingDates).toEqual([]);
+});
+
+test('a round holds the groups that are due or overdue for one fertilizer, where there are several', async () => {
+  await phone.addGroup('Tulsi');
+  await phone.addFertilizer('Compost', 14);
+  await phone.feed(['Roses'], '2026-02-20');
+  await phone.feed(['Herbs'], '2026-02-24');
+  await phone.feed(['Tulsi'], '2026-02-25');
+  await phone.feed(['Tulsi'], '2026-02-20', 'Compost');
+  expect(dueRounds((await phone.overview()).dueSoon, phone.today)).toEqual([
+    { fertilizerId: 'Liquid feed', fertilizerName: 'Liquid feed', groupIds: ['Roses', 'Herbs'] },
+  ]);
+});
+
+test('the preview in the sheet is the due date that saving gives', async () => {
+  const newest = await phone.feed(['Roses'], '2026-03-10');
+  const preview = async (groupIds, editing = 'new') =>
+    previewDue(
+      '2026-03-05',
+      14,
+      groupIds,
+      await phone.garden.read((sql) => listOtherFeedings(sql, 'Liquid feed', editing)),
+    );
+  expect(await preview(['Roses'])).toEqual({ earliest: '2026-03-24', varies: false, stopped: 0 });
+  expect(await preview(['Roses', 'Herbs'])).toEqual({ earliest: '2026-03-19', varies: true, stopped: 0 });
+  await phone.act(togglePair, ROSES, false);
+  expect(await preview(['Roses'], newest)).toEqual({ earliest: '2026-03-19', varies: false, stopped: 1 });
+});

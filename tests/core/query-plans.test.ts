@@ -1,0 +1,53 @@
+import { deleteFeeding } from '@/lib/actions/feedings';
+import { remindLater, togglePair } from '@/lib/actions/reminders';
+import { findGroup, listGroupSummaries } from '@/lib/db/groups';
+import { countFeedingsByDay, NEWEST, readGroupHistory } from '@/lib/db/history';
+import { readDeletionImpact } from '@/lib/db/named';
+import { listGroupSchedules, listOtherFeedings } from '@/lib/db/schedules';
+
+import { buildGarden } from '../../bench/gardens';
+import { Phone } from '../support/phone';
+
+test('no everyday query scans or sorts the history', async () => {
+  const phone = await Phone.planted();
+  const nursery = buildGarden('nursery', phone.today, 1);
+  await phone.importFile(nursery);
+  const { groupId, fertilizerId } = nursery.schedules[0];
+  const statements = new Map();
+  phone.connection.beforeStatement = (source, values) => statements.set(source, values);
+
+  await phone.launch();
+  await phone.overview();
+  const id = await phone.feed('all', phone.today, fertilizerId);
+  await phone.edit(id, { groupIds: [groupId] });
+  await phone.act(deleteFeeding, id);
+  await phone.addFertilizer('Renamed', 9, { id: fertilizerId });
+  await phone.addGroup('Renamed', { id: groupId });
+  await phone.act(remindLater, { groupId, fertilizerId }, '2026-05-01');
+  await phone.act(togglePair, { groupId, fertilizerId }, false);
+  await phone.garden.read(async (sql) => {
+    await countFeedingsByDay(sql, '2026-02-01');
+    await listGroupSummaries(sql);
+    await findGroup(sql, groupId);
+    await listGroupSchedules(sql, groupId);
+    await readGroupHistory(sql, groupId, NEWEST);
+    await listOtherFeedings(sql, fertilizerId, id);
+    await readDeletionImpact(sql, 'groups', groupId);
+    await readDeletionImpact(sql, 'fertilizers', fertilizerId);
+  });
+
+  const plans = [...statements]
+    .filter(([source]) => /feedingEvents|eventGroups/.test(source))
+    .map(([source, values]) => {
+      const steps = phone.connection.sqlite.prepare(`EXPLAIN QUERY PLAN ${source}`).all(values);
+      return { source, steps: steps.map(({ detail }) => detail).join('\n') };
+    });
+  expect(plans.length).toBeGreaterThan(12);
+  // What may be scanned is named, so that a new alias for a history table cannot slip through.
+  const allowed = /^SCAN (groups|fertilizers|schedules|jsonb_each|pair|lastFed|CONSTANT ROW)\b/;
+  const scans = plans.filter(({ steps }) =>
+    steps.split('\n').some((step) => /^SCAN|AUTOMATIC/.test(step) && !allowed.test(step)),
+  );
+  expect(scans).toEqual([]);
+  expect(plans.filter(({ steps }) => steps.includes('TEMP B-TREE FOR ORDER BY'))).toEqual([]);
+});
