@@ -21,9 +21,10 @@ export function useNotificationTaps(): void {
         parkDraft();
         useReminderStore.setState({ revealDueSoon: true, postponing: null });
         // Going back to the tabs would close an editor, so the Calendar is laid over it instead.
+        // On a cold start the navigator has no state yet.
         const editing = stack
           .getState()
-          .routes.some(({ name }) => name === 'groupEditor' || name === 'fertilizerEditor');
+          ?.routes.some(({ name }) => name === 'groupEditor' || name === 'fertilizerEditor');
         if (editing) stack.navigate('calendarOverEditor', undefined, { pop: true });
         else stack.navigate('tabs', { screen: 'calendar' }, { pop: true });
       }),

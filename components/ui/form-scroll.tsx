@@ -55,6 +55,7 @@ export function FormScroll({ children, refusals = 0 }: Props): ReactElement {
   return (
     <ScrollView
       ref={scroller}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {

@@ -17,6 +17,7 @@ export function List<Item>({
 }: Props<Item>): ReactElement {
   return (
     <FlatList
+      tabIndex={0}
       initialNumToRender={6}
       windowSize={9}
       keyboardShouldPersistTaps="handled"

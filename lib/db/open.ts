@@ -23,7 +23,8 @@ export async function openDatabase(
   const schemaVersion = migrations.length;
   if (version > schemaVersion) throw new CannotOpen('newerVersion');
 
-  await connection.exec('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
+  // A 32 MB cache: the default 2 MB cannot hold the index pages that a large import writes to.
+  await connection.exec('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000');
   const database = createDatabase(connection);
   if (version === schemaVersion) return database;
 

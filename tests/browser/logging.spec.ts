@@ -1,0 +1,105 @@
+import { buildGarden } from '../../bench/gardens';
+import { expect, fedOn, test, TODAY } from './fixtures';
+
+test('the sheet leads to both editors and keeps its draft', async ({ grower, page }) => {
+  await grower.tap('log-feeding');
+  await grower.find('field-note').fill('<b>First</b> one');
+  await grower.tap('save');
+  await expect(page.getByText('Create a group first')).toBeInViewport();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Add fertilizer' }).click();
+  await grower.find('field-name').fill('Compost');
+  await grower.find('field-amount').fill('2');
+  await grower.tap('save');
+  await page.getByRole('dialog').getByRole('button', { name: 'Add group' }).click();
+  await grower.find('field-name').fill("Tom's roses");
+  await grower.tap('save');
+  await expect(grower.find('next-due')).toHaveText("This fertilizer has no cycle, so it won't remind you.");
+  await grower.tap('save', `day-${TODAY}`);
+  await expect(grower.find('feeding')).toHaveText(/Compost · 2 ml.*Tom's roses.*<b>First<\/b> one/);
+});
+
+test('two taps on Save make one feeding', async ({ grower }) => {
+  await grower.importBackup(fedOn('2026-03-01'));
+  await grower.tap('due-row');
+  await grower.find('save').evaluate((button) => [button.click(), button.click()]);
+  await grower.tap(`day-${TODAY}`);
+  await expect(grower.find('feeding')).toHaveCount(1);
+});
+
+test('a future date and a bad amount are refused with the reason, in view', async ({ grower, page }) => {
+  await grower.importBackup(fedOn('2026-03-01'));
+  await grower.tap('due-row');
+  await grower.find('field-date').fill('2026-03-11');
+  await grower.find('field-amount').fill('1,000');
+  await grower.find('field-note').fill('Scrolled to the end');
+  await grower.tap('save');
+  await expect(page.getByText('That date is in the future.')).toBeInViewport();
+  await grower.find('field-date').fill('2026-03-09');
+  await grower.tap('save');
+  await expect(page.getByText('That comma could mean thousands or decimals.')).toBeInViewport();
+  await grower.find('field-amount').fill('1000');
+  await grower.tap('save');
+  await expect(grower.find('toast')).toHaveText('Logged for 1 group');
+});
+
+test('typing in the middle of a note keeps the caret there', async ({ grower, page }) => {
+  await grower.tap('log-feeding');
+  await grower.find('field-note').pressSequentially('ad');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('bc');
+  await expect(grower.find('field-note')).toHaveValue('abcd');
+});
+
+test('when a keyboard takes half the screen, the field being typed in and Save stay in view', async ({
+  grower,
+  page,
+}) => {
+  await grower.importBackup(fedOn('2026-03-01'));
+  await grower.tap('due-row', 'field-note');
+  await page.setViewportSize({ width: 360, height: 400 });
+  await expect(grower.find('field-note')).toBeInViewport({ ratio: 0.99 });
+  await expect(grower.find('save')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('"Add for this day" sets the date, and a day to come takes no feeding', async ({ grower }) => {
+  await grower.importBackup(fedOn('2026-02-10'));
+  await grower.tap('previous-month', 'day-2026-02-10', 'add-for-day', 'all-groups');
+  await grower.find('field-time').fill('06:00');
+  await grower.tap('save');
+  await expect(grower.find('feeding')).toHaveText([/^06:00/, /^07:10/]);
+  await grower.tap('back');
+  await expect(grower.find('feeding-count')).toHaveText('2');
+  await grower.tap('today', 'day-2026-03-11');
+  await expect(grower.find('add-for-day')).toBeDisabled();
+});
+
+test('a deleted fertilizer stays selected in an edit', async ({ grower, page }) => {
+  await grower.importBackup(fedOn(TODAY));
+  await grower.tap('tab-fertilizers', 'fertilizer-card', 'delete-fertilizer', 'confirm');
+  await grower.tap('tab-calendar', `day-${TODAY}`, 'edit-feeding');
+  await expect(page.getByRole('radio', { name: 'Liquid feed (deleted)' })).toBeChecked();
+  await grower.tap('save');
+  await expect(grower.find('toast')).toHaveText('Logged for 1 group');
+});
+
+test("with 120 groups the chips can be filtered, and a group's history loads as it is scrolled", async ({
+  grower,
+  page,
+}) => {
+  await grower.importBackup(buildGarden('nursery', TODAY, 3));
+  await grower.tap('log-feeding');
+  await page.getByRole('radio').first().click();
+  await page.getByLabel('Filter groups').fill('tulsi 114');
+  await page.getByRole('checkbox', { name: 'Tulsi 114' }).click();
+  await page.getByLabel('Filter groups').fill('');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Tulsi 114']);
+  await page.getByRole('button', { name: 'Show all 120' }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(121);
+  await grower.tap('save', 'tab-groups', 'group-row');
+
+  await expect(async () => {
+    await grower.find('group-history').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    expect(await grower.find('history-row').last().textContent()).toContain('March 2025');
+  }).toPass({ intervals: [50] });
+});

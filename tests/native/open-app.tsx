@@ -1,0 +1,56 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, BackHandler } from 'react-native';
+
+import { App } from '@/app/app';
+import { useConfirmStore } from '@/hooks/stores/confirm';
+import { useDraftStore } from '@/hooks/stores/feeding-draft';
+import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
+import { useReminderStore } from '@/hooks/stores/reminders';
+import { useToastStore } from '@/hooks/stores/toast';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The system's dialog. Tests answer it through its props.
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { View } = jest.requireActual('react-native');
+  return function SystemDialog(props) {
+    return <View {...props} testID="system-dialog" />;
+  };
+});
+
+function captureListeners(module) {
+  const listeners = [];
+  jest.spyOn(module, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.push(listener);
+    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+  });
+  return listeners;
+}
+
+/** Renders the whole app as native components, on the phone's database and faked OS. */
+export async function openApp(phone, openServices = async () => phone.services) {
+  for (const store of [useConfirmStore, useDraftStore, useGalleryFilter, useReminderStore, useToastStore]) {
+    store.setState(store.getInitialState());
+  }
+  const backListeners = captureListeners(BackHandler);
+  const stateListeners = captureListeners(AppState);
+  await render(<App openServices={openServices} />);
+  return {
+    pressBack: () => act(() => backListeners.findLast((listener) => listener())),
+    foreground: () => act(() => stateListeners.forEach((listener) => listener('active'))),
+  };
+}
+
+export async function tap(...testIds) {
+  for (const testId of testIds) await fireEvent.press((await screen.findAllByTestId(testId))[0]);
+}
+
+export async function tapText(text) {
+  await fireEvent.press(await screen.findByText(text));
+}
+
+export async function type(testId, text) {
+  await fireEvent.changeText(await screen.findByTestId(testId), text);
+}
