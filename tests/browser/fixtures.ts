@@ -15,6 +15,7 @@ export const test = base.extend<
 >({
   permissionAnswer: ['granted', { option: true }],
   appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const server = await serveFolder('dist');
       await provide(server.url);

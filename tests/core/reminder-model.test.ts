@@ -1,6 +1,6 @@
 // Random sequences of what growers do, checked after every step against a model that shares no code with the
 // app. The model counts days as whole numbers and asks, day by day, which pairs that day reminds of.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deleteFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';

@@ -1,7 +1,7 @@
 // Imports damaged and hostile files. It runs in a process of its own, so that its time and memory can be capped.
 import assert from 'node:assert/strict';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeRefusal } from '@/lib/backup/describe';
 import { TRANSLATIONS } from '@/lib/i18n';
