@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
 import { App } from '@/app/app';
@@ -19,6 +19,9 @@ jest.mock('@react-native-community/datetimepicker', () => {
     return <View {...props} testID="system-dialog" />;
   };
 });
+
+// The first render also compiles the components, which is slow on a cold cache.
+configure({ asyncUtilTimeout: 20_000 });
 
 function captureListeners(module) {
   const listeners = [];
