@@ -5,7 +5,7 @@ import type en from '@/constants/locales/en.json';
 
 import { isRealDate } from './dates';
 import { FERTILIZER_TYPES, LIMITS, UNITS } from './model';
-import { nameKey } from './names';
+import { isBlankName } from './names';
 
 /** Why a value is refused: a key under `problem` in the translation files. */
 export type Problem = keyof typeof en.problem;
@@ -57,7 +57,7 @@ export const note = v.pipe(text, atMost(LIMITS.noteLength, 'noteTooLong'));
 export const name = v.pipe(
   text,
   atMost(LIMITS.nameLength, 'nameTooLong'),
-  v.check((value) => nameKey(value) !== '', problem('nameMissing')),
+  v.check((value) => !isBlankName(value), problem('nameMissing')),
 );
 export const color = v.pipe(string, v.regex(/^#([\da-f]{3}){1,2}$/i, problem('notAColor')));
 export const flag = v.boolean(problem('notAFlag'));

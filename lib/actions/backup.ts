@@ -1,5 +1,6 @@
-import { MAX_BACKUP_BYTES, type Backup, type BackupRefusal, type OnProgress } from '../backup/format';
+import { MAX_BACKUP_BYTES, type Backup, type BackupRefusal } from '../backup/format';
 import { parseBackup } from '../backup/parse';
+import type { OnProgress } from '../backup/progress';
 import { restoreBackup } from '../backup/restore';
 import { serializeBackup } from '../backup/serialize';
 import { timestamp } from '../clock';
@@ -12,8 +13,7 @@ export async function exportBackup(
   onProgress: OnProgress,
 ): Promise<Result<null, 'tooLarge'>> {
   const moment = garden.clock();
-  const text = await garden.read((sql) => serializeBackup(sql, timestamp(moment), onProgress));
-  const content = new TextEncoder().encode(text);
+  const content = await garden.read((sql) => serializeBackup(sql, timestamp(moment), onProgress));
   // A file that import would refuse is no backup.
   if (content.length > MAX_BACKUP_BYTES) return refuse('tooLarge');
   await garden.backupFiles.share(`fertilizer-tracker-${moment.today}.json`, content);

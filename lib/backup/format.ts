@@ -6,11 +6,6 @@ import { DEFAULT_SETTINGS, LANGUAGES, LIMITS, THEMES } from '../model';
 
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;
-/** Rows handled between two reports of progress. */
-export const BATCH_SIZE = 5000;
-
-/** Told how much of the work is done, from 0 to 1. */
-export type OnProgress = (done: number) => void;
 
 function row<Entries extends v.ObjectEntries>(
   entries: Entries,
@@ -102,10 +97,3 @@ export type BackupRefusal =
   | { reason: 'tooLarge' | 'notUtf8' | 'notJson' | 'notABackup' | 'newerVersion' | 'unknownVersion' }
   | { reason: 'missingTable'; table: ListName | 'settings' }
   | BadRow;
-
-/** Reports the start, and gives a function that adds to the count of rows done, and reports it. */
-export function trackProgress(totalRows: number, onProgress: OnProgress): (rows: number) => void {
-  let done = 0;
-  onProgress(0);
-  return (rows) => onProgress((done += rows) / totalRows);
-}

@@ -5,18 +5,18 @@ import type { BackupLists, BadRow, ListName } from './format';
 
 type Rule<Row> = [field: string, problem: Problem, isBroken: (row: Row) => boolean];
 
-/** True from the second row on that has the same key. Null is no key. */
-function repeats<Row>(keyOf: (row: Row) => string | null): (row: Row) => boolean {
-  const seen = new Set<string>();
+/** True from the second row on that has the same key within its scope. Null is no key. */
+function repeats<Row>(
+  keyOf: (row: Row) => string | null,
+  scopeOf: (row: Row) => string = () => '',
+): (row: Row) => boolean {
+  const scopes = new Map<string, Set<string>>();
   return (row) => {
     const key = keyOf(row);
+    const seen = scopes.get(scopeOf(row)) ?? new Set();
+    scopes.set(scopeOf(row), seen);
     return key !== null && seen.size === seen.add(key).size;
   };
-}
-
-function pairKey(first: string, second: string | null): string | null {
-  // No id holds a NUL.
-  return second === null ? null : `${first}\0${second}`;
 }
 
 function uniqueId<Row extends { id: string }>(): Rule<Row> {
@@ -56,12 +56,26 @@ export function findBrokenLink(lists: BackupLists): BadRow | null {
     check('eventGroups', [
       refersTo('eventId', lists.feedingEvents),
       knownGroup,
-      ['groupId', 'duplicateRow', repeats((row) => pairKey(row.eventId, row.groupId))],
+      [
+        'groupId',
+        'duplicateRow',
+        repeats(
+          (row) => row.groupId,
+          (row) => row.eventId,
+        ),
+      ],
     ]) ??
     check('schedules', [
       knownGroup,
       knownFertilizer,
-      ['fertilizerId', 'duplicateRow', repeats((row) => pairKey(row.groupId, row.fertilizerId))],
+      [
+        'fertilizerId',
+        'duplicateRow',
+        repeats(
+          (row) => row.fertilizerId,
+          (row) => row.groupId,
+        ),
+      ],
     ])
   );
 }

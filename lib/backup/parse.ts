@@ -5,7 +5,6 @@ import { accept, refuse, type Result } from '../result';
 import type { PickedFile } from '../services';
 import {
   BACKUP_VERSION,
-  BATCH_SIZE,
   LIST_NAMES,
   MAX_BACKUP_BYTES,
   ROW_SCHEMAS,
@@ -15,9 +14,9 @@ import {
   type BackupRefusal,
   type BadRow,
   type ListName,
-  type OnProgress,
 } from './format';
 import { findBrokenLink } from './links';
+import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
 
 type Unchecked = Record<ListName, unknown[]> & { settings: unknown };
 
@@ -70,8 +69,7 @@ function checkOutline(json: unknown): Result<Unchecked, BackupRefusal> {
 }
 
 async function checkLists(file: Unchecked, onProgress: OnProgress): Promise<Result<BackupLists, BadRow>> {
-  const total = LIST_NAMES.reduce((sum, name) => sum + file[name].length, 0);
-  let done = 0;
+  const advance = trackProgress(countListRows(file), onProgress);
   for (const table of LIST_NAMES) {
     const rows = file[table];
     for (let index = 0; index < rows.length; index++) {
@@ -79,8 +77,8 @@ async function checkLists(file: Unchecked, onProgress: OnProgress): Promise<Resu
       if (!row.ok) return row;
       // Replaced in place, so that a large file is not held twice.
       rows[index] = row.value;
-      if (++done % BATCH_SIZE === 0) {
-        onProgress(done / total);
+      if ((index + 1) % BATCH_SIZE === 0) {
+        advance(BATCH_SIZE);
         // Lets the screen draw the progress.
         await new Promise((resolve) => setTimeout(resolve));
       }

@@ -1,12 +1,13 @@
 import type { Sql } from '../db/database';
 import { eventGroupRow } from '../db/feedings';
 import { withNameKey } from '../db/named';
-import { clearRecords } from '../db/records';
+import { clearRecords, withoutIndexes } from '../db/records';
 import { insertRows, overwriting, type Row } from '../db/rows';
 import { recomputePairs } from '../db/schedules';
 import { writeSettings } from '../db/settings';
 import type { Feeding, Pair } from '../model';
-import { BATCH_SIZE, LIST_NAMES, trackProgress, type Backup, type ListName, type OnProgress } from './format';
+import type { Backup, ListName } from './format';
+import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
 
 /** What of the backup's own phone holds on this one. */
 export interface ThisPhone {
@@ -21,8 +22,7 @@ export async function restoreBackup(
   phone: ThisPhone,
   onProgress: OnProgress,
 ): Promise<void> {
-  const total = LIST_NAMES.reduce((sum, name) => sum + backup[name].length, 0);
-  const advance = trackProgress(total, onProgress);
+  const advance = trackProgress(countListRows(backup), onProgress);
 
   async function insert<Name extends ListName>(
     table: Name,
@@ -36,17 +36,19 @@ export async function restoreBackup(
     }
   }
 
-  await clearRecords(sql);
-  await insert('groups', withNameKey);
-  await insert('fertilizers', (fertilizer) =>
-    withNameKey({
-      ...fertilizer,
-      photoUri: phone.photos.find((name) => name === fertilizer.photoUri) ?? null,
-    }),
-  );
-  await insert('feedingEvents', (feeding) => feeding);
-  const feedings = new Map(backup.feedingEvents.map((feeding) => [feeding.id, feeding]));
-  await insert('eventGroups', (fed) => eventGroupRow(feedings.get(fed.eventId) as Feeding, fed));
+  await withoutIndexes(sql, 'eventGroups', async () => {
+    await clearRecords(sql);
+    await insert('groups', withNameKey);
+    await insert('fertilizers', (fertilizer) =>
+      withNameKey({
+        ...fertilizer,
+        photoUri: phone.photos.find((name) => name === fertilizer.photoUri) ?? null,
+      }),
+    );
+    await insert('feedingEvents', (feeding) => feeding);
+    const feedings = new Map(backup.feedingEvents.map((feeding) => [feeding.id, feeding]));
+    await insert('eventGroups', (fed) => eventGroupRow(feedings.get(fed.eventId) as Feeding, fed));
+  });
 
   // Dates come from the feedings. The grower's choices go on top, after the recomputation that would clear them.
   const pairsFed = await sql.all<Pair>(

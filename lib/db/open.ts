@@ -3,6 +3,14 @@ import { createDatabase, onlyRow, type Connection, type Database } from './datab
 import { MIGRATIONS } from './migrations';
 import { insertRows } from './rows';
 
+const CONNECTION_SETTINGS = `
+  -- Only a new file takes this. An import costs a call to storage for each page, so larger pages speed it up.
+  PRAGMA page_size = 16384;
+  -- 32 MB. The default 2 MB cannot hold the pages that a large import keeps coming back to.
+  PRAGMA cache_size = -32000;
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL`;
+
 /** A reason for not opening that the grower can act on. */
 export class CannotOpen extends Error {
   constructor(readonly reason: 'newerVersion' | 'otherTab') {
@@ -23,8 +31,7 @@ export async function openDatabase(
   const schemaVersion = migrations.length;
   if (version > schemaVersion) throw new CannotOpen('newerVersion');
 
-  // A 32 MB cache: the default 2 MB cannot hold the index pages that a large import writes to.
-  await connection.exec('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000');
+  await connection.exec(CONNECTION_SETTINGS);
   const database = createDatabase(connection);
   if (version === schemaVersion) return database;
 

@@ -33,14 +33,26 @@ export async function readInBatches(
   batchSize: number,
   take: (rows: Row[]) => void,
 ): Promise<void> {
-  for (let offset = 0; ; offset += batchSize) {
+  const { last } = await onlyRow<{ last: number | null }>(sql, `SELECT max(rowid) AS last FROM ${table}`);
+  // By ranges of rowid, since OFFSET would walk past all the earlier rows for each batch.
+  for (let after = 0; after < (last ?? 0); after += batchSize) {
     const rows = await sql.all<Row>(
-      `SELECT ${columns.join()} FROM ${table} ORDER BY rowid LIMIT ? OFFSET ?`,
-      [batchSize, offset],
+      `SELECT ${columns.join()} FROM ${table} WHERE rowid > ? AND rowid <= ? ORDER BY rowid`,
+      [after, after + batchSize],
     );
     if (rows.length > 0) take(rows);
-    if (rows.length < batchSize) return;
   }
+}
+
+/** Building an index once is several times faster than keeping it up through a whole table's rows. */
+export async function withoutIndexes(sql: Sql, table: Table, work: () => Promise<void>): Promise<void> {
+  const indexes = await sql.all<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = ? AND sql NOT NULL",
+    [table],
+  );
+  for (const index of indexes) await sql.exec(`DROP INDEX ${index.name}`);
+  await work();
+  for (const index of indexes) await sql.exec(index.sql);
 }
 
 /** Empties everything but the settings. Children go first, which leaves the foreign keys nothing to do. */

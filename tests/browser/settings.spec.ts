@@ -46,7 +46,7 @@ test('a long import shows its progress', async ({ grower, page }) => {
   await grower.chooseFile(
     'import-backup',
     'big.json',
-    Buffer.from(JSON.stringify(buildGarden('nursery', TODAY, 1))),
+    Buffer.from(JSON.stringify(buildGarden('decade', TODAY, 1))),
   );
   await grower.find('confirm').waitFor();
   const partlyDone = page.waitForFunction(() =>

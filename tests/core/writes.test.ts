@@ -92,7 +92,7 @@ test('a database file that cannot grow keeps the old data, and takes the write o
   const before = phone.connection.dump();
 
   // Room for part of the import, so that it fails in the middle.
-  sqlite.pragma('max_page_count = 400');
+  sqlite.pragma('max_page_count = 100');
   await expect(phone.importFile(nursery)).rejects.toMatchObject({ code: 'SQLITE_FULL' });
   expect(phone.connection.dump()).toEqual(before);
 
