@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FeedingCard } from '@/components/feeding/feeding-card';
 import { ActionBar } from '@/components/ui/action-bar';
@@ -7,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
-import { SPACE } from '@/constants/tokens';
 import { useFeedingsOn } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
@@ -23,13 +21,13 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
   return (
     <Screen title={showDate(date)} onBack={navigation.goBack}>
       <List
+        spacing="gutter"
         data={feedings ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FeedingCard feeding={item} onEdit={sheet.edit} />}
         ListEmptyComponent={
           feedings && <EmptyState icon="calendar" message={t(future ? 'day.future' : 'day.empty')} />
         }
-        contentContainerStyle={styles.cards}
       />
       <ActionBar>
         <Button
@@ -43,7 +41,3 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { gap: SPACE.gutter },
-});

@@ -50,6 +50,7 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
     <EditorScreen
       title={t(fertilizer ? 'fertilizer.edit' : 'fertilizer.add')}
       editor={editor}
+      focusName={!fertilizer && !recovered}
       actions={
         fertilizer && (
           <IconButton
@@ -62,14 +63,6 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
         )
       }
     >
-      <TextField
-        label={t('common.name')}
-        value={form.name}
-        onChangeText={(name) => set('name', name)}
-        problem={showProblem(problems.name)}
-        autoFocus={!fertilizer && !recovered}
-        testID="field-name"
-      />
       <ChoiceField
         label={t('fertilizer.type')}
         options={FERTILIZER_TYPES}
@@ -98,14 +91,6 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
         form={form}
         savedPhoto={fertilizer?.photoUri ?? null}
         onChange={(name) => set('photoUri', name)}
-      />
-      <TextField
-        multiline
-        label={t('common.notes')}
-        value={form.notes}
-        onChangeText={(notes) => set('notes', notes)}
-        problem={showProblem(problems.notes)}
-        testID="field-notes"
       />
     </EditorScreen>
   );

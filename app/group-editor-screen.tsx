@@ -28,15 +28,7 @@ export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactE
   const { form, problems, set } = editor;
 
   return (
-    <EditorScreen title={t(group ? 'group.edit' : 'group.add')} editor={editor}>
-      <TextField
-        label={t('common.name')}
-        value={form.name}
-        onChangeText={(name) => set('name', name)}
-        problem={showProblem(problems.name)}
-        autoFocus={!group}
-        testID="field-name"
-      />
+    <EditorScreen title={t(group ? 'group.edit' : 'group.add')} editor={editor} focusName={!group}>
       <ChoiceField
         label={t('group.color')}
         options={COLOR_NAMES}
@@ -52,14 +44,6 @@ export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactE
         problem={showProblem(problems.plantCount)}
         inputMode="numeric"
         testID="field-plants"
-      />
-      <TextField
-        multiline
-        label={t('common.notes')}
-        value={form.notes}
-        onChangeText={(notes) => set('notes', notes)}
-        problem={showProblem(problems.notes)}
-        testID="field-notes"
       />
     </EditorScreen>
   );

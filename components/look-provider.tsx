@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { configureFonts, ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 
@@ -44,18 +44,18 @@ export function LookProvider({ children, theme, language }: Props): ReactElement
   const palette = PALETTES[scheme];
   // Read through the hook, because importing Paper's default theme by name bundles the whole library.
   const paperDefaults = useTheme();
+  // Once, here: called in every row and day, the hook shows in a profile.
+  const { t } = useTranslation(undefined, { i18n: TRANSLATIONS[language] });
 
   useEffect(() => applySystemLook(theme, language), [theme, language]);
   useEffect(() => void setBackgroundColorAsync(palette.page).catch(logError), [palette]);
 
   return (
-    <LookContext value={{ scheme, palette, language }}>
-      <I18nextProvider i18n={TRANSLATIONS[language]}>
-        <ThemeProvider theme={paperTheme(paperDefaults, scheme)}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {children}
-        </ThemeProvider>
-      </I18nextProvider>
+    <LookContext value={{ scheme, palette, language, t }}>
+      <ThemeProvider theme={paperTheme(paperDefaults, scheme)}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </ThemeProvider>
     </LookContext>
   );
 }

@@ -1,4 +1,5 @@
 import type { Palette, Scheme } from '@/constants/tokens';
+import type { Translate } from '@/lib/i18n';
 import type { Language } from '@/lib/model';
 
 import { createRequiredContext } from './required-context';
@@ -7,6 +8,7 @@ export interface Look {
   scheme: Scheme;
   palette: Palette;
   language: Language;
+  t: Translate;
 }
 
 export const [LookContext, useLook] = createRequiredContext<Look>('LookContext');

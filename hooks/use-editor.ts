@@ -21,7 +21,7 @@ interface Options<Form, Saved> {
   fromSheet?: boolean;
 }
 
-interface Editor<Form> {
+export interface Editor<Form> {
   form: Form;
   problems: Problems<Form>;
   /** Counts refused saves. */

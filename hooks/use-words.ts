@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLook } from '@/contexts/look';
 import type { Problem } from '@/lib/fields';
 import { formatDate, type DateStyle } from '@/lib/format';
@@ -14,8 +12,7 @@ interface Words {
 
 /** Strings and dates in the app's language. */
 export function useWords(): Words {
-  const { t } = useTranslation();
-  const { language } = useLook();
+  const { t, language } = useLook();
   return {
     t,
     showDate: (date, style) => formatDate(date, language, style),

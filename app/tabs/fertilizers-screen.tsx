@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AddButton } from '@/components/add-button';
 import { FertilizerCard } from '@/components/fertilizers/fertilizer-card';
 import { GalleryFilter } from '@/components/fertilizers/gallery-filter';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -27,24 +27,13 @@ export function FertilizersScreen(): ReactElement {
   const open = (fertilizer?: Fertilizer): void => stack.navigate('fertilizerEditor', { fertilizer });
 
   return (
-    <Screen
-      title={t('tabs.fertilizers')}
-      actions={
-        <Button
-          variant="outlined"
-          icon="plus"
-          label={t('common.add')}
-          spokenLabel={t('fertilizer.add')}
-          onPress={open}
-          testID="add-fertilizer"
-        />
-      }
-    >
+    <Screen title={t('tabs.fertilizers')} actions={<AddButton record="fertilizer" onPress={open} />}>
       {fertilizers && fertilizers.length > 0 && <GalleryFilter />}
       {fertilizers && (
         <List
           key={columns}
           numColumns={columns}
+          spacing="gutter"
           initialNumToRender={3}
           data={searchByName(fertilizers, search).filter((item) => type === 'all' || item.type === type)}
           keyExtractor={({ id }) => id}
@@ -69,6 +58,6 @@ export function FertilizersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACE.gutter, paddingHorizontal: SPACE.snug },
+  grid: { paddingHorizontal: SPACE.snug },
   cell: { paddingHorizontal: SPACE.snug },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { AddButton } from '@/components/add-button';
 import { LogButton } from '@/components/feeding/log-button';
 import { GroupRow } from '@/components/groups/group-row';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -18,16 +18,7 @@ export function GroupsScreen(): ReactElement {
   return (
     <Screen
       title={t('tabs.groups')}
-      actions={
-        <Button
-          variant="outlined"
-          icon="plus"
-          label={t('common.add')}
-          spokenLabel={t('group.add')}
-          onPress={() => stack.navigate('groupEditor', {})}
-          testID="add-group"
-        />
-      }
+      actions={<AddButton record="group" onPress={() => stack.navigate('groupEditor', {})} />}
     >
       {groups && (
         <List

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { hardShadow, RADIUS, SPACE, STROKE, type Palette } from '@/constants/tokens';
+import { hardShadow, SPACE, STROKE, type Palette } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
 
+import { controlFrame } from './control-frame';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -57,19 +58,9 @@ export function Button({
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    frame: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: SPACE.snug,
-      maxWidth: '100%',
-      paddingVertical: SPACE.hair,
-      borderRadius: RADIUS.control,
-      borderColor: palette.brand,
-      backgroundColor: palette.panel,
-    },
+    frame: { ...controlFrame(palette), paddingVertical: SPACE.hair },
     raised: { borderWidth: STROKE.bold, paddingHorizontal: SPACE.gutter, boxShadow: hardShadow(palette) },
-    flat: { borderWidth: STROKE.fine, paddingHorizontal: SPACE.snug },
+    flat: { paddingHorizontal: SPACE.snug },
     sunk: { transform: [{ translateX: 4 }, { translateY: 4 }], boxShadow: '0 0 0 transparent' },
     filled: { backgroundColor: palette.brand },
     destructive: { backgroundColor: palette.danger, borderColor: palette.danger },

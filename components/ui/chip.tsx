@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACE, STROKE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
 
+import { controlFrame } from './control-frame';
 import { Swatch } from './swatch';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -31,18 +32,7 @@ export function Chip({ label, selected, color, ...props }: Props): ReactElement 
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    frame: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: SPACE.snug,
-      maxWidth: '100%',
-      paddingHorizontal: SPACE.snug + SPACE.hair,
-      borderWidth: STROKE.fine,
-      borderRadius: RADIUS.control,
-      borderColor: palette.brand,
-      backgroundColor: palette.panel,
-    },
+    frame: { ...controlFrame(palette), paddingHorizontal: SPACE.snug + SPACE.hair },
     selected: { backgroundColor: palette.brand },
   }),
 );

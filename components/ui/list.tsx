@@ -1,26 +1,42 @@
-import type { ReactElement, Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactElement, type Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 
 type Props<Item> = FlatListProps<Item> & {
   ref?: Ref<FlatList<Item>>;
+  spacing?: keyof typeof SEPARATORS;
   /** Leaves room at the end for the floating button. */
   underButton?: boolean;
 };
 
+// Not `gap`: when the edge of FlatList's window falls between two cells, it draws every row to the end.
+const SEPARATORS = {
+  snug: () => <View style={styles.snug} />,
+  gutter: () => <View style={styles.gutter} />,
+};
+
 /** A virtualised list. It draws about one screenful at first, so a long list opens as fast as a short one. */
 export function List<Item>({
+  data,
+  spacing = 'snug',
   underButton = false,
   contentContainerStyle,
   ...props
 }: Props<Item>): ReactElement {
+  // A write changes the lists of covered screens too. They catch up after the visible one is drawn.
+  const deferredData = useDeferredValue(data);
+  const focused = useIsFocused();
   return (
     <FlatList
+      data={focused ? data : deferredData}
       tabIndex={0}
       initialNumToRender={6}
-      windowSize={9}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={SEPARATORS[spacing]}
+      ListHeaderComponentStyle={styles[spacing]}
       {...props}
       contentContainerStyle={[styles.content, underButton && styles.underButton, contentContainerStyle]}
     />
@@ -28,6 +44,8 @@ export function List<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.snug, padding: SPACE.gutter },
+  content: { padding: SPACE.gutter },
   underButton: { paddingBottom: 2 * TOUCH_TARGET },
+  snug: { paddingBottom: SPACE.snug },
+  gutter: { paddingBottom: SPACE.gutter },
 });

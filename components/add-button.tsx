@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { useWords } from '@/hooks/use-words';
+
+import { Button } from './ui/button';
+
+interface Props {
+  record: 'group' | 'fertilizer';
+  onPress: () => void;
+}
+
+/** The button in a tab's title bar. */
+export function AddButton({ record, onPress }: Props): ReactElement {
+  const { t } = useWords();
+  return (
+    <Button
+      variant="outlined"
+      icon="plus"
+      label={t('common.add')}
+      spokenLabel={t(`${record}.add`)}
+      onPress={onPress}
+      testID={`add-${record}`}
+    />
+  );
+}

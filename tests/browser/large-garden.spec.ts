@@ -1,0 +1,26 @@
+import { buildGarden } from '../../bench/gardens';
+import { expect, test, TODAY } from './fixtures';
+
+test('a long list draws only the rows near the screen, wherever it is scrolled to', async ({
+  grower,
+  page,
+}) => {
+  await grower.importBackup(buildGarden('nursery', TODAY, 1));
+  await grower.tap('tab-groups');
+  const rows = grower.find('group-row');
+  await rows.first().hover();
+
+  // Small steps over more than a row's height, so that the window's edge also falls between two rows.
+  const counts = [];
+  for (let step = 0; step < 22; step++) {
+    await page.mouse.wheel(0, 6);
+    await page.waitForTimeout(250);
+    counts.push(await rows.count());
+  }
+  expect(Math.max(...counts)).toBeLessThan(25);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(rows.last()).toContainText('मोगरा 95', { timeout: 500 });
+  }).toPass();
+});
