@@ -65,6 +65,8 @@ export const date = v.pipe(string, v.check(isRealDate, problem('notADate')));
 export const time = v.pipe(string, v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('notATime')));
 export const timestamp = v.pipe(
   string,
+  // Databases and scripts write a space where ISO has a T.
+  v.transform((value) => value.replace(' ', 'T')),
   v.check((value) => TIMESTAMP.test(value) && isRealDate(value.slice(0, 10)), problem('notATimestamp')),
 );
 export const plantCount = wholeNumber(0, LIMITS.maxPlants, 'plantCountRange');

@@ -1,4 +1,4 @@
-import { nameKey, searchByName } from './names';
+import { isBlankName, nameKey, searchByName } from './names';
 
 test.each([
   ['Roses', ' roses '],
@@ -14,6 +14,13 @@ test.each([
 
 test('बेल and बैल stay distinct', () => {
   expect(nameKey('बेल')).not.toBe(nameKey('बैल'));
+});
+
+test('a name is blank exactly when its key is empty', () => {
+  const characters = Array.from({ length: 0x10000 }, (_, code) => String.fromCharCode(code));
+  const blanks = characters.filter((character) => nameKey(character) === '');
+  expect(characters.filter(isBlankName)).toEqual(blanks);
+  expect([isBlankName(blanks.join('')), isBlankName('\u200B a')]).toEqual([true, false]);
 });
 
 test('search uses the same key, and % and _ are plain text', () => {

@@ -1,4 +1,4 @@
-import { clearRecords, eraseFreeSpace } from '../db/records';
+import { eraseFreeSpace, replaceRecords } from '../db/records';
 import { writeSettings } from '../db/settings';
 import type { Garden } from '../garden';
 import { DEFAULT_SETTINGS, type Settings } from '../model';
@@ -12,7 +12,7 @@ export function changeSettings(garden: Garden, changes: Partial<Settings>): Prom
 /** Keeps only the language. Rejects only if the records are still there. */
 export async function deleteAllData(garden: Garden): Promise<void> {
   await garden.write(async (sql) => {
-    await clearRecords(sql);
+    await replaceRecords(sql);
     await writeSettings(sql, DEFAULT_SETTINGS);
   });
   const removeTraces = [

@@ -1,7 +1,7 @@
 import type { Sql } from '../db/database';
 import { eventGroupRow } from '../db/feedings';
 import { withNameKey } from '../db/named';
-import { clearRecords, withoutIndexes } from '../db/records';
+import { replaceRecords } from '../db/records';
 import { insertRows, overwriting, type Row } from '../db/rows';
 import { recomputePairs } from '../db/schedules';
 import { writeSettings } from '../db/settings';
@@ -36,8 +36,7 @@ export async function restoreBackup(
     }
   }
 
-  await withoutIndexes(sql, 'eventGroups', async () => {
-    await clearRecords(sql);
+  await replaceRecords(sql, async () => {
     await insert('groups', withNameKey);
     await insert('fertilizers', (fertilizer) =>
       withNameKey({

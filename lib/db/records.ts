@@ -3,6 +3,16 @@ import type { LocalDate } from '../model';
 import { onlyRow, type Sql } from './database';
 import type { Row, Table } from './rows';
 
+/** Emptied in this order, the tables leave the foreign keys nothing to do. */
+const CHILDREN_FIRST = [
+  'schedules',
+  'eventGroups',
+  'feedingEvents',
+  'fertilizers',
+  'groups',
+  'answeredOffers',
+];
+
 export interface Totals {
   groups: number;
   fertilizers: number;
@@ -44,29 +54,16 @@ export async function readInBatches(
   }
 }
 
-/** Building an index once is several times faster than keeping it up through a whole table's rows. */
-export async function withoutIndexes(sql: Sql, table: Table, work: () => Promise<void>): Promise<void> {
+/** Empties everything but the settings, then lets `fill` put other records in. */
+export async function replaceRecords(sql: Sql, fill?: () => Promise<void>): Promise<void> {
+  // Building an index once is several times faster than keeping it up through years of rows.
   const indexes = await sql.all<{ name: string; sql: string }>(
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = ? AND sql NOT NULL",
-    [table],
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'eventGroups' AND sql NOT NULL",
   );
   for (const index of indexes) await sql.exec(`DROP INDEX ${index.name}`);
-  await work();
+  for (const table of CHILDREN_FIRST) await sql.run(`DELETE FROM ${table}`);
+  await fill?.();
   for (const index of indexes) await sql.exec(index.sql);
-}
-
-/** Empties everything but the settings. Children go first, which leaves the foreign keys nothing to do. */
-export async function clearRecords(sql: Sql): Promise<void> {
-  for (const table of [
-    'schedules',
-    'eventGroups',
-    'feedingEvents',
-    'fertilizers',
-    'groups',
-    'answeredOffers',
-  ]) {
-    await sql.run(`DELETE FROM ${table}`);
-  }
 }
 
 /** Deleted rows stay readable in free pages and in the write-ahead log until this rewrites both. */

@@ -17,7 +17,7 @@ export function reminderDay(pair: PairDates, pausedUntil: LocalDate | null): Loc
 }
 
 /** The reminder day and its follow-ups, from `today` on. */
-export function reminderDates(day: LocalDate, followUps: boolean, today: LocalDate): LocalDate[] {
+function reminderDates(day: LocalDate, followUps: boolean, today: LocalDate): LocalDate[] {
   const dates = [day];
   if (followUps) {
     dates.push(...FOLLOW_UP_DAYS.map((days) => addDays(day, days)));

@@ -159,9 +159,20 @@ test('a nursery goes out and in whole, with progress that only moves forward', a
   expect(exported.feedingEvents).toEqual(nursery.feedingEvents);
 });
 
+test('export goes on past a long stretch of deleted feedings', async () => {
+  const nursery = buildGarden('nursery', phone.today, 5);
+  valueOf(await phone.importFile(nursery));
+  const kept = [nursery.feedingEvents[0].id, nursery.feedingEvents.at(-1).id];
+  phone.connection.sqlite.prepare('DELETE FROM feedingEvents WHERE id NOT IN (?, ?)').run(kept);
+  expect(JSON.parse(await phone.exportFile()).eventGroups).toEqual(
+    nursery.eventGroups.filter(({ eventId }) => kept.includes(eventId)),
+  );
+});
+
 test.each([
   ['a byte-order mark', () => `\uFEFF${JSON.stringify(file)}`],
   ['Windows line ends and tabs', () => JSON.stringify(file, null, '\t').replaceAll('\n', '\r\n')],
+  ['a space for the T in timestamps', () => JSON.stringify(file).replaceAll('T03:30', ' 03:30')],
   [
     'unknown extra fields',
     () => ({ ...file, app: 'x', groups: file.groups.map((row) => ({ ...row, 'a; --': [1] })) }),

@@ -53,6 +53,14 @@ describe.each(WRITES)('%s', (_name, write) => {
     expect(schedule).toHaveBeenCalledTimes(1);
   });
 
+  test('leaves the indexes in place', async () => {
+    const { phone, feedingId } = await fedPhone();
+    const schema = () => phone.connection.all('SELECT sql FROM sqlite_schema ORDER BY name');
+    const before = await schema();
+    await write(phone, feedingId);
+    expect(await schema()).toEqual(before);
+  });
+
   test.each(['an I/O error', 'an error after which SQLite has rolled back'])(
     'loses nothing when any statement meets %s',
     async (fault) => {
