@@ -1,11 +1,5 @@
 // Every read that a screen makes. Each gives undefined until its first answer, and runs again after any write.
-import {
-  keepPreviousData,
-  skipToken,
-  useInfiniteQuery,
-  useQuery,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 
 import { useGarden } from '@/contexts/garden';
 import type { Sql } from '@/lib/db/database';
@@ -87,16 +81,13 @@ export function useGroupHistory(id: string): { feedings: Feeding[]; loadMore: ()
   };
 }
 
-/** Stays undefined for a photo that cannot be found, whose place the type icon then keeps. */
-export function usePhotoAddress(name: string | null): string | undefined {
+/** Null for a photo that cannot be found, whose place the type icon then keeps. */
+export function usePhotoAddress(name: string): string | null | undefined {
   const { photos, logError } = useGarden();
-  const locate = (file: string): Promise<string | null> =>
-    photos.locate(file).catch((error: unknown) => {
+  const queryFn = (): Promise<string | null> =>
+    photos.locate(name).catch((error: unknown) => {
       logError(error);
       return null;
     });
-  return (
-    useQuery({ queryKey: ['photo', name], queryFn: name === null ? skipToken : () => locate(name) }).data ??
-    undefined
-  );
+  return useQuery({ queryKey: ['photo', name], queryFn }).data;
 }

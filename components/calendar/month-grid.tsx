@@ -34,7 +34,7 @@ export function MonthGrid({ onOpenDay }: Props): ReactElement {
         <Text role="heading" aria-live="polite" variant="heading" testID="month" style={styles.month}>
           {showDate(month, 'month')}
         </Text>
-        <Row gap="none">
+        <Row gap="none" style={styles.controls}>
           <IconButton
             icon="chevron-left"
             label={t('calendar.previousMonth')}
@@ -92,9 +92,11 @@ export function MonthGrid({ onOpenDay }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { justifyContent: 'space-between', marginRight: -SPACE.snug },
+  head: { marginRight: -SPACE.snug },
   // As wide as the longest month, so that the arrows stay under the thumb from one month to the next.
-  month: { minWidth: 162 },
+  month: { minWidth: 162, flexGrow: 1000 },
+  // The month takes the spare room beside them, so these spread out only on a line of their own.
+  controls: { flexGrow: 1, justifyContent: 'space-between' },
   // Wider than the page's gutter, which gives each day a full touch target on a 360-point phone.
   grid: { gap: 0, padding: 0, marginHorizontal: -SPACE.snug },
   week: { flexDirection: 'row' },

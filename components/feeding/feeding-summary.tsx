@@ -6,6 +6,7 @@ import type { FedGroup, Feeding } from '@/lib/model';
 
 import { Column } from '../ui/layout';
 import { Text } from '../ui/text';
+import { FedGroups } from './fed-groups';
 
 interface Props {
   feeding: Feeding;
@@ -23,11 +24,7 @@ export function FeedingSummary({ feeding, when, groups = [] }: Props): ReactElem
         {when}
       </Text>
       <Text variant="strong">{joinFacts(fertilizer, formatDose(t, feeding.amount, feeding.unit))}</Text>
-      {groups.length > 0 && (
-        <Text variant="detail">
-          {groups.map(({ groupId, groupName }) => formatPastName(t, groupId, groupName)).join(', ')}
-        </Text>
-      )}
+      {groups.length > 0 && <FedGroups groups={groups} />}
       {feeding.note !== '' && (
         <Text variant="detail" tone="inkMuted">
           {feeding.note}

@@ -20,8 +20,9 @@ interface Props extends Pick<FeedingDraft, 'groupIds' | 'deletedGroups'> {
 export function GroupPicker({ groups, groupIds, deletedGroups, problem, onAdd }: Props): ReactElement {
   const { t } = useWords();
   const all = groupIds === 'all';
+  const total = (all ? groups : groupIds).length + deletedGroups.filter(({ selected }) => selected).length;
   return (
-    <Field label={t('feeding.groups')} problem={problem}>
+    <Field label={t(total > 1 ? 'feeding.groupsChosen' : 'feeding.groups', { total })} problem={problem}>
       <NameChips
         role="checkbox"
         label={t('feeding.groups')}

@@ -25,7 +25,7 @@ interface Props<Item> {
   filterLabel: string;
   items: Item[];
   isSelected: (item: Item) => boolean;
-  /** The ids that stay in sight however many names there are. */
+  /** The ids to keep in sight. Of more than `MANY`, the rest wait behind "Show all". */
   pinnedIds: string[];
   onPress: (item: Item) => void;
   /** Chips that come before the names. */
@@ -41,7 +41,8 @@ export function NameChips<Item extends Named>(props: Props<Item>): ReactElement 
   const [tappedIds, setTappedIds] = useState<string[]>([]);
 
   const matches = searchByName(items, search);
-  const inSight = new Set([...pinnedIds, ...tappedIds]);
+  const pinned = matches.filter(({ id }) => pinnedIds.includes(id)).slice(0, MANY);
+  const inSight = new Set([...pinned.map(({ id }) => id), ...tappedIds]);
   const fewer = matches.filter(({ id }, index) => index < FIRST_FEW || inSight.has(id));
   const shown = expanded || matches.length <= MANY ? matches : fewer;
 

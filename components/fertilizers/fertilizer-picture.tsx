@@ -27,21 +27,26 @@ interface Props extends Pick<Fertilizer, 'type' | 'photoUri'> {
 /** The fertilizer's photo, or the icon of its type. */
 export function FertilizerPicture({ type, photoUri, height }: Props): ReactElement {
   const styles = useStyles();
-  const { t } = useWords();
-  const uri = usePhotoAddress(photoUri);
   return (
     <View style={[styles.frame, { height }]}>
       <Icon name={TYPE_ICONS[type]} tone="brand" size={48} />
-      {uri !== undefined && (
-        // Not cached on disk, where a copy would outlive a deleted photo.
-        <Image
-          source={{ uri }}
-          accessibilityLabel={t('photo.of')}
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {photoUri !== null && <Photo name={photoUri} />}
     </View>
+  );
+}
+
+function Photo({ name }: { name: string }): ReactElement | null {
+  const { t } = useWords();
+  const uri = usePhotoAddress(name);
+  if (!uri) return null;
+  // Not cached on disk, where a copy would outlive a deleted photo.
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel={t('photo.of')}
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

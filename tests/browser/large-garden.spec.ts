@@ -24,3 +24,23 @@ test('a long list draws only the rows near the screen, wherever it is scrolled t
     await expect(rows.last()).toContainText('मोगरा 95', { timeout: 500 });
   }).toPass();
 });
+
+test("a feeding of 120 groups keeps its buttons in reach, and an edit keeps the groups that it doesn't draw", async ({
+  grower,
+  page,
+}) => {
+  await grower.importBackup(buildGarden('nursery', TODAY, 1));
+  await grower.tap('log-feeding', 'all-groups');
+  await page.getByRole('radio').first().click();
+  await grower.tap('save', `day-${TODAY}`);
+  await expect(grower.find('delete-feeding')).toBeInViewport();
+
+  await grower.tap('edit-feeding');
+  await expect(page.getByText('Groups (120 chosen)')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(12);
+  await page.getByRole('checkbox', { checked: true }).first().click();
+  await grower.tap('save');
+  await expect(grower.find('toast')).toHaveText('Logged for 119 groups');
+  await page.getByRole('button', { name: 'Show all 119' }).click();
+  await expect(grower.find('delete-feeding')).not.toBeInViewport();
+});
