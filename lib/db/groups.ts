@@ -13,9 +13,14 @@ export function listGroups(sql: Sql): Promise<Group[]> {
 }
 
 export function listGroupSummaries(sql: Sql): Promise<GroupSummary[]> {
+  // History is asked only about deleted fertilizers, which have no schedule. Asked about all, it would read a
+  // different page of a large file for each group.
   return sql.all(
     `SELECT ${COLUMNS},
-       (SELECT max(date) FROM eventGroups WHERE groupId = groups.id) AS lastFedDate,
+       (SELECT max(date) FROM (
+          SELECT lastFedDate AS date FROM schedules WHERE groupId = groups.id
+          UNION ALL SELECT max(date) FROM eventGroups WHERE fertilizerId IS NULL AND groupId = groups.id
+        )) AS lastFedDate,
        (SELECT min(nextDueDate) FROM schedules WHERE groupId = groups.id AND enabled) AS nextDueDate
      FROM groups ORDER BY nameKey`,
   );

@@ -135,3 +135,18 @@ test('the preview in the sheet is the due date that saving gives', async () => {
   await phone.act(togglePair, ROSES, false);
   expect(await preview(['Roses'], newest)).toEqual({ earliest: '2026-03-19', varies: false, stopped: 1 });
 });
+
+test("a group's last fed date counts fertilizers that are deleted, switched off or have no cycle", async () => {
+  const lastFed = async () => (await rosesSummary()).lastFedDate;
+  expect(await lastFed()).toBeNull();
+  await phone.feed(['Roses'], '2026-03-01');
+  await phone.act(togglePair, ROSES, false);
+  expect(await lastFed()).toBe('2026-03-01');
+  await phone.addFertilizer('Compost', null);
+  await phone.feed(['Roses'], '2026-03-04', 'Compost');
+  expect(await lastFed()).toBe('2026-03-04');
+  await phone.act(deleteFertilizer, 'Compost');
+  expect(await lastFed()).toBe('2026-03-04');
+  await phone.feed(['Roses'], '2026-03-06');
+  expect(await lastFed()).toBe('2026-03-06');
+});
