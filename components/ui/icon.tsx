@@ -1,10 +1,12 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
+import type glyphs from '@/constants/glyphs.json';
 import type { Palette } from '@/constants/tokens';
 import { useLook } from '@/contexts/look';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** Only these icons are bundled. To use another, add its code point to that file. */
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
