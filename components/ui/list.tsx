@@ -4,6 +4,8 @@ import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 
+import { ListCell } from './list-cell';
+
 type Props<Item> = FlatListProps<Item> & {
   ref?: Ref<FlatList<Item>>;
   spacing?: keyof typeof SEPARATORS;
@@ -35,6 +37,7 @@ export function List<Item>({
       initialNumToRender={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={SEPARATORS[spacing]}
       ListHeaderComponentStyle={styles[spacing]}
       {...props}

@@ -44,3 +44,18 @@ test("a feeding of 120 groups keeps its buttons in reach, and an edit keeps the 
   await page.getByRole('button', { name: 'Show all 119' }).click();
   await expect(grower.find('delete-feeding')).not.toBeInViewport();
 });
+
+test('the due list stays virtualised after its rows have moved', async ({ grower, page }) => {
+  await grower.importBackup(buildGarden('nursery', TODAY, 11));
+  await page.reload();
+  const counts = [];
+  for (const fertilizer of [0, 1, 2]) {
+    await grower.tap('log-feeding', 'all-groups');
+    await page.getByRole('radio').nth(fertilizer).click();
+    await grower.tap('save', `day-${TODAY}`, 'delete-feeding', 'confirm', 'back');
+    // Time for a runaway list to show itself.
+    await page.waitForTimeout(1500);
+    counts.push(await grower.find('due-row').count());
+  }
+  expect(Math.max(...counts)).toBeLessThan(45);
+});
