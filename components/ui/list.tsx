@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
@@ -27,12 +27,12 @@ export function List<Item>({
   contentContainerStyle,
   ...props
 }: Props<Item>): ReactElement {
-  // A write changes the lists of covered screens too. They catch up after the visible one is drawn.
-  const deferredData = useDeferredValue(data);
-  const focused = useIsFocused();
+  // A write changes the lists of covered screens too. They keep their rows until they are shown again.
+  const [rows, setRows] = useState(data);
+  if (useIsFocused() && rows !== data) setRows(data);
   return (
     <FlatList
-      data={focused ? data : deferredData}
+      data={rows}
       tabIndex={0}
       initialNumToRender={6}
       windowSize={5}
