@@ -23,6 +23,12 @@ test('every Hindi string is in Hindi, with Western digits', () => {
   expect(JSON.stringify(hi)).not.toMatch(/[०-९]/);
 });
 
+test('no Hindi full stop follows a number or a date, where it would read as the digit 1', () => {
+  // The two sides of an import are counts in words, which end in a letter.
+  const afterNumber = /(\d|{{(?!current|incoming)\w+}})।/;
+  expect(flatten(hi).filter(([, text]) => afterNumber.test(text))).toEqual([]);
+});
+
 test('dates show month names and Western digits', () => {
   expect(formatDate('2026-03-04', 'en')).toBe('4 March 2026');
   expect(formatDate('2026-03-04', 'hi')).toBe('4 मार्च 2026');
