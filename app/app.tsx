@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/error-boundary';
-import { LookProvider } from '@/components/look-provider';
+import { AppearanceProvider } from '@/components/appearance-provider';
 import { GardenContext } from '@/contexts/garden';
 import { SettingsContext } from '@/contexts/settings';
 import { useStoredSettings } from '@/hooks/queries';
@@ -34,9 +34,9 @@ async function start(openServices: Props['openServices']): Promise<Runtime | Fai
 /** Before the settings can be read, the phone's own theme and language have to do. */
 function earlyFailure(failure: Failure, retry: () => void): ReactNode {
   return (
-    <LookProvider theme="system" language={deviceLanguage()}>
+    <AppearanceProvider theme="system" language={deviceLanguage()}>
       <FailureScreen failure={failure} onRetry={retry} />
-    </LookProvider>
+    </AppearanceProvider>
   );
 }
 
@@ -68,11 +68,11 @@ function WithSettings(): ReactElement | null {
   if (!settings) return null;
   return (
     <SettingsContext value={settings}>
-      <LookProvider theme={settings.theme} language={settings.language}>
+      <AppearanceProvider theme={settings.theme} language={settings.language}>
         <ErrorBoundary fallback={(retry) => <FailureScreen failure="crash" onRetry={retry} />}>
           <Shell />
         </ErrorBoundary>
-      </LookProvider>
+      </AppearanceProvider>
     </SettingsContext>
   );
 }

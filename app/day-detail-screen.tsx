@@ -10,11 +10,11 @@ import { useFeedingsOn } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
 import { useFeedingSheet } from '@/hooks/use-feeding-sheet';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>): ReactElement {
   const { date } = route.params;
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const sheet = useFeedingSheet();
   const feedings = useFeedingsOn(date);
   const future = date > useToday();

@@ -6,7 +6,7 @@ import { FormScroll } from '@/components/ui/form-scroll';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { CannotOpen } from '@/lib/db/open';
 
 export type Failure = CannotOpen['reason'] | 'cannotOpen' | 'crash';
@@ -18,7 +18,7 @@ interface Props {
 
 /** Explains and retries. It never offers a reset: the records are worth more than a quick way out. */
 export function FailureScreen({ failure, onRetry }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   useEffect(() => hideSplash(), []);
   return (
     <Screen title={t('app.name')}>

@@ -12,7 +12,7 @@ import { changeDraft } from '@/hooks/stores/feeding-draft';
 import { clearGalleryFilter } from '@/hooks/stores/gallery-filter';
 import { useDeletion } from '@/hooks/use-deletion';
 import { useEditor } from '@/hooks/use-editor';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { saveFertilizer } from '@/lib/actions/fertilizers';
 import { withFertilizer } from '@/lib/feeding-draft';
 import { toFertilizerForm } from '@/lib/forms';
@@ -30,7 +30,7 @@ const BLANK: Omit<Fertilizer, 'id'> = {
 
 export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'>): ReactElement {
   const { fertilizer, recovered, fromSheet } = route.params;
-  const { t, showProblem } = useWords();
+  const { t, showProblem } = useLocale();
   const { newId } = useGarden();
   const editor = useEditor({
     stored: () => toFertilizerForm(fertilizer ?? { ...BLANK, id: newId() }),

@@ -12,12 +12,12 @@ import { useGroupDetail, useGroupHistory } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useDeletion } from '@/hooks/use-deletion';
 import { useFeedingSheet } from '@/hooks/use-feeding-sheet';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { joinFacts } from '@/lib/format';
 
 export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetail'>): ReactElement {
   const { id } = route.params;
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const sheet = useFeedingSheet();
   const detail = useGroupDetail(id);
   const { feedings, loadMore } = useGroupHistory(id);

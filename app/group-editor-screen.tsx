@@ -8,7 +8,7 @@ import { useGarden } from '@/contexts/garden';
 import type { ScreenProps } from '@/hooks/routes';
 import { changeDraft } from '@/hooks/stores/feeding-draft';
 import { useEditor } from '@/hooks/use-editor';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { saveGroup } from '@/lib/actions/groups';
 import { toGroupForm } from '@/lib/forms';
 
@@ -16,7 +16,7 @@ const COLOR_NAMES = Object.keys(GROUP_COLORS) as (keyof typeof GROUP_COLORS)[];
 
 export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactElement {
   const { group, fromSheet } = route.params;
-  const { t, showProblem } = useWords();
+  const { t, showProblem } = useLocale();
   const { newId } = useGarden();
   const editor = useEditor({
     stored: () =>

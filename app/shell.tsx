@@ -9,20 +9,20 @@ import { ConfirmHost } from '@/components/ui/confirm';
 import { Layer } from '@/components/ui/layer';
 import { ToastHost } from '@/components/ui/toast';
 import { useGarden } from '@/contexts/garden';
-import { useLook } from '@/contexts/look';
+import { useTheme } from '@/contexts/theme';
 import { useStack } from '@/hooks/routes';
 import { useOverlayStore } from '@/hooks/stores/overlays';
-import { useKeepingTime } from '@/hooks/use-keeping-time';
+import { useClockSync } from '@/hooks/use-clock-sync';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
-import { useWords } from '@/hooks/use-words';
-import { settlePhotos } from '@/lib/actions/photos';
+import { useLocale } from '@/hooks/use-locale';
+import { recoverFromLastRun } from '@/lib/actions/photos';
 
 import { Navigation } from './navigation';
 
 /** The screens, with the sheets, dialogs and toast that lie over them. */
 export function Shell(): ReactElement {
-  const { t } = useWords();
-  const { scheme, palette } = useLook();
+  const { t } = useLocale();
+  const { scheme, palette } = useTheme();
   const covered = useOverlayStore(({ open }) => open.length > 0);
   const [ready, setReady] = useState(false);
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -42,20 +42,20 @@ export function Shell(): ReactElement {
         <ConfirmHost />
       </Portal.Host>
       <ToastHost />
-      {ready && <Duties />}
+      {ready && <StartupTasks />}
     </NavigationContainer>
   );
 }
 
 /** The work that starts once the database and the navigator are both ready. */
-function Duties(): null {
+function StartupTasks(): null {
   const garden = useGarden();
   const stack = useStack();
-  useKeepingTime();
+  useClockSync();
   useNotificationTaps();
   useEffect(() => {
     hideSplash();
-    settlePhotos(garden)
+    recoverFromLastRun(garden)
       .then((editor) => editor && stack.navigate('fertilizerEditor', editor))
       .catch(garden.logError);
   }, [garden, stack]);

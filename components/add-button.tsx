@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 import { Button } from './ui/button';
 
@@ -11,7 +11,7 @@ interface Props {
 
 /** The button in a tab's title bar. */
 export function AddButton({ record, onPress }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <Button
       variant="outlined"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { UNITS, type Unit } from '@/lib/model';
 
 import { ChoiceField } from './ui/choice-field';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function DoseFields({ label, amount, unit, problem, onAmount, onUnit }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <>
       <TextField

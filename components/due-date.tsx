@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useToday } from '@/hooks/stores/now';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { dueStatus } from '@/lib/due';
 import type { LocalDate } from '@/lib/model';
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** A due date, tagged once it has come. */
 export function DueDate({ date, wording }: Props): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const status = dueStatus(date, useToday());
   return (
     <Row wrap gap="hair">

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useStack } from '@/hooks/routes';
 import type { Editor } from '@/hooks/use-editor';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 import { ActionBar } from './ui/action-bar';
 import { Button } from './ui/button';
@@ -21,7 +21,7 @@ interface Props {
 
 /** What the group and fertilizer editors share. Save stays above the keyboard. */
 export function EditorScreen({ children, title, editor, focusName, actions }: Props): ReactElement {
-  const { t, showProblem } = useWords();
+  const { t, showProblem } = useLocale();
   const stack = useStack();
   const { form, problems, set } = editor;
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
 import type { TabRoutes } from '@/hooks/routes';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 import { Icon, type IconName } from './ui/icon';
 import { Text } from './ui/text';
@@ -20,7 +20,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {

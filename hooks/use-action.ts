@@ -6,7 +6,7 @@ import { useGarden } from '@/contexts/garden';
 import type { Garden } from '@/lib/garden';
 
 import { showToast } from './stores/toast';
-import { useWords } from './use-words';
+import { useLocale } from './use-locale';
 
 interface Options<Value> {
   onDone?: (value: Value) => void;
@@ -27,7 +27,7 @@ export function useAction<Args extends unknown[], Value>(
   { onDone, failure = 'common.saveFailed', oneAtATime = false }: Options<Value> = {},
 ): Action<Args> {
   const garden = useGarden();
-  const { t } = useWords();
+  const { t } = useLocale();
   // A ref, because two taps can land before the next render.
   const underWay = useRef(false);
   const { mutate, reset, isPending } = useMutation({

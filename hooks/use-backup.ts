@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useLook } from '@/contexts/look';
+import { useTheme } from '@/contexts/theme';
 import { exportBackup, importBackup, pickBackup } from '@/lib/actions/backup';
 import { describeRefusal, describeTotals, totalsOf } from '@/lib/backup/describe';
 import type { Backup, BackupRefusal } from '@/lib/backup/format';
 import type { OnProgress } from '@/lib/backup/progress';
-import { readTotals } from '@/lib/db/records';
+import { readTotals } from '@/lib/db/whole-tables';
 import type { Garden } from '@/lib/garden';
 import { TRANSLATIONS } from '@/lib/i18n';
 
@@ -14,7 +14,7 @@ import { dropDraft } from './stores/feeding-draft';
 import { clearGalleryFilter } from './stores/gallery-filter';
 import { showToast } from './stores/toast';
 import { useAction } from './use-action';
-import { useWords } from './use-words';
+import { useLocale } from './use-locale';
 
 interface Progress {
   step: 'exporting' | 'checking' | 'importing';
@@ -30,8 +30,8 @@ interface BackupControls {
 }
 
 export function useBackup(): BackupControls {
-  const { t } = useWords();
-  const { language } = useLook();
+  const { t } = useLocale();
+  const { language } = useTheme();
   const [progress, setProgress] = useState<Progress | null>(null);
   const [refusal, setRefusal] = useState<BackupRefusal | null>(null);
 

@@ -1,11 +1,11 @@
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
-import { readDeletionImpact, type NamedTable } from '@/lib/db/named';
+import { readDeletionImpact, type NamedTable } from '@/lib/db/groups-and-fertilizers';
 import type { Garden } from '@/lib/garden';
 
 import { ask } from './stores/confirm';
 import { useAction } from './use-action';
-import { useWords } from './use-words';
+import { useLocale } from './use-locale';
 
 const DELETE = { groups: deleteGroup, fertilizers: deleteFertilizer };
 
@@ -16,7 +16,7 @@ interface Named {
 
 /** Deletes a group or a fertilizer, after saying how many feedings and reminders that touches. */
 export function useDeletion(table: NamedTable, onDeleted: () => void): (record: Named) => void {
-  const { t } = useWords();
+  const { t } = useLocale();
 
   async function confirmAndDelete(garden: Garden, { id, name }: Named): Promise<boolean> {
     const impact = await garden.read((sql) => readDeletionImpact(sql, table, id));

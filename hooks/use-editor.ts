@@ -9,7 +9,7 @@ import { askToDiscard } from './ask-to-discard';
 import { useStack } from './routes';
 import { resumeDraft } from './stores/feeding-draft';
 import { useAction } from './use-action';
-import { useWords } from './use-words';
+import { useLocale } from './use-locale';
 
 interface Options<Form, Saved> {
   /** The record as it is stored, or a blank one. */
@@ -37,7 +37,7 @@ export interface Editor<Form> {
 export function useEditor<Form extends object, Saved>(options: Options<Form, Saved>): Editor<Form> {
   const { stored, unsaved, save, onSaved, fromSheet } = options;
   const stack = useStack();
-  const { t } = useWords();
+  const { t } = useLocale();
   const [original] = useState(stored);
   const [form, setForm] = useState(unsaved ?? original);
   const [problems, setProblems] = useState<Problems<Form>>({});

@@ -11,7 +11,7 @@ import type { FeedingWithGroups } from '@/lib/model';
 import { askToDiscard } from './ask-to-discard';
 import { resumeDraft, startDraft, useDraftStore } from './stores/feeding-draft';
 import { useAction } from './use-action';
-import { useWords } from './use-words';
+import { useLocale } from './use-locale';
 
 interface FeedingSheet {
   log: (prefill: FeedingPrefill) => void;
@@ -24,7 +24,7 @@ async function prepareDraft(garden: Garden, prefill: FeedingPrefill): Promise<Fe
 
 /** The ways to open the Log Feeding sheet. */
 export function useFeedingSheet(): FeedingSheet {
-  const { t } = useWords();
+  const { t } = useLocale();
 
   async function open(draft: FeedingDraft): Promise<void> {
     const { parked, typedIn } = useDraftStore.getState();

@@ -6,7 +6,7 @@ import { useNow } from './stores/now';
 import { useReminderStore } from './stores/reminders';
 import { showToast } from './stores/toast';
 import { useAction } from './use-action';
-import { useWords } from './use-words';
+import { useLocale } from './use-locale';
 
 /** Null until the first rebuild has finished. */
 export function useReminderStatus(): ReminderStatus | null {
@@ -17,7 +17,7 @@ export function useReminderStatus(): ReminderStatus | null {
 }
 
 export function useTurnRemindersOn(): () => void {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { run } = useAction(turnRemindersOn, {
     oneAtATime: true,
     onDone(on) {

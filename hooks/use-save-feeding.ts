@@ -3,14 +3,14 @@ import { useState } from 'react';
 
 import { saveFeeding } from '@/lib/actions/feedings';
 import type { FeedingDraft } from '@/lib/feeding-draft';
-import type { Problem } from '@/lib/fields';
+import type { Problem } from '@/lib/field-rules';
 import type { Problems } from '@/lib/forms';
 import type { Garden } from '@/lib/garden';
 
 import { dropDraft } from './stores/feeding-draft';
 import { showToast } from './stores/toast';
 import { useAction } from './use-action';
-import { useWords } from './use-words';
+import { useLocale } from './use-locale';
 
 interface Refused {
   draft: FeedingDraft;
@@ -27,7 +27,7 @@ interface SavingFeeding {
 }
 
 export function useSaveFeeding(): SavingFeeding {
-  const { t } = useWords();
+  const { t } = useLocale();
   const [refused, setRefused] = useState<Refused | null>(null);
 
   async function saveAndClose(garden: Garden, draft: FeedingDraft): Promise<void> {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import * as fields from './fields';
+import * as fields from './field-rules';
 import type { Fertilizer, Group } from './model';
 import { formatNumber, parseTypedNumber } from './numbers';
 import { accept, refuse, type Result } from './result';

@@ -1,4 +1,4 @@
-import { MemoryReminders } from '@/lib/reminders/memory';
+import { MemoryReminders } from '@/lib/reminders/in-memory';
 import type { NotificationText, Permission, Reminder, Reminders } from '@/lib/reminders/reminders';
 
 import { logError } from './log';

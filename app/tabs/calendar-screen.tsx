@@ -19,7 +19,7 @@ import { useStack } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
 import { useReminderStore } from '@/hooks/stores/reminders';
 import { useFeedingSheet } from '@/hooks/use-feeding-sheet';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { dueRounds, type Round } from '@/lib/due';
 import type { DuePair } from '@/lib/model';
 
@@ -31,7 +31,7 @@ interface Props {
 }
 
 export function CalendarScreen({ onBack }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const stack = useStack();
   const { log } = useFeedingSheet();
   const today = useToday();

@@ -11,7 +11,7 @@ import { SPACE } from '@/constants/tokens';
 import { useFertilizers } from '@/hooks/queries';
 import { useStack } from '@/hooks/routes';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { Fertilizer } from '@/lib/model';
 import { searchByName } from '@/lib/names';
 
@@ -19,7 +19,7 @@ import { searchByName } from '@/lib/names';
 const ONE_COLUMN_FONT_SCALE = 1.4;
 
 export function FertilizersScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const stack = useStack();
   const fertilizers = useFertilizers();
   const { search, type } = useGalleryFilter();

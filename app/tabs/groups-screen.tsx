@@ -8,10 +8,10 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { useGroupSummaries } from '@/hooks/queries';
 import { useStack } from '@/hooks/routes';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 export function GroupsScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const stack = useStack();
   const groups = useGroupSummaries();
   const open = (id: string): void => stack.navigate('groupDetail', { id });

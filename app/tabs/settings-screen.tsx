@@ -7,10 +7,10 @@ import { DataSection } from '@/components/settings/data-section';
 import { ReminderSection } from '@/components/settings/reminder-section';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/tokens';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <Screen title={t('tabs.settings')}>
       <ScrollView contentContainerStyle={styles.sections}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { dateParts } from '@/lib/dates';
 import type { LocalDate } from '@/lib/model';
 
@@ -19,7 +19,7 @@ interface Props {
 
 export function DayCell({ date, isToday, feedings, onOpen }: Props): ReactElement {
   const styles = useStyles();
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const spoken = [
     showDate(date),
     isToday && t('calendar.today'),

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useReminderStore } from '@/hooks/stores/reminders';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { FeedingPrefill } from '@/lib/feeding-draft';
 import type { DuePair } from '@/lib/model';
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function DueRow({ pair, onLog }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const name = t('common.pair', { group: pair.groupName, fertilizer: pair.fertilizerName });
   return (
     <Card variant="row" style={styles.card}>

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { useFertilizers, useGroups } from '@/hooks/queries';
 import { useStack } from '@/hooks/routes';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 
 /** The Calendar's empty state, with a button for the next step. */
 export function FirstSteps(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const stack = useStack();
   const groups = useGroups();
   const fertilizers = useFertilizers();

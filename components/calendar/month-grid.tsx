@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROW_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useFeedingCounts } from '@/hooks/queries';
 import { useToday } from '@/hooks/stores/now';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { firstOfMonth, monthWeeks } from '@/lib/dates';
 import type { LocalDate } from '@/lib/model';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function MonthGrid({ onOpenDay }: Props): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const today = useToday();
   // Null follows today, so that the grid turns over at the end of the month.
   const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { Round } from '@/lib/due';
 import type { FeedingPrefill } from '@/lib/feeding-draft';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function RoundRow({ round: { fertilizerId, fertilizerName, groupIds }, onLog }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const total = groupIds.length;
   return (
     <Row wrap style={styles.row}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { formatPastName } from '@/lib/format';
 import type { FedGroup } from '@/lib/model';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function FedGroups({ groups }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const [unfolded, setUnfolded] = useState(false);
   const folded = groups.length > MANY && !unfolded;
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ask } from '@/hooks/stores/confirm';
 import { useAction } from '@/hooks/use-action';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { deleteFeeding } from '@/lib/actions/feedings';
 import type { FeedingWithGroups } from '@/lib/model';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function FeedingCard({ feeding, onEdit }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const remove = useAction(deleteFeeding);
   const which = { fertilizer: feeding.fertilizerName, time: feeding.time };
 

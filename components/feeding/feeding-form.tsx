@@ -5,7 +5,7 @@ import { useStack } from '@/hooks/routes';
 import { changeDraft, parkDraft, typeIntoDraft, useDraftStore } from '@/hooks/stores/feeding-draft';
 import { useToday } from '@/hooks/stores/now';
 import { useSaveFeeding } from '@/hooks/use-save-feeding';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { lastAllowedDate, selectedGroups, type FeedingDraft } from '@/lib/feeding-draft';
 import type { Fertilizer, Group } from '@/lib/model';
 
@@ -30,7 +30,7 @@ function set(changes: Partial<FeedingDraft>): void {
 }
 
 export function FeedingForm({ fertilizers, groups }: Props): ReactElement | null {
-  const { t, showDate, showProblem } = useWords();
+  const { t, showDate, showProblem } = useLocale();
   const stack = useStack();
   const today = useToday();
   const draft = useDraftStore((state) => state.draft);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { askToDiscard } from '@/hooks/ask-to-discard';
 import { useFertilizers, useGroups } from '@/hooks/queries';
 import { dropDraft, useDraftStore } from '@/hooks/stores/feeding-draft';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 import { Sheet } from '../ui/sheet';
 import { FeedingForm } from './feeding-form';
@@ -15,7 +15,7 @@ export function FeedingSheet(): ReactElement | null {
 }
 
 function OpenSheet(): ReactElement | null {
-  const { t } = useWords();
+  const { t } = useLocale();
   const editing = useDraftStore(({ draft }) => Boolean(draft?.savedDate));
   const fertilizers = useFertilizers();
   const groups = useGroups();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { formatDose, formatPastName, joinFacts } from '@/lib/format';
 import type { FedGroup, Feeding } from '@/lib/model';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function FeedingSummary({ feeding, when, groups = [] }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const fertilizer = formatPastName(t, feeding.fertilizerId, feeding.fertilizerName);
   return (
     <Column gap="none">

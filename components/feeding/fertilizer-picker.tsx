@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { changeDraft } from '@/hooks/stores/feeding-draft';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { withFertilizer, type FeedingDraft } from '@/lib/feeding-draft';
 import { formatPastName } from '@/lib/format';
 import type { Fertilizer } from '@/lib/model';
@@ -24,7 +24,7 @@ export function FertilizerPicker({
   problem,
   onAdd,
 }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <Field label={t('feeding.fertilizer')} problem={problem}>
       <NameChips

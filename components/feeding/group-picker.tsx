@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { changeDraft } from '@/hooks/stores/feeding-draft';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { withDeletedGroupToggled, withGroupToggled, type FeedingDraft } from '@/lib/feeding-draft';
 import { formatPastName } from '@/lib/format';
 import type { Group } from '@/lib/model';
@@ -18,7 +18,7 @@ interface Props extends Pick<FeedingDraft, 'groupIds' | 'deletedGroups'> {
 }
 
 export function GroupPicker({ groups, groupIds, deletedGroups, problem, onAdd }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const all = groupIds === 'all';
   const total = (all ? groups : groupIds).length + deletedGroups.filter(({ selected }) => selected).length;
   return (

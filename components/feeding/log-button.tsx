@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { resumeDraft, useDraftStore } from '@/hooks/stores/feeding-draft';
 import { useFeedingSheet } from '@/hooks/use-feeding-sheet';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 import { Button } from '../ui/button';
 
 /** The floating button. It brings back a draft that was set aside. */
 export function LogButton(): ReactElement | null {
-  const { t } = useWords();
+  const { t } = useLocale();
   const sheet = useFeedingSheet();
   const parked = useDraftStore((state) => state.parked);
   if (!useIsFocused()) return null;

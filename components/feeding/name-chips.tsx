@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { searchByName } from '@/lib/names';
 
 import { Button } from '../ui/button';
@@ -34,7 +34,7 @@ interface Props<Item> {
 
 export function NameChips<Item extends Named>(props: Props<Item>): ReactElement {
   const { role, label, filterLabel, items, isSelected, pinnedIds, onPress, children } = props;
-  const { t } = useWords();
+  const { t } = useLocale();
   const [search, setSearch] = useState('');
   const [expanded, setExpanded] = useState(false);
   // A chip that was tapped off stays where it is, so that a slip can be undone.

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useOtherFeedings } from '@/hooks/queries';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { previewDue } from '@/lib/due';
 import type { Fertilizer, LocalDate } from '@/lib/model';
 
@@ -21,7 +21,7 @@ export function NextDueNote({
   groupIds,
   date,
 }: Props): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const others = useOtherFeedings(id, feedingId);
 
   function describe(): string {

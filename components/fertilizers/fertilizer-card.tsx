@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { formatDosage } from '@/lib/format';
 import type { Fertilizer } from '@/lib/model';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function FertilizerCard({ fertilizer, onOpen }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <Card onPress={() => onOpen(fertilizer)} style={styles.card} testID="fertilizer-card">
       <FertilizerPicture type={fertilizer.type} photoUri={fertilizer.photoUri} height={88} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/tokens';
 import { usePhotoAddress } from '@/hooks/queries';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { Fertilizer, FertilizerType } from '@/lib/model';
 
 import { Icon, type IconName } from '../ui/icon';
@@ -36,7 +36,7 @@ export function FertilizerPicture({ type, photoUri, height }: Props): ReactEleme
 }
 
 function Photo({ name }: { name: string }): ReactElement | null {
-  const { t } = useWords();
+  const { t } = useLocale();
   const uri = usePhotoAddress(name);
   if (!uri) return null;
   // Not cached on disk, where a copy would outlive a deleted photo.

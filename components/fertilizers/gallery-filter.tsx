@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { FERTILIZER_TYPES } from '@/lib/model';
 
 import { Chip } from '../ui/chip';
@@ -11,7 +11,7 @@ import { Column, Row } from '../ui/layout';
 import { SearchBox } from '../ui/search-box';
 
 export function GalleryFilter(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { search, type } = useGalleryFilter();
   return (
     <Column style={styles.filter}>

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useGarden } from '@/contexts/garden';
 import { useAction } from '@/hooks/use-action';
-import { useWords } from '@/hooks/use-words';
-import { sweepPhotos } from '@/lib/actions/photos';
+import { useLocale } from '@/hooks/use-locale';
+import { deleteUnusedPhotos } from '@/lib/actions/photos';
 import type { FertilizerForm } from '@/lib/forms';
 import type { PhotoSource } from '@/lib/services';
 
@@ -20,13 +20,16 @@ interface Props {
 }
 
 export function PhotoField({ form, savedPhoto, onChange }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const garden = useGarden();
   const [denied, setDenied] = useState(false);
   const [photosSeen] = useState(() => new Set([savedPhoto, form.photoUri]));
 
   // However the editor ends, saved, discarded or deleted, only the photo that is then in use stays.
-  useEffect(() => () => void sweepPhotos(garden, (name) => photosSeen.has(name)), [garden, photosSeen]);
+  useEffect(
+    () => () => void deleteUnusedPhotos(garden, (name) => photosSeen.has(name)),
+    [garden, photosSeen],
+  );
 
   const pick = useAction(({ photos }, source: PhotoSource) => photos.add(source, form), {
     oneAtATime: true,

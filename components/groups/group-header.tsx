@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { GroupSchedule } from '@/lib/db/schedules';
 import type { Group } from '@/lib/model';
 
@@ -18,7 +18,7 @@ interface Props {
 
 /** All of Group detail that comes above the history's rows. */
 export function GroupHeader({ group, schedules, hasHistory }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <Column gap="gutter">
       <Card>

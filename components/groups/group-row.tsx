@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { GroupSummary } from '@/lib/db/groups';
 import { joinFacts } from '@/lib/format';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function GroupRow({ group, onOpen }: Props): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const { plantCount, lastFedDate, nextDueDate } = group;
   return (
     <Card variant="row" onPress={() => onOpen(group.id)} testID="group-row">

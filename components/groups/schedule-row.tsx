@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAction } from '@/hooks/use-action';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { togglePair } from '@/lib/actions/reminders';
 import type { GroupSchedule } from '@/lib/db/schedules';
 import { formatCycle, joinFacts } from '@/lib/format';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ScheduleRow({ schedule }: Props): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const toggle = useAction(togglePair);
   const { fertilizerName, cycleDays, enabled, lastFedDate, nextDueDate, remindOn } = schedule;
   return (

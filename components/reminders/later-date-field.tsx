@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { LocalDate } from '@/lib/model';
 
 import { PickerField } from '../ui/picker-field';
@@ -18,7 +18,7 @@ interface Props {
 
 /** A date from `min` on. The bound is checked again here, because a browser lets any date be typed. */
 export function LaterDateField({ blank, onChange, ...field }: Props): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const [tooEarly, setTooEarly] = useState(false);
   return (
     <PickerField

@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/stores/now';
 import { useReminderStore } from '@/hooks/stores/reminders';
 import { showToast } from '@/hooks/stores/toast';
 import { useAction } from '@/hooks/use-action';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { remindLater, togglePair } from '@/lib/actions/reminders';
 import type { Garden } from '@/lib/garden';
 import type { DuePair, LocalDate } from '@/lib/model';
@@ -32,7 +32,7 @@ function closeWith(message: string): void {
 
 /** "Remind me later" and "Stop reminding", for the due row whose bell was tapped. */
 export function LaterSheet(): ReactElement | null {
-  const { t } = useWords();
+  const { t } = useLocale();
   const pair = useReminderStore((state) => state.postponing);
   if (!pair) return null;
   return (
@@ -43,7 +43,7 @@ export function LaterSheet(): ReactElement | null {
 }
 
 function Choices({ pair }: { pair: DuePair }): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const { remindersEnabled, pausedUntil } = useSettings();
   const today = useToday();
   const [otherDate, setOtherDate] = useState<LocalDate | null>(null);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSettings } from '@/contexts/settings';
 import { useAction } from '@/hooks/use-action';
 import { useTurnRemindersOn } from '@/hooks/use-reminder-controls';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { declineOffer } from '@/lib/actions/reminders';
 import { changeSettings } from '@/lib/actions/settings';
 import type { Offer } from '@/lib/db/settings';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function OfferCard({ offer }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { reminderTime } = useSettings();
   const turnOn = useTurnRemindersOn();
   const change = useAction(changeSettings);

@@ -10,7 +10,7 @@ import {
   useReminderStatus,
   useTurnRemindersOn,
 } from '@/hooks/use-reminder-controls';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { changeSettings } from '@/lib/actions/settings';
 import type { ReminderStatus } from '@/lib/reminders/status';
 
@@ -28,7 +28,7 @@ interface Line {
 }
 
 function useLine(status: ReminderStatus): Line {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   const garden = useGarden();
   const turnOn = useTurnRemindersOn();
   const allow = useAllowInSystemSettings();

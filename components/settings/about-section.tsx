@@ -1,14 +1,14 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { joinFacts } from '@/lib/format';
 
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 
 export function AboutSection(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const version = t('about.version', { version: Constants.expoConfig?.version });
   return (
     <Section title={t('about.heading')}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '@/contexts/settings';
 import { useAction } from '@/hooks/use-action';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { changeSettings } from '@/lib/actions/settings';
 import { LANGUAGES, THEMES } from '@/lib/model';
 
@@ -10,7 +10,7 @@ import { ChoiceField } from '../ui/choice-field';
 import { Section } from '../ui/section';
 
 export function AppearanceSection(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const settings = useSettings();
   const change = useAction(changeSettings).run;
   return (

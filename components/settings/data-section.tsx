@@ -5,7 +5,7 @@ import { dropDraft } from '@/hooks/stores/feeding-draft';
 import { showToast } from '@/hooks/stores/toast';
 import { useAction } from '@/hooks/use-action';
 import { useBackup } from '@/hooks/use-backup';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { deleteAllData } from '@/lib/actions/settings';
 
 import { Button } from '../ui/button';
@@ -15,7 +15,7 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 
 export function DataSection(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { startExport, startImport, progress, refusal } = useBackup();
   const erase = useAction(deleteAllData, {
     onDone() {

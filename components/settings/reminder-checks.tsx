@@ -5,7 +5,7 @@ import { useNow } from '@/hooks/stores/now';
 import { useReminderStore } from '@/hooks/stores/reminders';
 import { showToast } from '@/hooks/stores/toast';
 import { useAction } from '@/hooks/use-action';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { sendTestReminder } from '@/lib/actions/reminders';
 import { upcomingReminders } from '@/lib/reminders/status';
 
@@ -19,7 +19,7 @@ const HELP = ['helpBattery', 'helpForceStop', 'helpHibernation', 'helpPhoneOff']
 
 /** The ways to see that reminders work: what is pending, a test, and help. */
 export function ReminderChecks(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const report = useReminderStore((state) => state.report);
   const { now } = useNow();
   const upcoming = report ? upcomingReminders(report, now) : [];

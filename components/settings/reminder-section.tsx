@@ -5,7 +5,7 @@ import { useSettings } from '@/contexts/settings';
 import { useToday } from '@/hooks/stores/now';
 import { useAction } from '@/hooks/use-action';
 import { useTurnRemindersOn } from '@/hooks/use-reminder-controls';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { changeSettings } from '@/lib/actions/settings';
 import { addDays } from '@/lib/dates';
 import { isPaused } from '@/lib/reminders/status';
@@ -18,7 +18,7 @@ import { Toggle } from '../ui/toggle';
 import { ReminderChecks } from './reminder-checks';
 
 export function ReminderSection(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { remindersEnabled, reminderTime, followUps, pausedUntil } = useSettings();
   const today = useToday();
   const turnOn = useTurnRemindersOn();

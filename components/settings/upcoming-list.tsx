@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { PendingReminder } from '@/lib/reminders/reminders';
 
 import { Card } from '../ui/card';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function UpcomingList({ reminders }: Props): ReactElement {
-  const { t, showDate } = useWords();
+  const { t, showDate } = useLocale();
   if (reminders.length === 0) return <Text tone="inkMuted">{t('settings.noUpcoming')}</Text>;
   return (
     <Column>

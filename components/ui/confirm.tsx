@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { answerQuestion, useConfirmStore, type Question } from '@/hooks/stores/confirm';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { nameKey } from '@/lib/names';
 
 import { Button } from './button';
@@ -25,7 +25,7 @@ export function ConfirmHost(): ReactElement | null {
 }
 
 function QuestionBody({ title, message, yes, no, typed }: Question): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const [word, setWord] = useState('');
   const locked = typed !== undefined && !typed.words.map(nameKey).includes(nameKey(word));
   return (

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACE, STROKE, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -21,7 +21,7 @@ interface Props {
 /** A page that stays clear of the status bar and the keyboard. */
 export function Screen({ children, title, onBack, actions }: Props): ReactElement {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useLocale();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView

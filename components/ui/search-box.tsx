@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
-import { useLook } from '@/contexts/look';
+import { useTheme } from '@/contexts/theme';
 
 import { useInputStyles } from './input-styles';
 
@@ -14,7 +14,7 @@ interface Props {
 
 export function SearchBox({ label, ...input }: Props): ReactElement {
   const styles = useInputStyles();
-  const { palette, scheme } = useLook();
+  const { palette, scheme } = useTheme();
   return (
     <TextInput
       {...input}

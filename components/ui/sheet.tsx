@@ -4,8 +4,8 @@ import Animated from 'react-native-reanimated';
 
 import { MOTION_MS, RADIUS, SPACE, STROKE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useEntrance } from '@/hooks/use-entrance';
-import { useWords } from '@/hooks/use-words';
+import { useSlideIn } from '@/hooks/use-slide-in';
+import { useLocale } from '@/hooks/use-locale';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -28,8 +28,8 @@ export function Sheet(props: Props): ReactElement {
 
 function Panel({ children, title, onClose }: Props): ReactElement {
   const styles = useStyles();
-  const { t } = useWords();
-  const entrance = useEntrance(2 * SPACE.roomy, MOTION_MS.steady);
+  const { t } = useLocale();
+  const entrance = useSlideIn(2 * SPACE.roomy, MOTION_MS.steady);
   return (
     <Animated.View style={[styles.panel, entrance]}>
       <Row style={styles.head}>

@@ -3,8 +3,8 @@ import { Keyboard } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { useGarden } from '@/contexts/garden';
-import { useLook } from '@/contexts/look';
-import { useWords } from '@/hooks/use-words';
+import { useTheme } from '@/contexts/theme';
+import { useLocale } from '@/hooks/use-locale';
 
 import type { PickerProps } from './picker-props';
 import { Touchable } from './touchable';
@@ -20,8 +20,8 @@ interface Dialog {
 export function SystemPicker(props: PickerProps): ReactElement {
   const { mode, label, value, shown, onChange, min, max, testID, children } = props;
   const { clock } = useGarden();
-  const { scheme, palette } = useLook();
-  const { t } = useWords();
+  const { scheme, palette } = useTheme();
+  const { t } = useLocale();
   // Fixed on opening: Android restarts its dialog whenever it is handed another Date.
   const [dialog, setDialog] = useState<Dialog | null>(null);
 

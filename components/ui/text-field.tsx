@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useLook } from '@/contexts/look';
+import { useTheme } from '@/contexts/theme';
 
 import { Field, type FieldProps } from './field';
 import { useInputStyles } from './input-styles';
@@ -17,7 +17,7 @@ interface Props
 /** It has no `maxLength` on purpose: too long is a message, never a silent cut. */
 export function TextField({ label, hint, problem, style, ...input }: Props): ReactElement {
   const styles = useInputStyles();
-  const { scheme } = useLook();
+  const { scheme } = useTheme();
   const [typing, setTyping] = useState(false);
   return (
     <Field label={label} hint={hint} problem={problem} typing={typing} style={style}>

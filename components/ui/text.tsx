@@ -3,7 +3,7 @@ import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import { FONT, LINE_HEIGHT, TITLE_TEXT_SCALE, TYPE_SIZE, type Palette } from '@/constants/tokens';
-import { useLook } from '@/contexts/look';
+import { useTheme } from '@/contexts/theme';
 
 type Variant = keyof typeof variants;
 
@@ -24,7 +24,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const { palette, language } = useLook();
+  const { palette, language } = useTheme();
   // Letter-spacing breaks the head line that joins Devanagari letters.
   const capitals = language === 'en' && !verbatim && CAPITALISED.includes(variant);
   return (

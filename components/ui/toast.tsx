@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, RADIUS, SPACE, STROKE } from '@/constants/tokens';
 import { hideToast, useToastStore, type Toast } from '@/hooks/stores/toast';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useEntrance } from '@/hooks/use-entrance';
+import { useSlideIn } from '@/hooks/use-slide-in';
 
 import { Text } from './text';
 
@@ -21,7 +21,7 @@ export function ToastHost(): ReactElement | null {
 function Banner({ message, tone }: Toast): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const entrance = useEntrance(-SPACE.section, MOTION_MS.quick);
+  const entrance = useSlideIn(-SPACE.section, MOTION_MS.quick);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { deviceClock, type Moment } from '@/lib/clock';
 import type { LocalDate } from '@/lib/model';
 
-/** The clock as screens see it. `useKeepingTime` moves it on whenever that could change what they show. */
+/** The clock as screens see it. `useClockSync` moves it on whenever that could change what they show. */
 export const useNow = create<Moment>(deviceClock);
 
 export function useToday(): LocalDate {

@@ -6,7 +6,7 @@ import { serializeBackup } from '../backup/serialize';
 import { timestamp } from '../clock';
 import type { Garden } from '../garden';
 import { accept, refuse, type Result } from '../result';
-import { sweepPhotos } from './photos';
+import { deleteUnusedPhotos } from './photos';
 
 export async function exportBackup(
   garden: Garden,
@@ -41,5 +41,5 @@ export async function importBackup(garden: Garden, backup: Backup, onProgress: O
     permitsReminders: (await garden.reminders.getPermission()) === 'granted',
   };
   await garden.write((sql) => restoreBackup(sql, backup, phone, onProgress));
-  await sweepPhotos(garden);
+  await deleteUnusedPhotos(garden);
 }

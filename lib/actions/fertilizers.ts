@@ -1,5 +1,5 @@
 import { timestamp } from '../clock';
-import { deleteNamed, saveIfNameIsFree } from '../db/named';
+import { deleteNamed, saveIfNameIsFree } from '../db/groups-and-fertilizers';
 import { recomputeFertilizer } from '../db/schedules';
 import { checkForm, fertilizerForm, type FertilizerForm, type Problems } from '../forms';
 import type { Garden } from '../garden';

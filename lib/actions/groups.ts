@@ -1,5 +1,5 @@
 import { timestamp } from '../clock';
-import { deleteNamed, saveIfNameIsFree } from '../db/named';
+import { deleteNamed, saveIfNameIsFree } from '../db/groups-and-fertilizers';
 import { checkForm, groupForm, type GroupForm, type Problems } from '../forms';
 import type { Garden } from '../garden';
 import type { Group } from '../model';

@@ -7,7 +7,7 @@ import type { Fertilizer } from '../model';
  * Deletes the photo files that no saved fertilizer shows, of those that `mayGo`. It never rejects: a file
  * that cannot go now is logged, and goes at the next start.
  */
-export async function sweepPhotos(
+export async function deleteUnusedPhotos(
   garden: Garden,
   mayGo: (name: string) => boolean = () => true,
 ): Promise<void> {
@@ -26,9 +26,9 @@ export interface InterruptedEditor {
 }
 
 /** Clears up after the last run, and gives back an editor that Android killed behind the camera. */
-export async function settlePhotos(garden: Garden): Promise<InterruptedEditor | null> {
+export async function recoverFromLastRun(garden: Garden): Promise<InterruptedEditor | null> {
   const recovered = await garden.photos.recover?.();
-  await sweepPhotos(garden, (name) => name !== recovered?.photoUri);
+  await deleteUnusedPhotos(garden, (name) => name !== recovered?.photoUri);
   if (!recovered) return null;
   const fertilizer = await garden.read((sql) => findFertilizer(sql, recovered.id));
   return { fertilizer: fertilizer ?? undefined, recovered };

@@ -1,8 +1,8 @@
-import { eraseFreeSpace, replaceRecords } from '../db/records';
+import { eraseFreeSpace, replaceRecords } from '../db/whole-tables';
 import { writeSettings } from '../db/settings';
 import type { Garden } from '../garden';
 import { DEFAULT_SETTINGS, type Settings } from '../model';
-import { sweepPhotos } from './photos';
+import { deleteUnusedPhotos } from './photos';
 import { TEST_REMINDER_ID } from './reminders';
 
 export function changeSettings(garden: Garden, changes: Partial<Settings>): Promise<void> {
@@ -17,7 +17,7 @@ export async function deleteAllData(garden: Garden): Promise<void> {
   });
   const removeTraces = [
     () => garden.read(eraseFreeSpace),
-    () => sweepPhotos(garden),
+    () => deleteUnusedPhotos(garden),
     async () => garden.backupFiles.clearExports(),
     () => garden.reminders.dismiss(TEST_REMINDER_ID),
   ];

@@ -1,4 +1,4 @@
-import type { Totals } from '../db/records';
+import type { Totals } from '../db/whole-tables';
 import { formatDate } from '../format';
 import type { Translate } from '../i18n';
 import type { Language } from '../model';

@@ -1,7 +1,7 @@
 // Backup format version 1, as docs/backup-format.md describes it.
 import * as v from 'valibot';
 
-import * as fields from '../fields';
+import * as fields from '../field-rules';
 import { DEFAULT_SETTINGS, LANGUAGES, LIMITS, THEMES } from '../model';
 
 export const BACKUP_VERSION = 1;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { problemOf } from '../fields';
+import { problemOf } from '../field-rules';
 import { accept, refuse, type Result } from '../result';
 import type { PickedFile } from '../services';
 import {
@@ -15,7 +15,7 @@ import {
   type BadRow,
   type ListName,
 } from './format';
-import { findBrokenLink } from './links';
+import { findBrokenReference } from './references';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
 
 type Unchecked = Record<ListName, unknown[]> & { settings: unknown };
@@ -35,8 +35,8 @@ export async function parseBackup(
   if (!lists.ok) return lists;
   const settings = checkRow(settingsSchema, outline.value.settings, 'settings', 0);
   if (!settings.ok) return settings;
-  const brokenLink = findBrokenLink(lists.value);
-  return brokenLink ? refuse(brokenLink) : accept({ ...lists.value, settings: settings.value });
+  const broken = findBrokenReference(lists.value);
+  return broken ? refuse(broken) : accept({ ...lists.value, settings: settings.value });
 }
 
 function parseJson(bytes: Uint8Array): Result<unknown, BackupRefusal> {

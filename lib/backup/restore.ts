@@ -1,8 +1,8 @@
 import type { Sql } from '../db/database';
 import { eventGroupRow } from '../db/feedings';
-import { withNameKey } from '../db/named';
-import { replaceRecords } from '../db/records';
-import { insertRows, overwriting, type Row } from '../db/rows';
+import { withNameKey } from '../db/groups-and-fertilizers';
+import { replaceRecords } from '../db/whole-tables';
+import { insertRows, overwriting, type Row } from '../db/bulk-statements';
 import { recomputePairs } from '../db/schedules';
 import { writeSettings } from '../db/settings';
 import type { Feeding, Pair } from '../model';

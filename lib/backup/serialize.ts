@@ -1,6 +1,6 @@
 import type { Sql } from '../db/database';
-import { countRows, readInBatches } from '../db/records';
-import type { Row } from '../db/rows';
+import { countRows, readInBatches } from '../db/whole-tables';
+import type { Row } from '../db/bulk-statements';
 import { readSettings } from '../db/settings';
 import { BACKUP_VERSION, LIST_NAMES, ROW_SCHEMAS } from './format';
 import { BATCH_SIZE, trackProgress, type OnProgress } from './progress';

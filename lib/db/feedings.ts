@@ -1,6 +1,6 @@
 import type { FedGroup, Feeding, FeedingWithGroups, Pair } from '../model';
 import type { Sql } from './database';
-import { insertRows, saveRecord, type Row } from './rows';
+import { insertRows, saveRecord, type Row } from './bulk-statements';
 import { recomputePairs } from './schedules';
 
 function readPairsFed(sql: Sql, eventId: string): Promise<Pair[]> {

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS, type Language } from '../model';
 import { createDatabase, onlyRow, type Connection, type Database } from './database';
 import { MIGRATIONS } from './migrations';
-import { insertRows } from './rows';
+import { insertRows } from './bulk-statements';
 
 const CONNECTION_SETTINGS = `
   -- Only a new file takes this. An import costs a call to storage for each page, so larger pages speed it up.

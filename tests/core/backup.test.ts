@@ -8,7 +8,7 @@ import { remindLater, sendTestReminder, togglePair, turnRemindersOn } from '@/li
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
 import { describeTotals, totalsOf } from '@/lib/backup/describe';
 import { addDays } from '@/lib/dates';
-import { readTotals } from '@/lib/db/records';
+import { readTotals } from '@/lib/db/whole-tables';
 import { TRANSLATIONS } from '@/lib/i18n';
 import { DEFAULT_SETTINGS, UNITS } from '@/lib/model';
 import { formatNumber } from '@/lib/numbers';

@@ -4,7 +4,7 @@ import { deleteGroup } from '@/lib/actions/groups';
 import { addDays } from '@/lib/dates';
 import { listFertilizers } from '@/lib/db/fertilizers';
 import { countFeedingsByDay, NEWEST, readGroupHistory } from '@/lib/db/history';
-import { readDeletionImpact } from '@/lib/db/named';
+import { readDeletionImpact } from '@/lib/db/groups-and-fertilizers';
 import { withFertilizer } from '@/lib/feeding-draft';
 import { createZone } from '@/lib/zone';
 

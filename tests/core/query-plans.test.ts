@@ -2,7 +2,7 @@ import { deleteFeeding } from '@/lib/actions/feedings';
 import { remindLater, togglePair } from '@/lib/actions/reminders';
 import { findGroup, listGroupSummaries } from '@/lib/db/groups';
 import { countFeedingsByDay, NEWEST, readGroupHistory } from '@/lib/db/history';
-import { readDeletionImpact } from '@/lib/db/named';
+import { readDeletionImpact } from '@/lib/db/groups-and-fertilizers';
 import { listGroupSchedules, listOtherFeedings } from '@/lib/db/schedules';
 
 import { buildGarden } from '../../bench/gardens';

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
-import { settlePhotos } from '@/lib/actions/photos';
+import { recoverFromLastRun } from '@/lib/actions/photos';
 import { backupFiles } from '@/utils/backup-files';
 import { photos } from '@/utils/photos';
 
@@ -66,10 +66,10 @@ test('a form that Android killed behind the camera comes back once, with its pho
   const phone = await Phone.planted();
   const garden = { ...phone.garden, photos };
   ImagePicker.getPendingResultAsync.mockResolvedValue(await picked('shot.jpg'));
-  const { fertilizer, recovered } = await settlePhotos(garden);
+  const { fertilizer, recovered } = await recoverFromLastRun(garden);
   expect([fertilizer.name, recovered.name]).toEqual(['Liquid feed', 'Half typed']);
   expect(await photos.list()).toEqual([recovered.photoUri]);
-  expect(await settlePhotos(garden)).toBeNull();
+  expect(await recoverFromLastRun(garden)).toBeNull();
 });
 
 test('an export is shared as a file, and stays until the next one', async () => {

@@ -13,7 +13,7 @@ import { readSettings } from '@/lib/db/settings';
 import { readDueOverview } from '@/lib/due';
 import { draftForEdit, draftForNewFeeding } from '@/lib/feeding-draft';
 import { createGarden } from '@/lib/garden';
-import { MemoryReminders } from '@/lib/reminders/memory';
+import { MemoryReminders } from '@/lib/reminders/in-memory';
 import { reminderStatus } from '@/lib/reminders/status';
 import { accept } from '@/lib/result';
 import { createZone } from '@/lib/zone';

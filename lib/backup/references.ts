@@ -1,5 +1,5 @@
 // The rules that span rows: unique ids and names, and references that lead somewhere.
-import type { Problem } from '../fields';
+import type { Problem } from '../field-rules';
 import { nameKey } from '../names';
 import type { BackupLists, BadRow, ListName } from './format';
 
@@ -35,7 +35,7 @@ function refersTo<Field extends string>(
   return [field, 'brokenReference', (row) => !ids.has(row[field])];
 }
 
-export function findBrokenLink(lists: BackupLists): BadRow | null {
+export function findBrokenReference(lists: BackupLists): BadRow | null {
   function check<Name extends ListName>(
     table: Name,
     rules: Rule<BackupLists[Name][number]>[],

@@ -1,6 +1,6 @@
 import type { Language, Theme } from '@/lib/model';
 
-export function applySystemLook(theme: Theme, language: Language): void {
+export function applySystemAppearance(theme: Theme, language: Language): void {
   document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   document.documentElement.lang = language;
 }

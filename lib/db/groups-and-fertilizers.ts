@@ -1,7 +1,7 @@
 // What groups and fertilizers have in common: a unique name, which history keeps after they are deleted.
 import { nameKey } from '../names';
 import { onlyRow, type Sql } from './database';
-import { saveRecord, type Row } from './rows';
+import { saveRecord, type Row } from './bulk-statements';
 
 const USES = {
   groups: { history: 'eventGroups', idColumn: 'groupId', nameColumn: 'groupName' },

@@ -1,7 +1,7 @@
 // Reads and writes of whole tables, for backups and "Delete all data".
 import type { LocalDate } from '../model';
 import { onlyRow, type Sql } from './database';
-import type { Row, Table } from './rows';
+import type { Row, Table } from './bulk-statements';
 
 /** Emptied in this order, the tables leave the foreign keys nothing to do. */
 const CHILDREN_FIRST = [

@@ -1,18 +1,18 @@
-import { useLook } from '@/contexts/look';
-import type { Problem } from '@/lib/fields';
+import { useTheme } from '@/contexts/theme';
+import type { Problem } from '@/lib/field-rules';
 import { formatDate, type DateStyle } from '@/lib/format';
 import type { Translate } from '@/lib/i18n';
 import type { LocalDate } from '@/lib/model';
 
-interface Words {
+interface Locale {
   t: Translate;
   showDate: (date: LocalDate, style?: DateStyle) => string;
   showProblem: (problem: Problem | undefined) => string | undefined;
 }
 
 /** Strings and dates in the app's language. */
-export function useWords(): Words {
-  const { t, language } = useLook();
+export function useLocale(): Locale {
+  const { t, language } = useTheme();
   return {
     t,
     showDate: (date, style) => formatDate(date, language, style),

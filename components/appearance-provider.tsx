@@ -3,14 +3,14 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { configureFonts, ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, ThemeProvider, useTheme as usePaperTheme, type MD3Theme } from 'react-native-paper';
 
 import { FONT, PALETTES, RADIUS, type Scheme } from '@/constants/tokens';
-import { LookContext } from '@/contexts/look';
+import { ThemeContext } from '@/contexts/theme';
 import { TRANSLATIONS } from '@/lib/i18n';
 import type { Language, Theme } from '@/lib/model';
 import { logError } from '@/utils/log';
-import { applySystemLook } from '@/utils/system-look';
+import { applySystemAppearance } from '@/utils/system-appearance';
 
 interface Props {
   children: ReactNode;
@@ -38,24 +38,24 @@ function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
 }
 
 /** Gives the theme and the language to everything below it, and to the system's bars and dialogs. */
-export function LookProvider({ children, theme, language }: Props): ReactElement {
+export function AppearanceProvider({ children, theme, language }: Props): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const palette = PALETTES[scheme];
   // Read through the hook, because importing Paper's default theme by name bundles the whole library.
-  const paperDefaults = useTheme();
+  const paperDefaults = usePaperTheme();
   // Once, here: called in every row and day, the hook shows in a profile.
   const { t } = useTranslation(undefined, { i18n: TRANSLATIONS[language] });
 
-  useEffect(() => applySystemLook(theme, language), [theme, language]);
+  useEffect(() => applySystemAppearance(theme, language), [theme, language]);
   useEffect(() => void setBackgroundColorAsync(palette.page).catch(logError), [palette]);
 
   return (
-    <LookContext value={{ scheme, palette, language, t }}>
+    <ThemeContext value={{ scheme, palette, language, t }}>
       <ThemeProvider theme={paperTheme(paperDefaults, scheme)}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         {children}
       </ThemeProvider>
-    </LookContext>
+    </ThemeContext>
   );
 }

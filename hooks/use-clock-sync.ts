@@ -20,7 +20,7 @@ async function catchUp(garden: Garden): Promise<void> {
 }
 
 /** Rebuilds reminders at start and on each return to the app, and keeps "today" and the status line current. */
-export function useKeepingTime(): void {
+export function useClockSync(): void {
   const garden = useGarden();
   const moment = useNow();
   const report = useReminderStore((state) => state.report);

@@ -4,11 +4,11 @@ import type { Language } from '@/lib/model';
 
 import { createRequiredContext } from './required-context';
 
-export interface Look {
+export interface Theme {
   scheme: Scheme;
   palette: Palette;
   language: Language;
   t: Translate;
 }
 
-export const [LookContext, useLook] = createRequiredContext<Look>('LookContext');
+export const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');

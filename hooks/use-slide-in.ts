@@ -4,7 +4,7 @@ import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-nati
 type Slide = ReturnType<typeof useAnimatedStyle<{ transform: { translateY: number }[] }>>;
 
 /** Slides a view into place from `distance` below, or above if negative. It follows the reduce-motion setting. */
-export function useEntrance(distance: number, duration: number): Slide {
+export function useSlideIn(distance: number, duration: number): Slide {
   const offset = useSharedValue(distance);
   useEffect(() => {
     offset.set(withTiming(0, { duration, easing: Easing.out(Easing.cubic) }));
