@@ -1,7 +1,6 @@
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_800ExtraBold } from '@expo-google-fonts/poppins/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
 
 import { FONT } from '@/constants/tokens';
@@ -13,6 +12,6 @@ export function loadFonts(): Promise<void> {
     [FONT.plain]: Poppins_400Regular,
     [FONT.strong]: Poppins_600SemiBold,
     [FONT.loud]: Poppins_800ExtraBold,
-    ...MaterialCommunityIcons.font,
+    [FONT.icons]: require('@/assets/icons.ttf'),
   }).catch(logError);
 }

@@ -57,6 +57,7 @@ export const FONT = {
   plain: 'Poppins_400Regular',
   strong: 'Poppins_600SemiBold',
   loud: 'Poppins_800ExtraBold',
+  icons: 'Icons',
 };
 export const MOTION_MS = { quick: 150, steady: 250 };
 

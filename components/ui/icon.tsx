@@ -1,11 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import type glyphs from '@/constants/glyphs.json';
-import type { Palette } from '@/constants/tokens';
+import glyphs from '@/constants/glyphs.json';
+import { FONT, type Palette } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 
-/** Only these icons are bundled. To use another, add its code point to that file. */
+/** The font holds only these. To use another, add its code point to that file and run `npm run icons`. */
 export type IconName = keyof typeof glyphs;
 
 interface Props {
@@ -17,5 +17,17 @@ interface Props {
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, tone = 'ink', size = 24 }: Props): ReactElement {
   const { palette } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={palette[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: size, color: palette[tone] }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: FONT.icons, userSelect: 'none' },
+});
