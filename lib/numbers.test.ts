@@ -11,6 +11,12 @@ test.each([
   ['२.५', 2.5],
   [' 10 ', 10],
   ['5.', 5],
+  ['1/2', 0.5],
+  ['½', 0.5],
+  ['1 1/2', 1.5],
+  ['1½', 1.5],
+  ['१ / ४', 0.25],
+  ['⅓', 0.3333],
   ['0', 0],
   ['', null],
 ])('%j reads as %j', (typed, value) => {
@@ -25,6 +31,9 @@ test.each([
   ['1.2.3', 'notANumber'],
   ['0x10', 'notANumber'],
   ['.', 'notANumber'],
+  ['1/0', 'notANumber'],
+  ['½5', 'notANumber'],
+  ['1 2', 'notANumber'],
   ['-1', 'negative'],
 ])('%j is refused as %s', (typed, refusal) => {
   expect(parseTypedNumber(typed)).toEqual({ ok: false, refusal });
@@ -37,4 +46,8 @@ test('any stored amount reads back from its field unchanged', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('a million digits that end in a letter are refused, which a backtracking pattern would never finish', () => {
+  expect(parseTypedNumber(`${'1'.repeat(1_000_000)}x`)).toEqual({ ok: false, refusal: 'notANumber' });
 });

@@ -1,7 +1,9 @@
 import { accept, refuse, type Result } from './result';
 
 const DEVANAGARI_ZERO = 0x966;
-const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL = /^(\d+([.,]\d*)?|[.,]\d+)$/;
+const FRACTION = /^(?:(\d+) )?(\d+) ?[/⁄] ?([1-9]\d*)$/;
+const FRACTION_SIGN = /[¼-¾⅐-⅞]/g;
 /** One thousand to some growers and one to others. */
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},\d{3}$/;
 
@@ -9,12 +11,21 @@ const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},\d{3}$/;
 export function parseTypedNumber(
   typed: string,
 ): Result<number | null, 'negative' | 'ambiguousComma' | 'notANumber'> {
-  const text = typed.trim().replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+  const text = typed
+    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    // The space keeps 1½ from becoming 11/2.
+    .replace(FRACTION_SIGN, (sign) => ` ${sign.normalize('NFKC')} `)
+    .replace(/\s+/g, ' ')
+    .trim();
   if (text === '') return accept(null);
   if (/^[-−–]/.test(text)) return refuse('negative');
   if (THOUSANDS_OR_DECIMAL.test(text)) return refuse('ambiguousComma');
-  if (!DECIMAL.test(text)) return refuse('notANumber');
-  return accept(Number(text.replace(',', '.')));
+  if (DECIMAL.test(text)) return accept(Number(text.replace(',', '.')));
+  const fraction = FRACTION.exec(text);
+  if (!fraction) return refuse('notANumber');
+  const [, whole = 0, numerator, denominator] = fraction;
+  // Rounded, or a third of a cup would be shown with sixteen digits.
+  return accept(Number((Number(whole) + Number(numerator) / Number(denominator)).toFixed(4)));
 }
 
 /** Western digits with no grouping or exponent, so that `parseTypedNumber` reads it back. */
