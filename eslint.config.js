@@ -9,28 +9,50 @@ const NO_FRAMEWORK = {
   message: 'lib/ runs in plain Node. Put device code in utils/ and React code in hooks/.',
 };
 
-const importsRunOneWay = LAYERS.slice(1).map((layer, index) => ({
-  files: [`${layer}/**`],
-  ignores: TESTS,
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            regex: `^(@|\\.\\.(/\\.\\.)*)/(${LAYERS.slice(0, index + 1).join('|')})/`,
-            message: `Imports run one way: ${LAYERS.join(' > ')}.`,
-          },
-          ...(layer === 'lib' ? [NO_FRAMEWORK] : []),
-        ],
-      },
-    ],
-  },
-}));
+function importsRunOneWay(layer) {
+  return {
+    regex: `^(@|\\.\\.(/\\.\\.)*)/(${LAYERS.slice(0, LAYERS.indexOf(layer)).join('|')})/`,
+    message: `Imports run one way: ${LAYERS.join(' > ')}.`,
+  };
+}
+
+const KIT_MAY_USE = [
+  'constants/',
+  'contexts/(theme|locale)$',
+  'hooks/(themed-styles|use-slide-in|stores/(confirm|now|overlays|toast))$',
+  'utils/(back-button|log|screen-reader)$',
+  'lib/dates$',
+];
+
+const KIT_KNOWS_NO_GARDEN = {
+  regex: `^(\\.\\./|@/(?!${KIT_MAY_USE.join('|')}))`,
+  message: 'The kit knows nothing of the garden. Pass what it needs as props.',
+};
+
+function restrictImports(folder, ...patterns) {
+  return {
+    files: [`${folder}/**`],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
 
 module.exports = defineConfig([
   { ignores: ['dist/', 'dist-native/', 'bench/output/', 'test-results/', '.expo/', 'android/', 'ios/'] },
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
@@ -46,5 +68,7 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
     },
   },
-  ...importsRunOneWay,
+  ...LAYERS.slice(1).map((layer) => restrictImports(layer, importsRunOneWay(layer))),
+  restrictImports('lib', importsRunOneWay('lib'), NO_FRAMEWORK),
+  restrictImports('components/ui', KIT_KNOWS_NO_GARDEN),
 ]);

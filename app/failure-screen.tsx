@@ -1,33 +1,46 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
+import { RecoveryChoices } from '@/components/recovery-choices';
+import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { FormScroll } from '@/components/ui/form-scroll';
+import { OverlayHost } from '@/components/ui/overlay-host';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useLocale } from '@/hooks/use-locale';
-import type { CannotOpen } from '@/lib/db/open';
+import { useLocale } from '@/contexts/locale';
 
-export type Failure = CannotOpen['reason'] | 'cannotOpen' | 'crash';
+import type { Failure, Runtime } from './runtime';
 
 interface Props {
   failure: Failure;
-  onRetry: () => void;
+  runtime: Runtime;
 }
 
-/** Explains and retries. It never offers a reset: the records are worth more than a quick way out. */
-export function FailureScreen({ failure, onRetry }: Props): ReactElement {
+/** Names the cause and retries. Only a damaged file can be left behind, and only by the grower's choice. */
+export function FailureScreen({ failure, runtime }: Props): ReactElement {
   const { t } = useLocale();
+  const damaged = failure === 'damaged';
   useEffect(() => hideSplash(), []);
   return (
-    <Screen title={t('app.name')}>
-      <FormScroll>
-        <Section title={t(`failure.${failure}.title`)}>
-          <Text role="alert">{t(`failure.${failure}.message`)}</Text>
-          <Button label={t('common.retry')} onPress={onRetry} testID="retry" />
-        </Section>
-      </FormScroll>
-    </Screen>
+    <OverlayHost>
+      <Screen title={t('app.name')}>
+        <FormScroll>
+          <Section title={t(`failure.${failure}.title`)}>
+            <Text role="alert">{t(`failure.${failure}.message`)}</Text>
+            {damaged && <RecoveryChoices services={runtime.services} onRecovered={runtime.start} />}
+          </Section>
+        </FormScroll>
+        <ActionBar>
+          <Button
+            variant={damaged ? 'slim' : 'filled'}
+            label={t('common.retry')}
+            onPress={runtime.start}
+            testID="retry"
+          />
+        </ActionBar>
+      </Screen>
+    </OverlayHost>
   );
 }

@@ -1,28 +1,30 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { DoseFields } from '@/components/dose-fields';
-import { EditorScreen } from '@/components/editor-screen';
 import { PhotoField } from '@/components/fertilizers/photo-field';
+import { EditorScreen } from '@/components/forms/editor-screen';
+import { NeedsFields } from '@/components/forms/needs-fields';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { IconButton } from '@/components/ui/icon-button';
-import { TextField } from '@/components/ui/text-field';
-import { useGarden } from '@/contexts/garden';
+import { useGarden, useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import type { ScreenProps } from '@/hooks/routes';
-import { changeDraft } from '@/hooks/stores/feeding-draft';
+import { createDraft } from '@/hooks/stores/form';
 import { clearGalleryFilter } from '@/hooks/stores/gallery-filter';
+import { chooseInParkedSheet } from '@/hooks/stores/sheet';
 import { useDeletion } from '@/hooks/use-deletion';
-import { useEditor } from '@/hooks/use-editor';
-import { useLocale } from '@/hooks/use-locale';
+import { useForm } from '@/hooks/use-form';
+import { useLeaveEditor } from '@/hooks/use-leave-editor';
 import { saveFertilizer } from '@/lib/actions/fertilizers';
-import { withFertilizer } from '@/lib/feeding-draft';
 import { toFertilizerForm } from '@/lib/forms';
 import { FERTILIZER_TYPES, type Fertilizer } from '@/lib/model';
+import { isInUse } from '@/lib/schedule';
 
 const BLANK: Omit<Fertilizer, 'id'> = {
   name: '',
   type: 'liquid',
   dosageAmount: null,
   dosageUnit: 'ml',
+  dosagePer: null,
   cycleDays: null,
   photoUri: null,
   notes: '',
@@ -30,26 +32,31 @@ const BLANK: Omit<Fertilizer, 'id'> = {
 
 export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'>): ReactElement {
   const { fertilizer, recovered, fromSheet } = route.params;
-  const { t, showProblem } = useLocale();
+  const { t } = useLocale();
   const { newId } = useGarden();
-  const editor = useEditor({
-    stored: () => toFertilizerForm(fertilizer ?? { ...BLANK, id: newId() }),
-    unsaved: recovered,
-    save: saveFertilizer,
-    onSaved(saved) {
-      // A filter left on would hide the card that was just added.
-      if (!fertilizer) clearGalleryFilter();
-      if (fromSheet) changeDraft((draft) => withFertilizer(draft, saved));
-    },
-    fromSheet,
+  const [draft] = useState(() =>
+    createDraft(toFertilizerForm(fertilizer ?? { ...BLANK, id: newId() }), recovered),
+  );
+  const leave = useLeaveEditor(draft, fromSheet);
+  const remove = useDeletion('fertilizers', leave);
+  const form = useForm(draft, saveFertilizer, ({ id }) => {
+    // A filter left on would hide the card that was just added.
+    if (!fertilizer) clearGalleryFilter();
+    if (fromSheet) chooseInParkedSheet('fertilizer', id);
+    leave();
   });
-  const remove = useDeletion('fertilizers', editor.leave);
-  const { form, problems, set } = editor;
+  const { values, change } = form;
+
+  const pairs = useGardenState().schedules.filter(
+    (pair) => pair.fertilizerId === fertilizer?.id && isInUse(pair),
+  );
+  const ownCycles = pairs.filter(({ cycleDays }) => cycleDays !== null).length;
+  const ownDoses = pairs.filter(({ dosageAmount }) => dosageAmount !== null).length;
 
   return (
     <EditorScreen
       title={t(fertilizer ? 'fertilizer.edit' : 'fertilizer.add')}
-      editor={editor}
+      form={form}
       focusName={!fertilizer && !recovered}
       actions={
         fertilizer && (
@@ -66,31 +73,21 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
       <ChoiceField
         label={t('fertilizer.type')}
         options={FERTILIZER_TYPES}
-        value={form.type}
-        onChange={(type) => set('type', type)}
+        value={values.type}
+        onChange={(type) => change({ type })}
         labelOf={(type) => t(`type.${type}`)}
       />
-      <TextField
-        label={t('fertilizer.cycle')}
-        hint={t('fertilizer.cycleHint')}
-        value={form.cycleDays}
-        onChangeText={(days) => set('cycleDays', days)}
-        problem={showProblem(problems.cycleDays)}
-        inputMode="numeric"
-        testID="field-cycle"
-      />
-      <DoseFields
-        label={t('fertilizer.dosage')}
-        amount={form.dosageAmount}
-        unit={form.dosageUnit}
-        problem={showProblem(problems.dosageAmount)}
-        onAmount={(amount) => set('dosageAmount', amount)}
-        onUnit={(unit) => set('dosageUnit', unit)}
+      <NeedsFields
+        form={form}
+        measure={{ unit: values.dosageUnit, per: values.dosagePer }}
+        doseLabel={t('fertilizer.dosage')}
+        cycleHint={ownCycles > 0 ? t('fertilizer.ownCycle', { count: ownCycles }) : t('fertilizer.cycleHint')}
+        doseHint={ownDoses > 0 ? t('fertilizer.ownDose', { count: ownDoses }) : undefined}
       />
       <PhotoField
-        form={form}
+        form={values}
         savedPhoto={fertilizer?.photoUri ?? null}
-        onChange={(name) => set('photoUri', name)}
+        onChange={(photoUri) => change({ photoUri })}
       />
     </EditorScreen>
   );

@@ -2,28 +2,31 @@ import type { ReactElement } from 'react';
 
 import { FeedingSummary } from '@/components/feeding/feeding-summary';
 import { GroupHeader } from '@/components/groups/group-header';
+import { GroupSchedules } from '@/components/groups/group-schedules';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
+import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
-import { useGroupDetail, useGroupHistory } from '@/hooks/queries';
+import { Text } from '@/components/ui/text';
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
+import { useGroupHistory } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useDeletion } from '@/hooks/use-deletion';
-import { useFeedingSheet } from '@/hooks/use-feeding-sheet';
-import { useLocale } from '@/hooks/use-locale';
+import { useSheets } from '@/hooks/use-sheets';
 import { joinFacts } from '@/lib/format';
 
 export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetail'>): ReactElement {
   const { id } = route.params;
-  const { t, showDate } = useLocale();
-  const sheet = useFeedingSheet();
-  const detail = useGroupDetail(id);
+  const { t, dates } = useLocale();
+  const sheets = useSheets();
+  const group = useGardenState().groups.find((known) => known.id === id);
   const { feedings, loadMore } = useGroupHistory(id);
   const remove = useDeletion('groups', navigation.goBack);
-  if (!detail?.group) return <Screen onBack={navigation.goBack} />;
-  const { group, schedules } = detail;
+  if (!group) return <Screen onBack={navigation.goBack} />;
 
   return (
     <Screen
@@ -48,10 +51,18 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetai
     >
       <List
         data={feedings}
-        keyExtractor={(feeding) => feeding.id}
+        initialNumToRender={2}
         onEndReached={loadMore}
         ListHeaderComponent={
-          <GroupHeader group={group} schedules={schedules} hasHistory={feedings.length > 0} />
+          <Column>
+            <GroupHeader group={group} />
+            <GroupSchedules groupId={id} />
+            {feedings.length > 0 && (
+              <Text role="heading" variant="heading">
+                {t('group.history')}
+              </Text>
+            )}
+          </Column>
         }
         renderItem={({ item }) => (
           <Card
@@ -59,7 +70,7 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetai
             onPress={() => navigation.navigate('dayDetail', { date: item.date })}
             testID="history-row"
           >
-            <FeedingSummary feeding={item} when={joinFacts(showDate(item.date), item.time)} />
+            <FeedingSummary feeding={item} when={joinFacts(dates.full(item.date), dates.time(item.time))} />
           </Card>
         )}
         testID="group-history"
@@ -68,7 +79,7 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetai
         <Button
           icon="plus"
           label={t('group.log')}
-          onPress={() => sheet.log({ groupIds: [id] })}
+          onPress={() => sheets.log({ groupIds: [id] })}
           testID="log-for-group"
         />
       </ActionBar>

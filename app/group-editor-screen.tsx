@@ -1,47 +1,61 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { EditorScreen } from '@/components/editor-screen';
+import { EditorScreen } from '@/components/forms/editor-screen';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { TextField } from '@/components/ui/text-field';
 import { GROUP_COLORS } from '@/constants/tokens';
-import { useGarden } from '@/contexts/garden';
+import { useGarden, useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import type { ScreenProps } from '@/hooks/routes';
-import { changeDraft } from '@/hooks/stores/feeding-draft';
-import { useEditor } from '@/hooks/use-editor';
-import { useLocale } from '@/hooks/use-locale';
+import { createDraft } from '@/hooks/stores/form';
+import { chooseInParkedSheet } from '@/hooks/stores/sheet';
+import { useForm } from '@/hooks/use-form';
+import { useLeaveEditor } from '@/hooks/use-leave-editor';
 import { saveGroup } from '@/lib/actions/groups';
 import { toGroupForm } from '@/lib/forms';
+import type { Group } from '@/lib/model';
 
 const COLOR_NAMES = Object.keys(GROUP_COLORS) as (keyof typeof GROUP_COLORS)[];
 
+/** It starts in the least used colour, so that colours tell groups apart. */
+function blankGroup(id: string, groups: Group[]): Group {
+  const uses = (preset: string): number =>
+    groups.filter(({ color }) => color.toUpperCase() === preset).length;
+  const color = Object.values(GROUP_COLORS).reduce(
+    (best, preset) => (uses(preset) < uses(best) ? preset : best),
+    GROUP_COLORS.green,
+  );
+  return { id, name: '', color, plantCount: null, notes: '' };
+}
+
 export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactElement {
   const { group, fromSheet } = route.params;
-  const { t, showProblem } = useLocale();
+  const { t } = useLocale();
   const { newId } = useGarden();
-  const editor = useEditor({
-    stored: () =>
-      toGroupForm(group ?? { id: newId(), name: '', color: GROUP_COLORS.green, plantCount: null, notes: '' }),
-    save: saveGroup,
-    onSaved: ({ id }) => fromSheet && changeDraft((draft) => ({ ...draft, groupIds: [id] })),
-    fromSheet,
+  const { groups } = useGardenState();
+  const [draft] = useState(() => createDraft(toGroupForm(group ?? blankGroup(newId(), groups))));
+  const leave = useLeaveEditor(draft, fromSheet);
+  const form = useForm(draft, saveGroup, ({ id }) => {
+    if (fromSheet) chooseInParkedSheet('group', id);
+    leave();
   });
-  const { form, problems, set } = editor;
+  const { values, change, problem } = form;
 
   return (
-    <EditorScreen title={t(group ? 'group.edit' : 'group.add')} editor={editor} focusName={!group}>
+    <EditorScreen title={t(group ? 'group.edit' : 'group.add')} form={form} focusName={!group}>
       <ChoiceField
         label={t('group.color')}
         options={COLOR_NAMES}
-        value={COLOR_NAMES.find((name) => GROUP_COLORS[name] === form.color.toUpperCase())}
-        onChange={(name) => set('color', GROUP_COLORS[name])}
+        value={COLOR_NAMES.find((name) => GROUP_COLORS[name] === values.color.toUpperCase())}
+        onChange={(name) => change({ color: GROUP_COLORS[name] })}
         labelOf={(name) => t(`color.${name}`)}
         colorOf={(name) => GROUP_COLORS[name]}
       />
       <TextField
         label={t('group.plantCount')}
-        value={form.plantCount}
-        onChangeText={(count) => set('plantCount', count)}
-        problem={showProblem(problems.plantCount)}
+        value={values.plantCount}
+        onChangeText={(plantCount) => change({ plantCount })}
+        problem={problem('plantCount')}
         inputMode="numeric"
         testID="field-plants"
       />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabBar } from '@/components/tab-bar';
 import { Column } from '@/components/ui/layout';
+import { ToastSlot } from '@/components/ui/toast';
 import type { ScreenProps, StackRoutes, TabRoutes } from '@/hooks/routes';
 
 import { DayDetailScreen } from './day-detail-screen';
@@ -36,6 +37,7 @@ function CalendarOverEditor({ navigation }: ScreenProps<'calendarOverEditor'>): 
   return (
     <Column fill style={{ paddingBottom: bottom }}>
       <CalendarScreen onBack={navigation.goBack} />
+      <ToastSlot />
     </Column>
   );
 }

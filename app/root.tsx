@@ -4,10 +4,14 @@ import type { ReactElement } from 'react';
 import { logError } from '@/utils/log';
 
 import { App } from './app';
-import { openDeviceServices } from './device-services';
+import { createDeviceServices } from './device-services';
+import { createRuntime } from './runtime';
 
 preventAutoHideAsync().catch(logError);
 
+const runtime = createRuntime(createDeviceServices());
+void runtime.start();
+
 export function Root(): ReactElement {
-  return <App openServices={openDeviceServices} />;
+  return <App runtime={runtime} />;
 }

@@ -1,36 +1,98 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand';
 
+import { monthQuery, refreshQueries, stateQuery } from '@/hooks/queries';
+import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useNow } from '@/hooks/stores/now';
-import { useReminderStore } from '@/hooks/stores/reminders';
+import { useReminderReport } from '@/hooks/stores/reminder-report';
+import { hideToast } from '@/hooks/stores/toast';
+import { diagnose } from '@/lib/actions/recovery';
+import { firstOfMonth } from '@/lib/dates';
+import type { StorageFault } from '@/lib/db/faults';
 import { createGarden, type Garden } from '@/lib/garden';
+import type { GardenState } from '@/lib/garden-state';
+import type { Settings } from '@/lib/model';
 import type { Services } from '@/lib/services';
 
+import { loadFonts } from './fonts';
+
+export type Failure = StorageFault | 'cannotOpen' | 'crash';
+
+type Stage =
+  | { name: 'starting' }
+  | { name: 'running'; garden: Garden }
+  /** `settings` are the last that were read, if any were. */
+  | { name: 'failed'; failure: Failure; settings?: Settings };
+
+/** All that outlives the screens. Android can mount those again in mid-write, so make one for the process. */
 export interface Runtime {
-  garden: Garden;
+  services: Services;
   queryClient: QueryClient;
+  stage: StoreApi<Stage>;
+  /** Opens the garden. Call it again to retry. It never rejects. */
+  start: () => Promise<void>;
+  crash: (error: unknown) => void;
 }
 
 // The default waits for a timer, which costs every screen a frame.
 notifyManager.setScheduler(queueMicrotask);
 
-/** Joins the garden to the caches and stores that screens read. */
 export function createRuntime(services: Services): Runtime {
+  const stage = createStore<Stage>(() => ({ name: 'starting' }));
   const queryClient = new QueryClient({
     defaultOptions: {
-      // `always`, or it would pause whenever it believes that it is offline. Only a write makes data stale,
-      // and what no screen shows is dropped, so none opens on old rows.
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, throwOnError: true },
+      // `always`, or it would pause whenever it believes that it is offline. Only a write makes data stale.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        structuralSharing: false,
+        throwOnError: true,
+      },
       mutations: { networkMode: 'always', retry: false, gcTime: 0 },
     },
   });
 
-  useNow.setState(services.clock());
-  const garden = createGarden(services, {
-    onChange: () => void queryClient.invalidateQueries(),
-    onReport(report) {
-      useNow.setState(services.clock());
-      useReminderStore.setState({ report });
-    },
-  });
-  return { garden, queryClient };
+  async function fail(error: unknown, otherwise: Failure, settings?: Settings): Promise<Stage> {
+    const failure = (await diagnose(services, error)) ?? otherwise;
+    if (failure !== 'otherTab') services.logError(error);
+    return { name: 'failed', failure, settings };
+  }
+
+  function crash(error: unknown): void {
+    const current = stage.getState();
+    if (current.name !== 'running') return;
+    const state = queryClient.getQueryData<GardenState>(stateQuery(current.garden).queryKey);
+    stage.setState({ name: 'starting' }, true);
+    hideToast('undoable');
+    void fail(error, 'crash', state?.settings).then((failed) => stage.setState(failed, true));
+  }
+
+  async function openGarden(): Promise<Stage> {
+    const garden = createGarden(services, await services.storage.open(), {
+      onDamage: crash,
+      onChange(tables) {
+        hideToast('undoable');
+        useDueSoonRequest.setState({ outdated: false });
+        refreshQueries(queryClient, tables);
+      },
+      onReport: (report) => useReminderReport.setState(report, true),
+    });
+    const moment = services.clock();
+    useNow.setState(moment);
+    queryClient.clear();
+    // Read before the first render, so that the Calendar is drawn once, whole.
+    await queryClient.fetchQuery(stateQuery(garden));
+    await queryClient.fetchQuery(monthQuery(garden, firstOfMonth(moment.today)));
+    return { name: 'running', garden };
+  }
+
+  async function start(): Promise<void> {
+    stage.setState({ name: 'starting' }, true);
+    const opening = openGarden().catch((error: unknown) => fail(error, 'cannotOpen'));
+    await loadFonts();
+    stage.setState(await opening, true);
+  }
+
+  return { services, queryClient, stage, start, crash };
 }

@@ -1,29 +1,23 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 
-import { FeedingSheet } from '@/components/feeding/feeding-sheet';
-import { LaterSheet } from '@/components/reminders/later-sheet';
-import { ConfirmHost } from '@/components/ui/confirm';
-import { Layer } from '@/components/ui/layer';
-import { ToastHost } from '@/components/ui/toast';
+import { SheetHost } from '@/components/sheet-host';
+import { OverlayHost } from '@/components/ui/overlay-host';
 import { useGarden } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { useTheme } from '@/contexts/theme';
 import { useStack } from '@/hooks/routes';
-import { useOverlayStore } from '@/hooks/stores/overlays';
 import { useClockSync } from '@/hooks/use-clock-sync';
-import { useNotificationTaps } from '@/hooks/use-notification-taps';
-import { useLocale } from '@/hooks/use-locale';
+import { useNotificationResponses } from '@/hooks/use-notification-responses';
 import { recoverFromLastRun } from '@/lib/actions/photos';
 
 import { Navigation } from './navigation';
 
-/** The screens, with the sheets, dialogs and toast that lie over them. */
+/** The screens, with the sheets and dialogs that lie over them. */
 export function Shell(): ReactElement {
   const { t } = useLocale();
   const { scheme, palette } = useTheme();
-  const covered = useOverlayStore(({ open }) => open.length > 0);
   const [ready, setReady] = useState(false);
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
@@ -33,15 +27,9 @@ export function Shell(): ReactElement {
       documentTitle={{ formatter: () => t('app.name') }}
       onReady={() => setReady(true)}
     >
-      <Portal.Host>
-        <Layer covered={covered}>
-          <Navigation />
-        </Layer>
-        <FeedingSheet />
-        <LaterSheet />
-        <ConfirmHost />
-      </Portal.Host>
-      <ToastHost />
+      <OverlayHost sheet={<SheetHost />}>
+        <Navigation />
+      </OverlayHost>
       {ready && <StartupTasks />}
     </NavigationContainer>
   );
@@ -52,7 +40,7 @@ function StartupTasks(): null {
   const garden = useGarden();
   const stack = useStack();
   useClockSync();
-  useNotificationTaps();
+  useNotificationResponses();
   useEffect(() => {
     hideSplash();
     recoverFromLastRun(garden)

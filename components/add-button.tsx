@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useLocale } from '@/hooks/use-locale';
+import { useLocale } from '@/contexts/locale';
 
 import { Button } from './ui/button';
 

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -6,15 +7,19 @@ import { useColorScheme } from 'react-native';
 import { configureFonts, ThemeProvider, useTheme as usePaperTheme, type MD3Theme } from 'react-native-paper';
 
 import { FONT, PALETTES, RADIUS, type Scheme } from '@/constants/tokens';
-import { ThemeContext } from '@/contexts/theme';
+import { LocaleContext } from '@/contexts/locale';
+import { THEME_OF, ThemeContext } from '@/contexts/theme';
+import { useToday } from '@/hooks/stores/now';
+import { createDateFormats } from '@/lib/format-dates';
 import { TRANSLATIONS } from '@/lib/i18n';
-import type { Language, Theme } from '@/lib/model';
+import type { Language, ThemeSetting } from '@/lib/model';
+import { useDeviceConventions } from '@/utils/device-conventions';
 import { logError } from '@/utils/log';
 import { applySystemAppearance } from '@/utils/system-appearance';
 
 interface Props {
   children: ReactNode;
-  theme: Theme;
+  theme: ThemeSetting;
   language: Language;
 }
 
@@ -46,16 +51,22 @@ export function AppearanceProvider({ children, theme, language }: Props): ReactE
   const paperDefaults = usePaperTheme();
   // Once, here: called in every row and day, the hook shows in a profile.
   const { t } = useTranslation(undefined, { i18n: TRANSLATIONS[language] });
+  const { firstWeekday, uses24Hours } = useDeviceConventions();
+  const dates = createDateFormats(t, language, uses24Hours, useToday());
+  const barContent = scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => applySystemAppearance(theme, language), [theme, language]);
   useEffect(() => void setBackgroundColorAsync(palette.page).catch(logError), [palette]);
 
   return (
-    <ThemeContext value={{ scheme, palette, language, t }}>
-      <ThemeProvider theme={paperTheme(paperDefaults, scheme)}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        {children}
-      </ThemeProvider>
+    <ThemeContext value={THEME_OF[scheme]}>
+      <LocaleContext value={{ language, t, dates, firstWeekday, uses24Hours }}>
+        <ThemeProvider theme={paperTheme(paperDefaults, scheme)}>
+          <StatusBar style={barContent} />
+          <NavigationBar style={barContent} />
+          {children}
+        </ThemeProvider>
+      </LocaleContext>
     </ThemeContext>
   );
 }

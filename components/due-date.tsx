@@ -1,29 +1,51 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { useLocale } from '@/contexts/locale';
+import { useSettings } from '@/contexts/settings';
 import { useToday } from '@/hooks/stores/now';
-import { useLocale } from '@/hooks/use-locale';
-import { dueStatus } from '@/lib/due';
-import type { LocalDate } from '@/lib/model';
+import { isPaused } from '@/lib/reminders/days';
+import { dueStatus, putOffTo, type PairDates } from '@/lib/rounds';
 
 import { Row } from './ui/layout';
 import { Tag } from './ui/tag';
 import { Text } from './ui/text';
 
-interface Props {
-  date: LocalDate;
-  wording: 'due.on' | 'group.nextDue';
+interface Props extends PairDates {
+  /** Says "Next due", where no heading does. */
+  labelled?: boolean;
+  /** Set for a pair that is switched off. */
+  quiet?: boolean;
 }
 
-/** A due date, tagged once it has come. */
-export function DueDate({ date, wording }: Props): ReactElement {
-  const { t, showDate } = useLocale();
-  const status = dueStatus(date, useToday());
+/** A due date, tagged once it has come. What is put off, paused or stopped is not urged. */
+export function DueDate({ nextDueDate, remindOn, labelled = false, quiet = false }: Props): ReactElement {
+  const { t, dates } = useLocale();
+  const today = useToday();
+  const paused = isPaused(useSettings().pausedUntil, today);
+  const putOffDate = quiet ? null : putOffTo({ nextDueDate, remindOn }, today);
+  const status = dueStatus(nextDueDate, today);
+  const upcoming = labelled ? dates.withWeekday : dates.near;
+  const date = (status === 'upcoming' ? upcoming : dates.short)(nextDueDate);
   return (
-    <Row wrap gap="hair">
-      <Text variant="detail">{t(wording, { date: showDate(date) })}</Text>
-      {status !== 'upcoming' && (
+    <Row wrap gap="hair" style={styles.shrinks}>
+      {(labelled || putOffDate === null) && (
+        <Text variant="detail" tone={labelled ? 'ink' : 'inkMuted'}>
+          {labelled ? t('group.nextDue', { date }) : date}
+        </Text>
+      )}
+      {putOffDate !== null && (
+        <Text variant={labelled ? 'strongDetail' : 'detail'} tone="inkMuted">
+          {t('due.putOff', { date: dates.short(putOffDate) })}
+        </Text>
+      )}
+      {status !== 'upcoming' && putOffDate === null && !paused && !quiet && (
         <Tag label={t(`due.${status}`)} variant={status === 'due' ? 'due' : 'danger'} />
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1, columnGap: 8, rowGap: 0 },
+});

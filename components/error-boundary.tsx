@@ -2,14 +2,14 @@ import { Component, type ReactNode } from 'react';
 
 interface Props {
   children: ReactNode;
-  fallback: (retry: () => void) => ReactNode;
+  onError: (error: unknown) => void;
 }
 
 interface State {
   failed: boolean;
 }
 
-/** Catches a failed render or read. React has logged the error by the time the fallback shows. */
+/** Catches a failed render or read, and draws nothing from then on. */
 export class ErrorBoundary extends Component<Props, State> {
   override state: State = { failed: false };
 
@@ -17,9 +17,11 @@ export class ErrorBoundary extends Component<Props, State> {
     return { failed: true };
   }
 
+  override componentDidCatch(error: unknown): void {
+    this.props.onError(error);
+  }
+
   override render(): ReactNode {
-    return this.state.failed
-      ? this.props.fallback(() => this.setState({ failed: false }))
-      : this.props.children;
+    return this.state.failed ? null : this.props.children;
   }
 }

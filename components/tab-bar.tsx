@@ -1,14 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import type { TabRoutes } from '@/hooks/routes';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useLocale } from '@/hooks/use-locale';
 
 import { Icon, type IconName } from './ui/icon';
 import { Text } from './ui/text';
+import { ToastSlot } from './ui/toast';
 import { Touchable } from './ui/touchable';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -18,39 +19,45 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   settings: 'cog',
 };
 
+/** React Native gives `tab` no trait on iOS, so VoiceOver would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocale();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const selected = index === state.index;
-        const tone = selected ? 'onBrand' : 'inkMuted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            testID={`tab-${name}`}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, selected && styles.selected]}
-          >
-            <Icon name={ICONS[name]} tone={tone} />
-            <Text
-              variant="tag"
-              tone={tone}
-              maxFontSizeMultiplier={ROW_TEXT_SCALE}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
+    <>
+      <ToastSlot />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const selected = index === state.index;
+          const tone = selected ? 'onBrand' : 'inkMuted';
+          return (
+            <Touchable
+              key={name}
+              role={TAB_ROLE}
+              aria-selected={selected}
+              testID={`tab-${name}`}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, selected && styles.selected]}
             >
-              {t(`tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon name={ICONS[name]} tone={tone} />
+              <Text
+                variant="tag"
+                tone={tone}
+                maxFontSizeMultiplier={ROW_TEXT_SCALE}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

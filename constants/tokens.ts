@@ -12,6 +12,9 @@ const light = {
   onDanger: '#FFFFFF',
   due: '#FFC53D',
   onDue: '#10150F',
+  ring: '#A75809',
+  rule: '#B1BCA9',
+  brandOnInk: '#74D68A',
   drop: '#0E3D1D',
   veil: '#10150FA6',
 };
@@ -30,6 +33,9 @@ const dark: Palette = {
   onDanger: '#10150F',
   due: '#FFC53D',
   onDue: '#10150F',
+  ring: '#FFC53D',
+  rule: '#4F5A4B',
+  brandOnInk: '#1B6E35',
   drop: '#3A8A4E',
   veil: '#000000BF',
 };

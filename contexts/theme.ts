@@ -1,14 +1,15 @@
-import type { Palette, Scheme } from '@/constants/tokens';
-import type { Translate } from '@/lib/i18n';
-import type { Language } from '@/lib/model';
+import { PALETTES, type Palette, type Scheme } from '@/constants/tokens';
 
 import { createRequiredContext } from './required-context';
 
-export interface Theme {
+interface Theme {
   scheme: Scheme;
   palette: Palette;
-  language: Language;
-  t: Translate;
 }
+
+export const THEME_OF: Record<Scheme, Theme> = {
+  light: { scheme: 'light', palette: PALETTES.light },
+  dark: { scheme: 'dark', palette: PALETTES.dark },
+};
 
 export const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');

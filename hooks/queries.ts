@@ -1,77 +1,103 @@
-// Every read that a screen makes. Each gives undefined until its first answer, and runs again after any write.
-import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+// Every read that a screen makes. Each names its tables, and runs again only after a write to one of them.
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useGarden } from '@/contexts/garden';
-import type { Sql } from '@/lib/db/database';
-import { listFertilizers } from '@/lib/db/fertilizers';
-import { findGroup, listGroups, listGroupSummaries, type GroupSummary } from '@/lib/db/groups';
-import { countFeedingsByDay, listFeedingsOn, NEWEST, readGroupHistory } from '@/lib/db/history';
+import { firstOfMonth } from '@/lib/dates';
 import {
-  listGroupSchedules,
+  countFeedingsByDay,
+  listFeedingsOn,
   listOtherFeedings,
-  type GroupSchedule,
+  NEWEST,
+  readGroupHistory,
   type OtherFeedings,
-} from '@/lib/db/schedules';
-import { readSettings } from '@/lib/db/settings';
-import { readDueOverview, type DueOverview } from '@/lib/due';
-import type { Feeding, FeedingWithGroups, Fertilizer, Group, LocalDate, Settings } from '@/lib/model';
+} from '@/lib/db/history';
+import { TABLE_NAMES, type TableName } from '@/lib/db/tables';
+import type { FeedingDraft } from '@/lib/feeding-draft';
+import type { Garden } from '@/lib/garden';
+import type { GardenState } from '@/lib/garden-state';
+import type { Feeding, FeedingWithGroups, LocalDate } from '@/lib/model';
 
-function useRead<Value>(queryKey: QueryKey, read: (sql: Sql) => Promise<Value>): Value | undefined {
-  const garden = useGarden();
-  return useQuery({ queryKey, queryFn: () => garden.read(read) }).data;
+type ReadsFrom = { tables: TableName[] };
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: ReadsFrom;
+  }
 }
 
-export function useStoredSettings(): Settings | undefined {
-  return useRead(['settings'], readSettings);
+interface Query<Value> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<Value>;
+  meta: ReadsFrom;
 }
 
-export function useDueOverview(today: LocalDate): DueOverview | undefined {
-  const garden = useGarden();
-  const queryFn = (): Promise<DueOverview> => garden.read((sql) => readDueOverview(sql, today));
-  // Yesterday's answer fills the gap at midnight, so that the Calendar keeps its place.
-  return useQuery({ queryKey: ['due', today], queryFn, placeholderData: keepPreviousData }).data;
+const HISTORY: ReadsFrom = { tables: ['feedingEvents', 'eventGroups', 'groups', 'fertilizers'] };
+
+export function refreshQueries(client: QueryClient, changed: ReadonlySet<TableName>): void {
+  const predicate = ({ meta }: { meta?: ReadsFrom }): boolean =>
+    meta?.tables.some((table) => changed.has(table)) ?? false;
+  // What no screen shows is dropped, so that none opens on old rows.
+  client.removeQueries({ predicate, type: 'inactive' });
+  void client.invalidateQueries({ predicate });
 }
 
+export function stateQuery(garden: Garden): Query<GardenState> {
+  return { queryKey: ['state'], queryFn: garden.state, meta: { tables: TABLE_NAMES } };
+}
+
+export function monthQuery(garden: Garden, month: LocalDate): Query<Record<LocalDate, number>> {
+  return {
+    queryKey: ['month', month],
+    queryFn: () => garden.read((reader) => countFeedingsByDay(reader, month)),
+    meta: { tables: ['feedingEvents'] },
+  };
+}
+
+/** Also reads the months on either side, so that an arrow draws its month once, with its marks. */
 export function useFeedingCounts(month: LocalDate): Record<LocalDate, number> | undefined {
-  return useRead(['month', month], (sql) => countFeedingsByDay(sql, month));
+  const garden = useGarden();
+  const client = useQueryClient();
+  const { data } = useQuery(monthQuery(garden, month));
+  useEffect(() => {
+    if (data)
+      for (const away of [-1, 1]) void client.prefetchQuery(monthQuery(garden, firstOfMonth(month, away)));
+  }, [client, garden, month, data]);
+  return data;
 }
 
 export function useFeedingsOn(date: LocalDate): FeedingWithGroups[] | undefined {
-  return useRead(['day', date], (sql) => listFeedingsOn(sql, date));
+  const garden = useGarden();
+  return useQuery({
+    queryKey: ['day', date],
+    queryFn: () => garden.read((reader) => listFeedingsOn(reader, date)),
+    meta: HISTORY,
+  }).data;
 }
 
-export function useOtherFeedings(fertilizerId: string | null, eventId: string): OtherFeedings[] | undefined {
-  return useRead(['otherFeedings', fertilizerId, eventId], (sql) =>
-    listOtherFeedings(sql, fertilizerId, eventId),
-  );
-}
-
-export function useFertilizers(): Fertilizer[] | undefined {
-  return useRead(['fertilizers'], listFertilizers);
-}
-
-export function useGroups(): Group[] | undefined {
-  return useRead(['groups'], listGroups);
-}
-
-export function useGroupSummaries(): GroupSummary[] | undefined {
-  return useRead(['groupSummaries'], listGroupSummaries);
-}
-
-export function useGroupDetail(id: string): { group: Group | null; schedules: GroupSchedule[] } | undefined {
-  return useRead(['group', id], async (sql) => ({
-    group: await findGroup(sql, id),
-    schedules: await listGroupSchedules(sql, id),
-  }));
+export function useOtherFeedings({ id, fertilizerId, date }: FeedingDraft): OtherFeedings[] | undefined {
+  const garden = useGarden();
+  return useQuery({
+    queryKey: ['otherFeedings', id, fertilizerId, date],
+    queryFn: () => garden.read((reader) => listOtherFeedings(reader, { id, fertilizerId, date })),
+    meta: HISTORY,
+  }).data;
 }
 
 export function useGroupHistory(id: string): { feedings: Feeding[]; loadMore: () => void } {
   const garden = useGarden();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['groupHistory', id],
-    queryFn: ({ pageParam }) => garden.read((sql) => readGroupHistory(sql, id, pageParam)),
+    queryFn: ({ pageParam }) => garden.read((reader) => readGroupHistory(reader, id, pageParam)),
     initialPageParam: NEWEST,
     getNextPageParam: (page) => page.next,
+    meta: HISTORY,
   });
   return {
     feedings: data?.pages.flatMap((page) => page.feedings) ?? [],

@@ -1,12 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
+import { MutationObserver, useQueryClient } from '@tanstack/react-query';
 import type { ParseKeys } from 'i18next';
 import { useRef } from 'react';
 
 import { useGarden } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import type { Garden } from '@/lib/garden';
+import type { Device } from '@/lib/services';
 
 import { showToast } from './stores/toast';
-import { useLocale } from './use-locale';
 
 interface Options<Value> {
   onDone?: (value: Value) => void;
@@ -16,38 +17,34 @@ interface Options<Value> {
   oneAtATime?: boolean;
 }
 
-interface Action<Args extends unknown[]> {
-  run: (...args: Args) => void;
-  busy: boolean;
-}
-
-/** Runs one of `lib/actions` for a screen. A fault is logged and shown, and `onDone` does not run. */
-export function useAction<Args extends unknown[], Value>(
-  action: (garden: Garden, ...args: Args) => Promise<Value>,
+/** As `useAction`, for the screen that has no garden because the database is damaged. */
+export function useActionOn<Target extends Device, Args extends unknown[], Value>(
+  target: Target,
+  action: (target: Target, ...args: Args) => Promise<Value>,
   { onDone, failure = 'common.saveFailed', oneAtATime = false }: Options<Value> = {},
-): Action<Args> {
-  const garden = useGarden();
+): (...args: Args) => void {
+  const client = useQueryClient();
   const { t } = useLocale();
-  // A ref, because two taps can land before the next render.
   const underWay = useRef(false);
-  const { mutate, reset, isPending } = useMutation({
-    mutationFn: (args: Args) => action(garden, ...args),
-    onSuccess: (value) => onDone?.(value),
-    onError(error) {
-      garden.logError(error);
-      showToast(t(failure), 'danger');
-    },
-    onSettled() {
-      underWay.current = false;
-    },
-  });
 
-  function run(...args: Args): void {
+  return (...args) => {
     if (oneAtATime && underWay.current) return;
     underWay.current = true;
-    // Reset, because a mutation holds on to its arguments and result, which can be a whole backup.
-    mutate(args, { onSettled: () => reset() });
-  }
+    // Not `useMutation`, which would render the screen again as the write starts, ahead of its result.
+    void new MutationObserver(client, { mutationFn: () => action(target, ...args) })
+      .mutate()
+      .then(onDone, (error: unknown) => {
+        target.logError(error);
+        showToast(t(failure), 'danger');
+      })
+      .finally(() => (underWay.current = false));
+  };
+}
 
-  return { run, busy: isPending };
+/** Gives the function that runs one of `lib/actions`. A fault is logged and shown, and `onDone` does not run. */
+export function useAction<Args extends unknown[], Value>(
+  action: (garden: Garden, ...args: Args) => Promise<Value>,
+  options?: Options<Value>,
+): (...args: Args) => void {
+  return useActionOn(useGarden(), action, options);
 }

@@ -3,43 +3,44 @@ import { AppState } from 'react-native';
 
 import { useGarden } from '@/contexts/garden';
 import { turnRemindersOn } from '@/lib/actions/reminders';
-import { addDays } from '@/lib/dates';
 import type { Garden } from '@/lib/garden';
-import { upcomingReminders } from '@/lib/reminders/status';
 
 import { useNow } from './stores/now';
-import { useReminderStore } from './stores/reminders';
+import { usePermissionFlow } from './stores/permission';
+
+const MINUTE = 60_000;
 
 async function catchUp(garden: Garden): Promise<void> {
   useNow.setState(garden.clock());
-  const { awaitingPermission } = useReminderStore.getState();
-  useReminderStore.setState({ awaitingPermission: false });
+  const { awaitingPermission } = usePermissionFlow.getState();
+  usePermissionFlow.setState({ awaitingPermission: false });
   await garden.rebuildReminders();
   if (awaitingPermission && (await garden.reminders.getPermission()) === 'granted')
     await turnRemindersOn(garden);
 }
 
-/** Rebuilds reminders at start and on each return to the app, and keeps "today" and the status line current. */
+/** Reads the clock as each minute starts, since no event tells of a new day or zone. Returns its stop function. */
+function watchClock(garden: Garden): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function tick(): void {
+    const [before, moment] = [useNow.getState(), garden.clock()];
+    useNow.setState(moment);
+    if (moment.today !== before.today || moment.zone.name !== before.zone.name)
+      void garden.rebuildReminders();
+    timer = setTimeout(tick, MINUTE - (moment.now % MINUTE));
+  }
+  tick();
+  return () => clearTimeout(timer);
+}
+
+/** Keeps "today" and the reminders true to the phone's clock: at start, on each return, and while in front. */
 export function useClockSync(): void {
   const garden = useGarden();
-  const moment = useNow();
-  const report = useReminderStore((state) => state.report);
-
   useEffect(() => {
     const onForeground = (): void => void catchUp(garden).catch(garden.logError);
     onForeground();
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && onForeground());
     return () => subscription.remove();
   }, [garden]);
-
-  // No rebuild here: it would cancel a reminder that is due this minute and not yet delivered.
-  useEffect(() => {
-    const midnight = moment.zone.instantOf(addDays(moment.today, 1), '00:00');
-    const nextReminder = (report && upcomingReminders(report, moment.now)[0]?.fireAt) ?? midnight;
-    const timer = setTimeout(
-      () => useNow.setState(garden.clock()),
-      Math.min(midnight, nextReminder) - moment.now,
-    );
-    return () => clearTimeout(timer);
-  }, [garden, moment, report]);
+  useEffect(() => watchClock(garden), [garden]);
 }

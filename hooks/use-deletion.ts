@@ -1,3 +1,4 @@
+import { useLocale } from '@/contexts/locale';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
 import { readDeletionImpact, type NamedTable } from '@/lib/db/groups-and-fertilizers';
@@ -5,7 +6,6 @@ import type { Garden } from '@/lib/garden';
 
 import { ask } from './stores/confirm';
 import { useAction } from './use-action';
-import { useLocale } from './use-locale';
 
 const DELETE = { groups: deleteGroup, fertilizers: deleteFertilizer };
 
@@ -19,7 +19,7 @@ export function useDeletion(table: NamedTable, onDeleted: () => void): (record: 
   const { t } = useLocale();
 
   async function confirmAndDelete(garden: Garden, { id, name }: Named): Promise<boolean> {
-    const impact = await garden.read((sql) => readDeletionImpact(sql, table, id));
+    const impact = await garden.read((reader) => readDeletionImpact(reader, table, id));
     const confirmed = await ask({
       title: t('deletion.title', { name }),
       message: t('deletion.message', {
@@ -32,5 +32,5 @@ export function useDeletion(table: NamedTable, onDeleted: () => void): (record: 
     return confirmed;
   }
 
-  return useAction(confirmAndDelete, { oneAtATime: true, onDone: (deleted) => deleted && onDeleted() }).run;
+  return useAction(confirmAndDelete, { oneAtATime: true, onDone: (deleted) => deleted && onDeleted() });
 }

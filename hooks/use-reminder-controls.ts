@@ -1,40 +1,36 @@
+import { useGardenState } from '@/contexts/garden';
 import { turnRemindersOn } from '@/lib/actions/reminders';
 import type { Garden } from '@/lib/garden';
 import { reminderStatus, type ReminderStatus } from '@/lib/reminders/status';
 
 import { useNow } from './stores/now';
-import { useReminderStore } from './stores/reminders';
-import { showToast } from './stores/toast';
+import { usePermissionFlow } from './stores/permission';
+import { useReminderReport } from './stores/reminder-report';
 import { useAction } from './use-action';
-import { useLocale } from './use-locale';
 
 /** Null until the first rebuild has finished. */
 export function useReminderStatus(): ReminderStatus | null {
-  const report = useReminderStore((state) => state.report);
-  const justRefused = useReminderStore((state) => state.justRefused);
+  const report = useReminderReport();
+  const state = useGardenState();
+  const justRefused = usePermissionFlow((flow) => flow.justRefused);
   const moment = useNow();
-  return report && reminderStatus(report, moment, justRefused);
+  return report && reminderStatus(report, state, moment, justRefused);
 }
 
-export function useTurnRemindersOn(): () => void {
-  const { t } = useLocale();
-  const { run } = useAction(turnRemindersOn, {
-    oneAtATime: true,
-    onDone(on) {
-      useReminderStore.setState({ justRefused: !on });
-      if (!on) showToast(t('status.refused'), 'danger');
-    },
-  });
-  return () => run();
+function noteAnswer(granted: boolean): void {
+  usePermissionFlow.setState({ justRefused: !granted });
+}
+
+export function useTurnRemindersOn(): (followUps?: boolean) => void {
+  return useAction(turnRemindersOn, { oneAtATime: true, onDone: noteAnswer });
 }
 
 async function leaveForSystemSettings({ reminders }: Garden): Promise<void> {
-  useReminderStore.setState({ awaitingPermission: true });
+  usePermissionFlow.setState({ awaitingPermission: true });
   await reminders.openSystemSettings?.();
 }
 
 /** Opens the system's settings. Reminders go on by themselves if the grower comes back with permission. */
 export function useAllowInSystemSettings(): () => void {
-  const { run } = useAction(leaveForSystemSettings, { failure: 'status.deviceFailed' });
-  return () => run();
+  return useAction(leaveForSystemSettings, { failure: 'status.deviceFailed' });
 }

@@ -1,8 +1,8 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isExists } from 'date-fns/isExists';
-import { lightFormat } from 'date-fns/lightFormat';
 
 import type { LocalDate } from './model';
 
@@ -18,7 +18,7 @@ export function toCalendarDate(date: LocalDate): Date {
 }
 
 function fromCalendarDate(date: Date): LocalDate {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 export function isRealDate(text: string): boolean {
@@ -33,6 +33,14 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.UTC(...dateParts(to)) - Date.UTC(...dateParts(from))) / 86_400_000;
 }
 
+export function compareDates(first: LocalDate, second: LocalDate): number {
+  return Number(first > second) - Number(first < second);
+}
+
+export function yearAfter(date: LocalDate): LocalDate {
+  return fromCalendarDate(addMonths(toCalendarDate(date), 12));
+}
+
 export function latest(first: LocalDate, ...others: (LocalDate | null | undefined)[]): LocalDate {
   return others.reduce<LocalDate>((max, date) => (date && date > max ? date : max), first);
 }
@@ -42,10 +50,10 @@ export function firstOfMonth(date: LocalDate, monthsAway = 0): LocalDate {
   return fromCalendarDate(addMonths(toCalendarDate(`${date.slice(0, 8)}01`), monthsAway));
 }
 
-/** The month that starts on `first` as weeks from Sunday, with null outside the month. */
-export function monthWeeks(first: LocalDate): (LocalDate | null)[][] {
+/** The month that starts on `first` as weeks, with null outside the month. Sunday is weekday 0. */
+export function monthWeeks(first: LocalDate, firstWeekday: number): (LocalDate | null)[][] {
   const start = toCalendarDate(first);
-  const lead = start.getDay();
+  const lead = (start.getDay() - firstWeekday + 7) % 7;
   const length = getDaysInMonth(start);
   return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, week) =>
     Array.from({ length: 7 }, (_, weekday) => {

@@ -1,101 +1,119 @@
 import type { Moment } from './clock';
-import { latest } from './dates';
+import { DEFAULT_MEASURE, doseKey, doseOf, type Measure } from './dose';
 import type { FeedingForm } from './forms';
-import type { FeedingWithGroups, Fertilizer, LocalDate } from './model';
-import { formatNumber } from './numbers';
+import { schedulesFor, type GardenState } from './garden-state';
+import { groupBy } from './lists';
+import type { Dose, FedGroup, FeedingWithGroups, Fertilizer, LocalDate } from './model';
+import { formatNumber, parseTypedNumber } from './numbers';
+import { needsOf } from './schedule';
+import { chosenGroups, startingTargets, type Targets } from './targets';
 
-/** What the Log Feeding sheet holds. */
-export interface FeedingDraft extends FeedingForm {
-  /** Fixed when the sheet opens, so that saving twice writes one feeding. */
+/** What the Log Feeding sheet holds. `fertilizerId` is also null while the deleted one is chosen. */
+export interface FeedingDraft extends FeedingForm, Targets {
+  /** Fixed when the sheet opens, so that saving twice writes the feeding once. */
   id: string;
   /** The date of the feeding under edit, or null for a new one. */
   savedDate: LocalDate | null;
-  /** Null while none is chosen, and while the deleted one is. */
-  fertilizerId: string | null;
+  /** Null while untouched, as the amount is. */
+  measure: Measure | null;
   deletedFertilizerName: string | null;
-  /** "all" stands for the groups that exist at the time of saving. */
-  groupIds: string[] | 'all';
   deletedGroups: { name: string; selected: boolean }[];
 }
 
-export interface FeedingPrefill {
-  fertilizerId?: string;
-  groupIds?: string[];
+export interface FeedingPrefill extends Partial<Targets> {
   date?: LocalDate;
+}
+
+/** The groups that get one dose, and so make one feeding. */
+export interface Portion {
+  dose: Dose;
+  measure: Measure;
+  groups: FedGroup[];
 }
 
 export function draftForNewFeeding(
   id: string,
   moment: Moment,
-  fertilizers: Fertilizer[],
-  prefill: FeedingPrefill = {},
+  state: GardenState,
+  prefill: FeedingPrefill,
 ): FeedingDraft {
-  const draft: FeedingDraft = {
+  return {
+    ...startingTargets(state, prefill),
     id,
     savedDate: null,
-    fertilizerId: null,
     deletedFertilizerName: null,
-    groupIds: prefill.groupIds ?? [],
     deletedGroups: [],
-    amount: '',
-    unit: 'ml',
+    amount: null,
+    measure: null,
     date: prefill.date ?? moment.today,
     time: moment.time,
     note: '',
   };
-  const fertilizer =
-    fertilizers.length === 1
-      ? fertilizers[0]
-      : fertilizers.find((known) => known.id === prefill.fertilizerId);
-  return fertilizer ? withFertilizer(draft, fertilizer) : draft;
 }
 
+/** A recorded dose counts as set by the grower, so no choice of fertilizer replaces it. */
 export function draftForEdit(feeding: FeedingWithGroups): FeedingDraft {
+  const { id, fertilizerId, groups, unit, per, date, time, note } = feeding;
   return {
-    id: feeding.id,
-    savedDate: feeding.date,
-    fertilizerId: feeding.fertilizerId,
-    deletedFertilizerName: feeding.fertilizerId === null ? feeding.fertilizerName : null,
-    groupIds: feeding.groups.flatMap(({ groupId }) => groupId ?? []),
-    deletedGroups: feeding.groups
+    id,
+    savedDate: date,
+    fertilizerId,
+    deletedFertilizerName: fertilizerId === null ? feeding.fertilizerName : null,
+    groupIds: groups.flatMap(({ groupId }) => groupId ?? []),
+    deletedGroups: groups
       .filter(({ groupId }) => groupId === null)
       .map(({ groupName }) => ({ name: groupName, selected: true })),
     amount: formatNumber(feeding.amount),
-    unit: feeding.unit ?? 'ml',
-    date: feeding.date,
-    time: feeding.time,
-    note: feeding.note,
+    measure: unit && { unit, per },
+    date,
+    time,
+    note,
   };
 }
 
-/** Choosing a fertilizer fills in its dose, unless an amount was typed before any was chosen. */
-export function withFertilizer(draft: FeedingDraft, fertilizer: Fertilizer): FeedingDraft {
-  if (draft.fertilizerId === fertilizer.id) return draft;
-  const chosen = { ...draft, fertilizerId: fertilizer.id };
-  if (draft.savedDate === null && draft.fertilizerId === null && draft.amount !== '') return chosen;
-  return { ...chosen, amount: formatNumber(fertilizer.dosageAmount), unit: fertilizer.dosageUnit };
+export function chosenFertilizer(
+  { fertilizerId }: Pick<Targets, 'fertilizerId'>,
+  { fertilizers }: GardenState,
+): Fertilizer | undefined {
+  return fertilizers.find(({ id }) => id === fertilizerId);
 }
 
-export function selectedGroups<Item extends { id: string }>(draft: FeedingDraft, groups: Item[]): Item[] {
-  if (draft.groupIds === 'all') return groups;
-  const ids = new Set(draft.groupIds);
-  return groups.filter(({ id }) => ids.has(id));
+/** A new feeding dated today ends its pairs' plans, however far ahead they lie. */
+export function endsPlans(draft: FeedingDraft, today: LocalDate): boolean {
+  return draft.savedDate === null && draft.date === today;
 }
 
-/** Today, or the feeding's own date where travel west has put that in the future. */
-export function lastAllowedDate(draft: FeedingDraft, today: LocalDate): LocalDate {
-  return latest(today, draft.savedDate);
+function mergeByDose(portions: Portion[]): Portion[] {
+  return [...groupBy(portions, ({ dose }) => doseKey(dose)).values()]
+    .map((same) => ({ ...same[0], groups: same.flatMap(({ groups }) => groups) }))
+    .filter(({ groups }) => groups.length > 0)
+    .sort((a, b) => b.groups.length - a.groups.length);
 }
 
-/** Tapping a group while "All groups" is on leaves all the others selected. */
-export function withGroupToggled(draft: FeedingDraft, id: string, groups: { id: string }[]): FeedingDraft {
-  const ids = selectedGroups(draft, groups).map((group) => group.id);
-  return { ...draft, groupIds: ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id] };
-}
+/**
+ * What Save writes, the largest portion first. While the amount is untouched each group gets its pair's dose.
+ * A typed amount goes to all. With no group chosen there is one empty portion, which fills the dose field.
+ */
+export function portionsOf(draft: FeedingDraft, state: GardenState): [Portion, ...Portion[]] {
+  const fertilizer = chosenFertilizer(draft, state);
+  const scheduleOf = schedulesFor(state.schedules, fertilizer?.id ?? '');
 
-export function withDeletedGroupToggled(draft: FeedingDraft, index: number): FeedingDraft {
-  const deletedGroups = draft.deletedGroups.map((group, position) =>
-    position === index ? { ...group, selected: !group.selected } : group,
-  );
-  return { ...draft, deletedGroups };
+  function usualPortion(groups: FedGroup[], groupId?: string): Portion {
+    const needs = fertilizer && needsOf(fertilizer, groupId === undefined ? undefined : scheduleOf(groupId));
+    const measure = draft.measure ?? needs?.measure ?? DEFAULT_MEASURE;
+    return { dose: doseOf(needs?.dose.amount ?? null, measure), measure, groups };
+  }
+
+  const deleted = draft.deletedGroups.filter(({ selected }) => selected);
+  // The fertilizer's own dose comes first, so that it leads where two portions are as large.
+  const [lead = usualPortion([]), ...others] = mergeByDose([
+    usualPortion(deleted.map(({ name }) => ({ groupId: null, groupName: name }))),
+    ...chosenGroups(draft.groupIds, state.groups).map(({ id, name }) =>
+      usualPortion([{ groupId: id, groupName: name }], id),
+    ),
+  ]);
+  if (draft.amount === null) return [lead, ...others];
+  const typed = parseTypedNumber(draft.amount);
+  const groups = [lead, ...others].flatMap((portion) => portion.groups);
+  return [{ dose: doseOf(typed.ok ? typed.value : null, lead.measure), measure: lead.measure, groups }];
 }

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type en from '@/constants/locales/en.json';
 
 import { isRealDate } from './dates';
-import { FERTILIZER_TYPES, LIMITS, UNITS } from './model';
+import { FERTILIZER_TYPES, LIMITS, PERS, UNITS } from './model';
 import { isBlankName } from './names';
 
 /** Why a value is refused: a key under `problem` in the translation files. */
@@ -77,4 +77,5 @@ export const amount = v.pipe(
   v.maxValue(LIMITS.maxAmount, problem('amountRange')),
 );
 export const unit = oneOf(UNITS);
+export const per = oneOf(PERS);
 export const fertilizerType = oneOf(FERTILIZER_TYPES);

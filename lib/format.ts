@@ -1,44 +1,26 @@
-import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
-import { hi } from 'date-fns/locale/hi';
-
-import { toCalendarDate } from './dates';
+import type { Measure } from './dose';
 import type { Translate } from './i18n';
-import type { Fertilizer, Language, LocalDate, Unit } from './model';
+import type { Dose } from './model';
 import { formatNumber } from './numbers';
 
-const LOCALES = { en: enUS, hi };
+/** Up to this many groups are named, or get a row each. More are counted. */
+export const FEW_GROUPS = 3;
 
-// Only plain tokens: date-fns writes `PPP` and `do` in Devanagari digits.
-const PATTERNS = {
-  full: 'd MMMM yyyy',
-  month: 'MMMM yyyy',
-  weekday: 'EEE',
-};
-
-export type DateStyle = keyof typeof PATTERNS;
-
-export function formatDate(date: LocalDate, language: Language, style: DateStyle = 'full'): string {
-  return format(toCalendarDate(date), PATTERNS[style], { locale: LOCALES[language] });
+/** "ml per litre" */
+export function formatMeasure(t: Translate, { unit, per }: Measure, amount = 1): string {
+  // Rounded up for the plural: "0.5 cup", "1.5 cups".
+  const units = t(`unit.${unit}`, { count: Math.ceil(amount) });
+  return per === null ? units : `${units} ${t(`per.${per}`)}`;
 }
 
-export function formatDose(t: Translate, amount: number | null, unit: Unit | null): string {
-  if (amount === null) return '';
-  if (unit === null) return formatNumber(amount);
-  // Rounded up for the plural: "0.5 cup", "1.5 cups".
-  return `${formatNumber(amount)} ${t(`unit.${unit}`, { count: Math.ceil(amount) })}`;
+/** "5 ml per litre", or nothing where there is no amount. */
+export function formatDose(t: Translate, { amount, unit, per }: Dose): string {
+  if (amount === null || unit === null) return formatNumber(amount);
+  return `${formatNumber(amount)} ${formatMeasure(t, { unit, per }, amount)}`;
 }
 
 export function formatCycle(t: Translate, cycleDays: number | null): string {
   return cycleDays === null ? t('cycle.none') : t('cycle.every', { count: cycleDays });
-}
-
-/** "10 ml · every 14 days" */
-export function formatDosage(t: Translate, fertilizer: Fertilizer): string {
-  return joinFacts(
-    formatDose(t, fertilizer.dosageAmount, fertilizer.dosageUnit),
-    formatCycle(t, fertilizer.cycleDays),
-  );
 }
 
 /** A name in history, marked when its record is gone. */
@@ -46,6 +28,42 @@ export function formatPastName(t: Translate, id: string | null, name: string): s
   return id === null ? t('common.deletedName', { name }) : name;
 }
 
-export function joinFacts(...facts: string[]): string {
-  return facts.filter((fact) => fact !== '').join(' · ');
+/** "Bed 1, Bed 2, +18 more" */
+export function nameFirst<Item>(
+  t: Translate,
+  items: Item[],
+  nameOf: (item: Item) => string,
+  limit = FEW_GROUPS,
+): string {
+  const named = items.slice(0, limit).map(nameOf);
+  const rest = items.length - named.length;
+  return (rest > 0 ? [...named, t('common.andMore', { rest })] : named).join(', ');
+}
+
+export function nameGroups(t: Translate, groups: { groupName: string }[], limit?: number): string {
+  return nameFirst(t, groups, ({ groupName }) => groupName, limit);
+}
+
+/** "Seaweed 5 ml per litre: Roses, Tulsi", or "NPK 200 g: 28 groups" */
+export function formatMix(
+  t: Translate,
+  fertilizerName: string,
+  dose: Dose,
+  groups: { groupName: string }[],
+): string {
+  const who =
+    groups.length > FEW_GROUPS ? t('count.groups', { count: groups.length }) : nameGroups(t, groups);
+  return `${`${fertilizerName} ${formatDose(t, dose)}`.trim()}: ${who}`;
+}
+
+/** "Seaweed · 5 ml per litre" */
+export function formatRoundTitle(
+  t: Translate,
+  { fertilizerName, dose }: { fertilizerName: string; dose: Dose },
+): string {
+  return joinFacts(fertilizerName, formatDose(t, dose));
+}
+
+export function joinFacts(...facts: (string | false | null)[]): string {
+  return facts.filter(Boolean).join(' · ');
 }

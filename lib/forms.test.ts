@@ -4,7 +4,7 @@ const group = (changes) =>
   checkForm(groupForm, { id: 'g', name: 'Roses', color: '#D9283B', plantCount: '', notes: '', ...changes });
 const fertilizer = (changes) =>
   checkForm(fertilizerForm, {
-    ...{ id: 'f', name: 'Feed', type: 'liquid', dosageAmount: '', dosageUnit: 'ml' },
+    ...{ id: 'f', name: 'Feed', type: 'liquid', dosageAmount: '', dosageUnit: 'ml', dosagePer: null },
     ...{ cycleDays: '', photoUri: null, notes: '', ...changes },
   });
 
@@ -29,6 +29,7 @@ test('a plant count of 0 is not blank', () => {
 
 test.each([
   ['cycleDays', '14.5', 'notWhole'],
+  ['cycleDays', '1,000', 'commaInWhole'],
   ['cycleDays', '0', 'cycleRange'],
   ['cycleDays', '366', 'cycleRange'],
   ['cycleDays', '-3', 'negative'],

@@ -1,30 +1,104 @@
 import type { Moment } from './clock';
-import type { Database, Sql } from './db/database';
-import { createRebuild, type RebuildListeners } from './reminders/rebuild';
-import type { Services } from './services';
+import type { Database, Reader } from './db/database';
+import { faultOf } from './db/faults';
+import { storeNotificationIds } from './db/schedules';
+import { writeSettings } from './db/settings';
+import { readState } from './db/state';
+import type { Storage } from './db/storage';
+import { TABLE_NAMES, type TableName } from './db/tables';
+import { createWriter, type Replaced, type Writer } from './db/writer';
+import type { GardenState } from './garden-state';
+import { createRebuild } from './reminders/rebuild';
+import type { ReminderReport } from './reminders/status';
+import type { Device, Services } from './services';
+
+export interface Transaction {
+  writer: Writer;
+  /** As it was when the transaction began. */
+  state: GardenState;
+  moment: Moment;
+}
 
 /** The grower's data and the device around it. It offers no way to write that skips the reminders. */
-export interface Garden extends Omit<Services, 'database'> {
+export interface Garden extends Device, Pick<Storage, 'eraseTraces'> {
+  state(): Promise<GardenState>;
   read: Database['read'];
-  /** The one write path: a transaction, then fresh screens, then fresh reminders. */
-  write<Value>(change: (sql: Sql, moment: Moment) => Promise<Value>): Promise<Value>;
+  /** The one write path: a transaction and, if it changed anything, fresh screens and fresh reminders. */
+  write<Value>(change: (transaction: Transaction) => Promise<Value>): Promise<Value>;
+  /** Puts back what the grower's latest write replaced. Says false for any earlier write. */
+  undo(replaced: Replaced): Promise<boolean>;
+  /** Schedules every reminder again, since Android's list does not prove that an alarm is armed. */
   rebuildReminders(): Promise<void>;
 }
 
-export function createGarden(services: Services, listeners: RebuildListeners): Garden {
-  const { database, ...device } = services;
-  const rebuildReminders = createRebuild(services, listeners);
+export interface GardenListeners {
+  onChange(tables: ReadonlySet<TableName>): void;
+  onReport(report: ReminderReport): void;
+  onDamage(error: unknown): void;
+}
+
+export function createGarden(
+  { storage, ...device }: Services,
+  database: Database,
+  listeners: GardenListeners,
+): Garden {
+  // Every write passes through here, so only the tables that one has changed need reading again.
+  let known: GardenState | null = null;
+  const outdated = new Set(TABLE_NAMES);
+  let latestWrite: Replaced | null = null;
+
+  async function freshState(reader: Reader): Promise<GardenState> {
+    if (known === null || outdated.size > 0) known = await readState(reader, [...outdated].sort(), known);
+    outdated.clear();
+    return known;
+  }
+
+  function reportDamage(error: unknown): never {
+    if (faultOf(error) === 'damaged') listeners.onDamage(error);
+    throw error;
+  }
+
+  const read: Garden['read'] = (job) => database.read(job).catch(reportDamage);
+  const state: Garden['state'] = () => read(freshState);
+
+  const write: Garden['write'] = async (change) => {
+    const { value, writer } = await database
+      .transaction(async (sql) => {
+        const writer = createWriter(sql);
+        const value = await change({ writer, state: await freshState(writer), moment: device.clock() });
+        for (const table of writer.changedTables) outdated.add(table);
+        return { value, writer };
+      })
+      .catch(reportDamage);
+    if (writer.changedTables.size > 0) {
+      latestWrite = writer.replaced;
+      listeners.onChange(writer.changedTables);
+      // Not awaited: the write has succeeded whatever becomes of the reminders.
+      void rebuild('changes');
+    }
+    return value;
+  };
+
+  const rebuild = createRebuild({
+    ...device,
+    state,
+    onReport: listeners.onReport,
+    switchOff: () => write(({ writer }) => writeSettings(writer, { remindersEnabled: false })),
+    storeIds: (ids) => database.transaction((sql) => storeNotificationIds(sql, ids)),
+  });
 
   return {
     ...device,
-    read: database.read,
-    rebuildReminders,
-    async write(change) {
-      const value = await database.transaction((sql) => change(sql, device.clock()));
-      listeners.onChange();
-      // Not awaited: the write has succeeded whatever becomes of the reminders.
-      void rebuildReminders();
-      return value;
-    },
+    eraseTraces: storage.eraseTraces,
+    state,
+    read,
+    write,
+    rebuildReminders: () => rebuild('all'),
+    undo: (replaced) =>
+      write(async ({ writer }) => {
+        if (replaced !== latestWrite) return false;
+        for (const putBack of replaced) await putBack(writer);
+        return true;
+      }),
   };
 }

@@ -1,3 +1,5 @@
+import type { Row } from './db/tables';
+
 /** A day on the grower's calendar, `YYYY-MM-DD`. It has no zone, so travel never shifts it. */
 export type LocalDate = string;
 /** A time on the grower's clock, `HH:mm`. */
@@ -13,13 +15,18 @@ export const FERTILIZER_TYPES = [
   'chemical_other',
 ] as const;
 export const UNITS = ['g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'cup', 'handful'] as const;
+export const PERS = ['litre', 'gallon', 'plant'] as const;
 export const THEMES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['en', 'hi'] as const;
+/** What the Calendar asks until it gets an answer: two settings, and to unblock notifications. */
+export const OFFERS = ['remindersEnabled', 'followUps', 'unblock'] as const;
 
 export type FertilizerType = (typeof FERTILIZER_TYPES)[number];
 export type Unit = (typeof UNITS)[number];
-export type Theme = (typeof THEMES)[number];
+export type Per = (typeof PERS)[number];
+export type ThemeSetting = (typeof THEMES)[number];
 export type Language = (typeof LANGUAGES)[number];
+export type Offer = (typeof OFFERS)[number];
 
 export const LIMITS = {
   nameLength: 40,
@@ -30,80 +37,42 @@ export const LIMITS = {
   backupMegabytes: 64,
 } as const;
 
-export interface Group {
-  id: string;
-  name: string;
-  color: string;
-  plantCount: number | null;
-  notes: string;
-}
+export type Unstamped<Stamped> = Omit<Stamped, 'createdAt' | 'updatedAt'>;
 
-export interface Fertilizer {
-  id: string;
-  name: string;
-  type: FertilizerType;
-  dosageAmount: number | null;
-  dosageUnit: Unit;
-  cycleDays: number | null;
-  /** A file name in the photo folder. iOS moves that folder on update, so no path is stored. */
-  photoUri: string | null;
-  notes: string;
-}
+export type Group = Unstamped<Row<'groups'>>;
+export type Fertilizer = Unstamped<Row<'fertilizers'>>;
+export type Feeding = Unstamped<Row<'feedingEvents'>>;
+export type FedGroup = Omit<Row<'eventGroups'>, 'eventId'>;
+export type Schedule = Row<'schedules'>;
+export type Settings = Row<'settings'>;
 
-export interface Feeding {
-  id: string;
-  /** Null once the fertilizer is deleted. */
-  fertilizerId: string | null;
-  fertilizerName: string;
-  amount: number | null;
-  unit: Unit | null;
-  date: LocalDate;
-  time: LocalTime;
-  note: string;
-}
-
-export interface FedGroup {
-  /** Null once the group is deleted. */
-  groupId: string | null;
-  groupName: string;
-}
+/** "5 ml per litre". With no amount, all three are null. */
+export type Dose = Pick<Feeding, 'amount' | 'unit' | 'per'>;
 
 export interface FeedingWithGroups extends Feeding {
   groups: FedGroup[];
 }
 
 /** One group with one fertilizer: the unit that falls due. */
-export interface Pair {
-  groupId: string;
-  fertilizerId: string;
-}
+export type Pair = Pick<Schedule, 'groupId' | 'fertilizerId'>;
 
-/** A pair that is switched on and has a due date. */
+/** A pair that is switched on and has a due date, with the cycle and the dose in force. */
 export interface DuePair extends Pair {
   groupName: string;
   color: string;
   fertilizerName: string;
-  dosageAmount: number | null;
-  dosageUnit: Unit;
-  cycleDays: number;
+  dose: Dose;
+  /** The same for all the pairs that one can serves: one fertilizer at one dose. */
+  mix: string;
+  cycleDays: number | null;
   nextDueDate: LocalDate;
   remindOn: LocalDate | null;
-  notificationId: string | null;
 }
 
-export interface Settings {
-  remindersEnabled: boolean;
-  reminderTime: LocalTime;
-  followUps: boolean;
-  pausedUntil: LocalDate | null;
-  theme: Theme;
-  language: Language;
-}
-
-export const DEFAULT_SETTINGS: Omit<Settings, 'language'> = {
+export const DEFAULT_SETTINGS = {
   remindersEnabled: false,
   reminderTime: '08:00',
   followUps: false,
   pausedUntil: null,
   theme: 'system',
-};
+} as const;

@@ -30,3 +30,12 @@ export function searchByName<Item extends { name: string }>(items: Item[], searc
   const key = searchKey(search);
   return key === '' ? items : items.filter((item) => searchKey(item.name).includes(key));
 }
+
+export function isNameTaken(record: { id: string; name: string }, records: (typeof record)[]): boolean {
+  const key = nameKey(record.name);
+  return records.some(({ id, name }) => id !== record.id && nameKey(name) === key);
+}
+
+export function withNameKey<Named extends { name: string }>(record: Named): Named & { nameKey: string } {
+  return { ...record, nameKey: nameKey(record.name) };
+}

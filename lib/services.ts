@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import type { Database } from './db/database';
+import type { Storage } from './db/storage';
 import type { FertilizerForm } from './forms';
 import type { Reminders } from './reminders/reminders';
 import type { Result } from './result';
@@ -13,6 +13,9 @@ export interface Photos {
   recover?(): Promise<FertilizerForm | null>;
   list(): Promise<string[]>;
   remove(name: string): Promise<void>;
+  /** Moves a photo of a damaged database out of the way, where only `clearSetAside` deletes it. */
+  setAside(name: string): Promise<void>;
+  clearSetAside(): Promise<void>;
   /** An address that an image view can show. */
   locate(name: string): Promise<string>;
 }
@@ -20,7 +23,7 @@ export interface Photos {
 export interface PickedFile {
   size: number;
   read(): Promise<Uint8Array>;
-  /** Deletes the picker's copy. */
+  /** Deletes the picker's copy, if it made one. */
   release(): void;
 }
 
@@ -31,13 +34,17 @@ export interface BackupFiles {
   clearExports(): void;
 }
 
-/** What the app needs from the device. `app/device-services.ts` builds the real ones. */
-export interface Services {
-  database: Database;
+/** What the app needs from the device, apart from its database. */
+export interface Device {
   reminders: Reminders;
   photos: Photos;
   backupFiles: BackupFiles;
   clock: Clock;
   newId: () => string;
   logError: (error: unknown) => void;
+}
+
+/** `app/device-services.ts` builds the real ones. */
+export interface Services extends Device {
+  storage: Storage;
 }

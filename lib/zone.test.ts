@@ -37,8 +37,10 @@ test('calendar dates', () => {
   expect(['2026-02-30', '2026-13-01', '2026-3-1', '0026-03-01', '2028-02-29'].filter(isRealDate)).toEqual([
     '2028-02-29',
   ]);
-  expect(monthWeeks('2026-02-01')).toHaveLength(4);
-  expect(monthWeeks('2026-08-01').map((week) => week[0])).toEqual([
+  expect(monthWeeks('2026-02-01', 0)).toHaveLength(4);
+  expect(monthWeeks('2026-02-01', 1)[0]).toEqual([...Array(6).fill(null), '2026-02-01']);
+  expect(monthWeeks('2026-02-01', 6)[0].slice(0, 2)).toEqual([null, '2026-02-01']);
+  expect(monthWeeks('2026-08-01', 0).map((week) => week[0])).toEqual([
     null,
     ...['02', '09', '16', '23', '30'].map((day) => `2026-08-${day}`),
   ]);

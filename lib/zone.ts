@@ -10,6 +10,7 @@ export interface WallClock {
 
 /** Converts between instants and what the grower's calendar and clock show. */
 export interface Zone {
+  name: string;
   wallClock(instant: number): WallClock;
   /** A time that the clocks skip moves forward by the gap. A repeated one is taken the first time. */
   instantOf(date: LocalDate, time: LocalTime): number;
@@ -51,7 +52,7 @@ export function createZone(timeZone?: string): Zone {
     return wall - (changed ? offsetAfter : offsetBefore);
   }
 
-  return { wallClock, instantOf };
+  return { name: formatter.resolvedOptions().timeZone, wallClock, instantOf };
 }
 
 function asIfUtc({ date, time }: WallClock): number {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { BackupFiles } from '@/lib/services';
 
@@ -24,9 +25,17 @@ export const backupFiles: BackupFiles = {
 
   async pick() {
     // Any type: some phones label JSON otherwise, and a filter would grey out a good backup.
-    const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
+    // No copy: Android would make it on the main thread, before the size can be checked.
+    const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })).assets?.[0];
     if (!asset) return null;
-    const copy = new File(asset.uri);
-    return { size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
+    const file = new File(asset.uri);
+    return {
+      size: asset.size ?? file.size,
+      read: () => file.bytes(),
+      release() {
+        // iOS hands over a copy all the same. On Android this is the grower's own file.
+        if (Platform.OS === 'ios') file.delete();
+      },
+    };
   },
 };

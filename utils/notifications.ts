@@ -3,17 +3,24 @@ import { Linking, Platform } from 'react-native';
 
 import { dateParts } from '@/lib/dates';
 import {
+  BUTTON_SETS,
   dateOfReminder,
-  scheduleEach,
-  type PendingReminder,
+  type Labels,
+  type Message,
   type Permission,
   type Reminder,
   type Reminders,
 } from '@/lib/reminders/reminders';
 
-const CHANNEL_ID = 'feeding-reminders';
+import { logError } from './log';
+
+/** Android cannot add vibration to a channel that exists, so the one that vibrates has its own id. */
+const CHANNEL_ID = 'feeding-reminders-2';
+const CHANNEL_WITHOUT_VIBRATION = 'feeding-reminders';
 /** A time that passes while the call is under way is dropped by Android and refused by iOS. */
-const MIN_LEAD_MS = 2000;
+const MIN_LEAD_MS = 5000;
+
+const android = Platform.OS === 'android';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -24,36 +31,39 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function triggerFor({ fireAt, date, time }: Reminder): Notifications.NotificationTriggerInput {
+function triggerFor({ id, fireAt, date, time }: Reminder): Notifications.NotificationTriggerInput {
+  if (!Number.isFinite(fireAt)) throw new Error(`Reminder ${id} has no valid time`);
   const { DATE, CALENDAR } = Notifications.SchedulableTriggerInputTypes;
-  if (Platform.OS === 'android') return { type: DATE, date: fireAt, channelId: CHANNEL_ID };
+  const soonest = Date.now() + MIN_LEAD_MS;
+  if (android || fireAt < soonest)
+    return { type: DATE, date: Math.max(fireAt, soonest), channelId: CHANNEL_ID };
   // With no zone given, iOS follows the wall clock wherever the phone goes. Android has no such trigger.
   const [year, monthIndex, day] = dateParts(date);
   const [hour, minute] = time.split(':').map(Number);
   return { type: CALENDAR, year, month: monthIndex + 1, day, hour, minute };
 }
 
-async function scheduleOne(reminder: Reminder): Promise<void> {
-  const { id, title, body, fireAt, date, time } = reminder;
-  if (!Number.isFinite(fireAt)) throw new Error(`Reminder ${id} has no valid time`);
-  if (fireAt - Date.now() < MIN_LEAD_MS) return;
+async function request(
+  { id, title, body, ...data }: Message & Partial<Reminder>,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     // The two systems hand triggers back in different shapes, so the time travels as data.
-    content: { title, body, sound: true, data: { fireAt, date, time } },
-    trigger: triggerFor(reminder),
+    content: { title, body, sound: true, data, ...(data.buttons && { categoryIdentifier: data.buttons }) },
+    trigger,
   });
 }
 
-async function getPending(): Promise<PendingReminder[]> {
-  const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return requests
-    .filter(({ identifier }) => dateOfReminder(identifier) !== null)
-    .map(({ identifier, content }) => ({
-      id: identifier,
-      title: content.title ?? '',
-      ...(content.data as Pick<PendingReminder, 'fireAt' | 'date' | 'time'>),
-    }));
+function reminderFrom({ identifier, content }: Notifications.NotificationRequest): Reminder {
+  const data = content.data as Omit<Reminder, keyof Message>;
+  return { ...data, id: identifier, title: content.title ?? '', body: content.body ?? '' };
+}
+
+async function isBlocked(channelId: string): Promise<boolean> {
+  // In Expo Go the channel calls throw. Android then shows reminders on a channel of its own.
+  const channel = await Notifications.getNotificationChannelAsync(channelId).catch(logError);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
 async function interpret(answer: Notifications.NotificationPermissionsStatus): Promise<Permission> {
@@ -61,9 +71,7 @@ async function interpret(answer: Notifications.NotificationPermissionsStatus): P
   const allowed =
     answer.status === 'granted' || answer.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
   if (!allowed) return answer.canAskAgain && !answer.granted ? 'unasked' : 'denied';
-  if (Platform.OS !== 'android') return 'granted';
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
+  return android && (await isBlocked(CHANNEL_ID)) ? 'denied' : 'granted';
 }
 
 async function getPermission(): Promise<Permission> {
@@ -76,50 +84,77 @@ async function requestPermission(): Promise<'granted' | 'denied'> {
   return (await interpret(answer)) === 'granted' ? 'granted' : 'denied';
 }
 
-async function nameChannel(name: string, description: string): Promise<void> {
-  const importance = Notifications.AndroidImportance.HIGH;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, description, importance });
+async function setLabels(labels: Labels): Promise<void> {
+  for (const [category, buttons] of Object.entries(BUTTON_SETS)) {
+    // Without the app in front, iOS may never hand over the response.
+    const options = { opensAppToForeground: true };
+    const actions = buttons.map((identifier) => ({ identifier, buttonTitle: labels[identifier], options }));
+    await Notifications.setNotificationCategoryAsync(category, actions).catch(logError);
+  }
+  if (!android) return;
+  // A grower who silenced or blocked the earlier channel keeps that choice.
+  const earlier = await Notifications.getNotificationChannelAsync(CHANNEL_WITHOUT_VIBRATION);
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: labels.channel,
+    description: labels.channelDescription,
+    importance: earlier?.importance ?? Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  });
+  if (earlier) await Notifications.deleteNotificationChannelAsync(CHANNEL_WITHOUT_VIBRATION);
 }
 
 export function createReminders(): Reminders {
-  const handledTaps = new Set<string>();
+  const handled = new Map<string, Promise<void>>();
 
-  // The tap that launched the app can arrive both as the stored response and as an event.
-  function onTap(listener: () => void): () => void {
-    function handle(response: Notifications.NotificationResponse | null): void {
+  const onResponse: Reminders['onResponse'] = (listener) => {
+    async function handle(response: Notifications.NotificationResponse | null): Promise<void> {
       if (!response) return;
       const { notification, actionIdentifier } = response;
-      const tap = [notification.request.identifier, notification.date, actionIdentifier].join();
-      if (!handledTaps.has(tap)) listener();
-      handledTaps.add(tap);
-      Notifications.clearLastNotificationResponse();
+      const { id, digest } = reminderFrom(notification.request);
+      // The one that launched the app can arrive both as the stored response and as an event.
+      const occasion = [id, notification.date, actionIdentifier].join();
+      const button = BUTTON_SETS.doneOrTomorrow.find((name) => name === actionIdentifier) ?? null;
+      if (!handled.has(occasion)) handled.set(occasion, listener({ id, digest, button }));
+      try {
+        await handled.get(occasion);
+      } catch (error) {
+        // Nothing was written, so the button may be pressed again.
+        handled.delete(occasion);
+        throw error;
+      } finally {
+        Notifications.clearLastNotificationResponse();
+      }
+      // Android leaves it in the tray after a button.
+      await Notifications.dismissNotificationAsync(id);
     }
-    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
-    handle(Notifications.getLastNotificationResponse());
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(
+      (response) => void handle(response).catch(logError),
+    );
+    handle(Notifications.getLastNotificationResponse()).catch(logError);
     return () => subscription.remove();
-  }
+  };
 
   return {
     getPermission,
     requestPermission,
-    getPending,
-    onTap,
-    schedule: (items) => scheduleEach(items, scheduleOne),
+    setLabels,
+    onResponse,
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
     dismiss: (id) => Notifications.dismissNotificationAsync(id),
     openSystemSettings: () => Linking.openSettings(),
-    nameChannel: Platform.OS === 'android' ? nameChannel : undefined,
-    async getDelivered() {
-      return (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    // A trigger with only a channel fires at once.
+    showNow: (message) => request(message, android ? { channelId: CHANNEL_ID } : null),
+    async schedule(items) {
+      for (const item of items) await request(item, triggerFor(item));
     },
-    async showNow(id, text) {
-      // A trigger with only a channel fires at once.
-      const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { ...text, sound: true },
-        trigger,
-      });
+    async getPending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.filter(({ identifier }) => dateOfReminder(identifier) !== null).map(reminderFrom);
+    },
+    async getDelivered() {
+      return (await Notifications.getPresentedNotificationsAsync()).map((shown) => shown.request.identifier);
     },
   };
 }

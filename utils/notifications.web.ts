@@ -1,5 +1,5 @@
 import { MemoryReminders } from '@/lib/reminders/in-memory';
-import type { NotificationText, Permission, Reminder, Reminders } from '@/lib/reminders/reminders';
+import type { Message, Permission, Reminder, Reminders } from '@/lib/reminders/reminders';
 
 import { logError } from './log';
 
@@ -26,22 +26,16 @@ class BrowserReminders extends MemoryReminders {
     this.waitForNext();
   }
 
-  override async cancelAll(): Promise<void> {
-    // A background tab's timer runs late, and the rebuild on return would otherwise swallow its reminder.
-    await this.deliverDue(Date.now());
-    await super.cancelAll();
-    this.waitForNext();
-  }
-
-  override async showNow(id: string, text: NotificationText): Promise<void> {
-    const notification = new Notification(text.title, { body: text.body, tag: id });
+  override async showNow(message: Message): Promise<void> {
+    const { id, title, body } = message;
+    const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
       window.focus();
       notification.close();
-      this.tap();
+      this.tap(id).catch(logError);
     };
     this.shown.set(id, notification);
-    await super.showNow(id, text);
+    await super.showNow(message);
   }
 
   override async dismiss(id: string): Promise<void> {

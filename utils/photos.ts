@@ -7,19 +7,21 @@ import { accept, refuse } from '@/lib/result';
 import type { Photos } from '@/lib/services';
 
 import { logError } from './log';
+import { shrinkPhoto } from './shrink-photo';
 
-const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 0.6 };
+/** At any lower quality the picker decodes the photo at its full size. */
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
 const folder = (): Directory => new Directory(Paths.document, 'photos');
+const setAsideFolder = (): Directory => new Directory(Paths.document, 'photos-set-aside');
 const formBehindPicker = (): File => new File(Paths.cache, 'form-behind-picker.json');
 
-/** Moves the picker's cached copy into the photo folder under a new name. */
+/** Puts a small copy into the photo folder under a new name, and deletes the picker's cached one. */
 async function keep({ uri }: ImagePicker.ImagePickerAsset): Promise<string> {
-  const source = new File(uri);
-  const name = randomUUID() + source.extension;
+  const name = `${randomUUID()}.jpg`;
   folder().create({ idempotent: true, intermediates: true });
-  await source.copy(new File(folder(), name));
-  if (uri.startsWith(Paths.cache.uri)) source.delete();
+  await new File(await shrinkPhoto(uri)).move(new File(folder(), name));
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   return name;
 }
 
@@ -58,6 +60,13 @@ export const photos: Photos = {
 
   list: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
   locate: async (name) => new File(folder(), name).uri,
+  async setAside(name) {
+    setAsideFolder().create({ idempotent: true });
+    await new File(folder(), name).move(new File(setAsideFolder(), name));
+  },
+  async clearSetAside() {
+    if (setAsideFolder().exists) setAsideFolder().delete();
+  },
   async remove(name) {
     const file = new File(folder(), name);
     if (file.exists) file.delete();

@@ -4,38 +4,61 @@ import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { accept, refuse } from '@/lib/result';
 import type { Photos } from '@/lib/services';
 
+import { shrinkPhoto } from './shrink-photo';
+
+const IN_USE = 'photos';
+const SET_ASIDE = 'photos-set-aside';
+
 const objectUrls = new Map<string, string>();
 
-async function folder(): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle('photos', { create: true });
+async function folder(name: string): Promise<FileSystemDirectoryHandle> {
+  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+}
+
+async function read(name: string): Promise<File> {
+  return (await (await folder(IN_USE)).getFileHandle(name)).getFile();
+}
+
+async function write(folderName: string, name: string, photo: Blob): Promise<void> {
+  const handle = await (await folder(folderName)).getFileHandle(name, { create: true });
+  await photo.stream().pipeTo(await handle.createWritable());
+}
+
+async function remove(name: string): Promise<void> {
+  await (await folder(IN_USE)).removeEntry(name);
+  URL.revokeObjectURL(objectUrls.get(name) ?? '');
+  objectUrls.delete(name);
 }
 
 export const photos: Photos = {
+  remove,
+
   async add(source) {
     const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
-    if (!asset?.file) return refuse('cancelled');
-    URL.revokeObjectURL(asset.uri);
-    // The picker gives a file that it cannot decode no size.
-    if (asset.width === 0) throw new Error(`${asset.file.name} is not a readable image`);
+    if (!asset) return refuse('cancelled');
+    const objectUrl = await shrinkPhoto(asset.uri).finally(() => URL.revokeObjectURL(asset.uri));
     const name = randomUUID();
-    const handle = await (await folder()).getFileHandle(name, { create: true });
-    await asset.file.stream().pipeTo(await handle.createWritable());
+    await write(IN_USE, name, await (await fetch(objectUrl)).blob());
+    URL.revokeObjectURL(objectUrl);
     return accept(name);
   },
 
-  list: async () => Array.fromAsync((await folder()).keys()),
+  list: async () => Array.fromAsync((await folder(IN_USE)).keys()),
 
   async locate(name) {
-    const handle = await (await folder()).getFileHandle(name);
-    const url = objectUrls.get(name) ?? URL.createObjectURL(await handle.getFile());
+    const url = objectUrls.get(name) ?? URL.createObjectURL(await read(name));
     objectUrls.set(name, url);
     return url;
   },
 
-  async remove(name) {
-    await (await folder()).removeEntry(name);
-    URL.revokeObjectURL(objectUrls.get(name) ?? '');
-    objectUrls.delete(name);
+  async setAside(name) {
+    await write(SET_ASIDE, name, await read(name));
+    await remove(name);
+  },
+
+  async clearSetAside() {
+    const setAside = await folder(SET_ASIDE);
+    for (const name of await Array.fromAsync(setAside.keys())) await setAside.removeEntry(name);
   },
 };

@@ -1,23 +1,60 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { Connection } from '@/lib/db/database';
+import type { DatabaseFiles } from '@/lib/db/storage';
 
+import { readGeneration, startGeneration } from './database-generation';
 import { claimStorage } from './storage-lock';
 
-const DATABASE_NAME = 'garden.db';
+function connectionTo(database: SQLiteDatabase): Connection {
+  // Preparing and finalizing are a round trip each, and the app has only a few dozen statements.
+  const prepared = new Map<string, SQLiteStatement>();
 
-// Kept across retries, so that the app never holds two connections.
-let opened: SQLiteDatabase | undefined;
+  async function withStatement<Value>(
+    source: string,
+    job: (statement: SQLiteStatement) => Promise<Value>,
+  ): Promise<Value> {
+    const statement = prepared.get(source) ?? (await database.prepareAsync(source));
+    prepared.set(source, statement);
+    try {
+      return await job(statement);
+    } catch (error) {
+      prepared.delete(source);
+      // Finalizing reports the same failure again, and in a browser without its cause.
+      await Promise.allSettled([statement.finalizeAsync()]);
+      throw error;
+    }
+  }
 
-export async function connect(): Promise<Connection> {
-  await claimStorage();
-  const database = (opened ??= await openDatabaseAsync(DATABASE_NAME));
   return {
     exec: (source) => database.execAsync(source),
-    all: (source, values = []) => database.getAllAsync(source, values),
     inTransaction: () => database.isInTransactionAsync(),
-    async run(source, values = []) {
-      await database.runAsync(source, values);
+    run: (source, values = []) =>
+      withStatement(source, async (statement) => void (await statement.executeAsync(values))),
+    all: (source, values = []) =>
+      withStatement(source, async (statement) => (await statement.executeAsync<never>(values)).getAllAsync()),
+    async close() {
+      for (const statement of prepared.values()) await statement.finalizeAsync();
+      await database.closeAsync();
     },
   };
 }
+
+export const databaseFiles: DatabaseFiles = {
+  readGeneration,
+  startGeneration,
+  async open(name) {
+    await claimStorage();
+    return connectionTo(await openDatabaseAsync(name));
+  },
+  async remove(name) {
+    // Opening makes a file that is missing, which a phone would refuse to delete.
+    await (await openDatabaseAsync(name)).closeAsync();
+    await deleteDatabaseAsync(name);
+  },
+};

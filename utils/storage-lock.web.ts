@@ -1,4 +1,4 @@
-import { CannotOpen } from '@/lib/db/open';
+import { StorageError } from '@/lib/db/faults';
 
 /** Long enough for a tab that is closing or reloading to let go. */
 const WAIT_MS = 1000;
@@ -16,7 +16,7 @@ export async function claimStorage(): Promise<void> {
         // Never settles, so the lock lasts as long as the tab.
         return new Promise(() => undefined);
       })
-      .catch((error: unknown) => reject(signal.aborted ? new CannotOpen('otherTab') : error));
+      .catch((error: unknown) => reject(signal.aborted ? new StorageError('otherTab') : error));
   });
   claimed = true;
 }

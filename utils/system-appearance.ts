@@ -1,8 +1,8 @@
 import { Appearance } from 'react-native';
 
-import type { Language, Theme } from '@/lib/model';
+import type { Language, ThemeSetting } from '@/lib/model';
 
 /** Makes the system's own dialogs and pickers follow the app's theme. They keep the phone's language. */
-export function applySystemAppearance(theme: Theme, _language: Language): void {
+export function applySystemAppearance(theme: ThemeSetting, _language: Language): void {
   Appearance.setColorScheme(theme === 'system' ? 'auto' : theme);
 }

@@ -1,6 +1,6 @@
-import type { Language, Theme } from '@/lib/model';
+import type { Language, ThemeSetting } from '@/lib/model';
 
-export function applySystemAppearance(theme: Theme, language: Language): void {
+export function applySystemAppearance(theme: ThemeSetting, language: Language): void {
   document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   document.documentElement.lang = language;
 }

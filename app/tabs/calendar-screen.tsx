@@ -1,29 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 
-import { DueRow } from '@/components/calendar/due-row';
+import { DueSoonHeading } from '@/components/calendar/due-soon-heading';
 import { FirstSteps } from '@/components/calendar/first-steps';
 import { MonthGrid } from '@/components/calendar/month-grid';
-import { RoundRow } from '@/components/calendar/round-row';
+import { Notice } from '@/components/calendar/notice';
 import { LogButton } from '@/components/feeding/log-button';
-import { OfferCard } from '@/components/reminders/offer-card';
-import { StatusLine } from '@/components/reminders/status-line';
+import { RoundCard } from '@/components/rounds/round-card';
+import { TodayCard } from '@/components/rounds/today-card';
 import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { useDueOverview } from '@/hooks/queries';
+import { useGardenState } from '@/contexts/garden';
 import { useStack } from '@/hooks/routes';
+import { markDueSoonRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
-import { useReminderStore } from '@/hooks/stores/reminders';
-import { useFeedingSheet } from '@/hooks/use-feeding-sheet';
-import { useLocale } from '@/hooks/use-locale';
-import { dueRounds, type Round } from '@/lib/due';
-import type { DuePair } from '@/lib/model';
-
-type Item = Round | DuePair;
+import { useRoundActions } from '@/hooks/use-round-actions';
+import { isPaused } from '@/lib/reminders/days';
+import { dueSoon, gatherRounds, type Round } from '@/lib/rounds';
 
 interface Props {
   /** Set where the Calendar lies over an editor, in place of being a tab. */
@@ -31,62 +27,70 @@ interface Props {
 }
 
 export function CalendarScreen({ onBack }: Props): ReactElement {
-  const { t } = useLocale();
   const stack = useStack();
-  const { log } = useFeedingSheet();
+  const actions = useRoundActions();
   const today = useToday();
-  const overview = useDueOverview(today);
+  const { duePairs, latestFeedingDate, settings } = useGardenState();
+  const list = useRef<FlatList<Round>>(null);
 
-  const list = useRef<FlatList<Item>>(null);
-  const [dueSoonTop, setDueSoonTop] = useState<number | null>(null);
-  const focused = useIsFocused();
-  const revealDueSoon = useReminderStore((state) => state.revealDueSoon);
-  useEffect(() => {
-    if (!revealDueSoon || !focused || dueSoonTop === null || !overview) return;
-    list.current?.scrollToOffset({ offset: dueSoonTop, animated: false });
-    useReminderStore.setState({ revealDueSoon: false });
-  }, [revealDueSoon, focused, dueSoonTop, overview]);
-
-  if (!overview) return <Screen onBack={onBack} />;
-  const { dueSoon, hasFeedings, offer } = overview;
+  const rounds = gatherRounds(dueSoon(duePairs, today), today);
+  const [first, ...others] = isPaused(settings.pausedUntil, today)
+    ? []
+    : rounds.filter(({ workDay }) => workDay === today);
+  const started = latestFeedingDate !== null || duePairs.length > 0;
 
   return (
     <Screen onBack={onBack}>
-      <List<Item>
+      <List<Round>
         ref={list}
         underButton
+        spacing="gutter"
         testID="calendar"
         contentContainerStyle={styles.list}
-        data={[...dueRounds(dueSoon, today), ...dueSoon]}
-        keyExtractor={(item) => JSON.stringify([item.fertilizerId, 'groupId' in item && item.groupId])}
-        renderItem={({ item }) =>
-          'groupId' in item ? <DueRow pair={item} onLog={log} /> : <RoundRow round={item} onLog={log} />
-        }
+        data={rounds}
+        initialNumToRender={1}
+        renderItem={({ item }) => <RoundCard round={item} actions={actions} />}
         ListHeaderComponent={
           <>
-            <Column
-              gap="gutter"
-              style={styles.top}
-              onLayout={({ nativeEvent }) => setDueSoonTop(nativeEvent.layout.height)}
-            >
-              {!hasFeedings && <FirstSteps />}
-              {offer !== null && <OfferCard offer={offer} />}
-              <MonthGrid onOpenDay={(date) => stack.navigate('dayDetail', { date })} />
-            </Column>
-            {hasFeedings && (
-              <Column>
-                <Text role="heading" variant="title" testID="due-heading">
-                  {t('due.heading')}
-                </Text>
-                <StatusLine />
-                {dueSoon.length === 0 && <Text tone="inkMuted">{t('due.empty')}</Text>}
-              </Column>
-            )}
+            <AboveDueSoon onReveal={(offset) => list.current?.scrollToOffset({ offset, animated: false })}>
+              {!started && <FirstSteps />}
+              {first && <TodayCard round={first} others={others.length} actions={actions} />}
+              <Notice />
+              <MonthGrid
+                rounds={gatherRounds(duePairs, today)}
+                onOpenDay={(date) => stack.navigate('dayDetail', { date })}
+              />
+            </AboveDueSoon>
+            {started && <DueSoonHeading empty={rounds.length === 0} />}
           </>
         }
       />
       <LogButton />
     </Screen>
+  );
+}
+
+/** Knows its own height, which is how far the list scrolls when "Due soon" is asked for. */
+function AboveDueSoon({
+  children,
+  onReveal,
+}: {
+  children: ReactNode;
+  onReveal: (offset: number) => void;
+}): ReactElement {
+  // A browser reports 0 while another screen covers the Calendar.
+  const [height, setHeight] = useState(0);
+  const focused = useIsFocused();
+  const requested = useDueSoonRequest(({ reveal }) => reveal);
+  useEffect(() => {
+    if (!requested || !focused || height === 0) return;
+    onReveal(height);
+    markDueSoonRevealed();
+  }, [requested, focused, height, onReveal]);
+  return (
+    <Column style={styles.top} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {children}
+    </Column>
   );
 }
 

@@ -7,11 +7,11 @@ import { GalleryFilter } from '@/components/fertilizers/gallery-filter';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
-import { SPACE } from '@/constants/tokens';
-import { useFertilizers } from '@/hooks/queries';
+import { MAX_CONTENT_WIDTH, SPACE } from '@/constants/tokens';
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { useLocale } from '@/hooks/use-locale';
 import type { Fertilizer } from '@/lib/model';
 import { searchByName } from '@/lib/names';
 
@@ -21,38 +21,39 @@ const ONE_COLUMN_FONT_SCALE = 1.4;
 export function FertilizersScreen(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
-  const fertilizers = useFertilizers();
+  const { fertilizers } = useGardenState();
   const { search, type } = useGalleryFilter();
-  const columns = useWindowDimensions().fontScale < ONE_COLUMN_FONT_SCALE ? 2 : 1;
+  const { width, fontScale } = useWindowDimensions();
+  const columns = fontScale < ONE_COLUMN_FONT_SCALE ? 2 : 1;
+  const cardWidth = (Math.min(width, MAX_CONTENT_WIDTH) - SPACE.gutter) / columns - SPACE.gutter;
   const open = (fertilizer?: Fertilizer): void => stack.navigate('fertilizerEditor', { fertilizer });
 
   return (
     <Screen title={t('tabs.fertilizers')} actions={<AddButton record="fertilizer" onPress={open} />}>
-      {fertilizers && fertilizers.length > 0 && <GalleryFilter />}
-      {fertilizers && (
-        <List
-          key={columns}
-          numColumns={columns}
-          spacing="gutter"
-          initialNumToRender={3}
-          data={searchByName(fertilizers, search).filter((item) => type === 'all' || item.type === type)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-              <FertilizerCard fertilizer={item} onOpen={open} />
-            </View>
-          )}
-          ListEmptyComponent={
-            <View style={styles.cell}>
-              <EmptyState
-                icon="sack"
-                message={t(fertilizers.length === 0 ? 'fertilizer.empty' : 'fertilizer.noMatch')}
-              />
-            </View>
-          }
-          contentContainerStyle={styles.grid}
-        />
-      )}
+      {fertilizers.length > 0 && <GalleryFilter />}
+      <List
+        filter={`${type} ${search}`}
+        key={columns}
+        numColumns={columns}
+        spacing="gutter"
+        initialNumToRender={3}
+        data={searchByName(fertilizers, search).filter((item) => type === 'all' || item.type === type)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <FertilizerCard fertilizer={item} width={cardWidth} onOpen={open} />
+          </View>
+        )}
+        ListEmptyComponent={
+          <View style={styles.cell}>
+            <EmptyState
+              icon="sack"
+              message={t(fertilizers.length === 0 ? 'fertilizer.empty' : 'fertilizer.noMatch')}
+            />
+          </View>
+        }
+        contentContainerStyle={styles.grid}
+      />
     </Screen>
   );
 }

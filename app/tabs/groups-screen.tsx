@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AddButton } from '@/components/add-button';
 import { LogButton } from '@/components/feeding/log-button';
@@ -6,30 +7,50 @@ import { GroupRow } from '@/components/groups/group-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
-import { useGroupSummaries } from '@/hooks/queries';
+import { LONG_LIST, SearchBox } from '@/components/ui/search-box';
+import { SPACE } from '@/constants/tokens';
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
-import { useLocale } from '@/hooks/use-locale';
+import { summarizeGroups } from '@/lib/garden-state';
+import { searchByName } from '@/lib/names';
 
 export function GroupsScreen(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
-  const groups = useGroupSummaries();
+  const groups = summarizeGroups(useGardenState());
+  const [typed, setTyped] = useState('');
+  const searchable = groups.length > LONG_LIST;
+  const search = searchable ? typed : '';
   const open = (id: string): void => stack.navigate('groupDetail', { id });
+
+  function add(): void {
+    // A search left on would hide the new group.
+    setTyped('');
+    stack.navigate('groupEditor', {});
+  }
+
   return (
-    <Screen
-      title={t('tabs.groups')}
-      actions={<AddButton record="group" onPress={() => stack.navigate('groupEditor', {})} />}
-    >
-      {groups && (
-        <List
-          underButton
-          data={groups}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <GroupRow group={item} onOpen={open} />}
-          ListEmptyComponent={<EmptyState icon="sprout" message={t('group.empty')} />}
-        />
+    <Screen title={t('tabs.groups')} actions={<AddButton record="group" onPress={add} />}>
+      {searchable && (
+        <View style={styles.search}>
+          <SearchBox label={t('common.search')} value={search} onChangeText={setTyped} testID="search" />
+        </View>
       )}
+      <List
+        underButton
+        filter={search}
+        data={searchByName(groups, search)}
+        renderItem={({ item }) => <GroupRow group={item} onOpen={open} />}
+        ListEmptyComponent={
+          <EmptyState icon="sprout" message={t(groups.length === 0 ? 'group.empty' : 'common.noMatch')} />
+        }
+      />
       <LogButton />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { padding: SPACE.gutter, paddingBottom: SPACE.hair },
+});

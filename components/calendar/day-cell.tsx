@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useLocale } from '@/hooks/use-locale';
 import { dateParts } from '@/lib/dates';
 import type { LocalDate } from '@/lib/model';
 
@@ -14,16 +14,18 @@ interface Props {
   date: LocalDate;
   isToday: boolean;
   feedings: number;
+  rounds: number;
   onOpen: (date: LocalDate) => void;
 }
 
-export function DayCell({ date, isToday, feedings, onOpen }: Props): ReactElement {
+export function DayCell({ date, isToday, feedings, rounds, onOpen }: Props): ReactElement {
   const styles = useStyles();
-  const { t, showDate } = useLocale();
+  const { t, dates } = useLocale();
   const spoken = [
-    showDate(date),
+    dates.full(date),
     isToday && t('calendar.today'),
     feedings > 0 && t('count.feedings', { count: feedings }),
+    rounds > 0 && t('count.rounds', { count: rounds }),
   ];
   return (
     <Touchable
@@ -32,7 +34,11 @@ export function DayCell({ date, isToday, feedings, onOpen }: Props): ReactElemen
       onPress={() => onOpen(date)}
       style={[styles.cell, isToday && styles.today]}
     >
-      <Text variant={isToday ? 'label' : 'strongDetail'} maxFontSizeMultiplier={ROW_TEXT_SCALE}>
+      <Text
+        variant={isToday ? 'label' : 'strongDetail'}
+        maxFontSizeMultiplier={ROW_TEXT_SCALE}
+        style={styles.number}
+      >
         {dateParts(date)[2]}
       </Text>
       {feedings === 1 && <View testID="feeding-dot" style={[styles.mark, styles.dot]} />}
@@ -43,6 +49,7 @@ export function DayCell({ date, isToday, feedings, onOpen }: Props): ReactElemen
           </Text>
         </View>
       )}
+      {rounds > 0 && <View testID="due-mark" style={styles.ring} />}
     </Touchable>
   );
 }
@@ -53,14 +60,29 @@ const useStyles = themedStyles((palette) =>
       flex: 1,
       // Seven days must fit the narrowest phone.
       minWidth: 0,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'flex-start',
       alignItems: 'center',
+      justifyContent: 'center',
+      columnGap: 2,
       borderWidth: STROKE.fine,
       borderRadius: RADIUS.control,
       borderColor: 'transparent',
     },
     today: { borderColor: palette.brand, backgroundColor: palette.well },
+    // It fills its line, so that the marks share the next.
+    number: { width: '100%', textAlign: 'center' },
+    ring: {
+      width: 12,
+      height: 12,
+      marginVertical: 3,
+      borderRadius: 6,
+      borderWidth: STROKE.fine,
+      borderColor: palette.ring,
+    },
     mark: { borderRadius: SPACE.gutter, backgroundColor: palette.brand },
-    dot: { width: 10, height: 10, marginTop: SPACE.hair },
+    dot: { width: 10, height: 10, marginVertical: SPACE.hair },
     badge: { minWidth: 18, alignItems: 'center', paddingHorizontal: SPACE.hair },
     count: { lineHeight: 18, letterSpacing: 0 },
   }),

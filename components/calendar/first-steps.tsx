@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useFertilizers, useGroups } from '@/hooks/queries';
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
-import { useLocale } from '@/hooks/use-locale';
 
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -11,11 +11,10 @@ import { EmptyState } from '../ui/empty-state';
 export function FirstSteps(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
-  const groups = useGroups();
-  const fertilizers = useFertilizers();
+  const { groups, fertilizers } = useGardenState();
   return (
     <EmptyState icon="watering-can" message={t('calendar.empty')}>
-      {groups?.length === 0 && (
+      {groups.length === 0 && (
         <Button
           variant="slim"
           icon="plus"
@@ -23,7 +22,7 @@ export function FirstSteps(): ReactElement {
           onPress={() => stack.navigate('groupEditor', {})}
         />
       )}
-      {groups?.length !== 0 && fertilizers?.length === 0 && (
+      {groups.length > 0 && fertilizers.length === 0 && (
         <Button
           variant="slim"
           icon="plus"

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ROW_TEXT_SCALE, SPACE } from '@/constants/tokens';
+import { ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { useFeedingCounts } from '@/hooks/queries';
 import { useToday } from '@/hooks/stores/now';
-import { useLocale } from '@/hooks/use-locale';
 import { firstOfMonth, monthWeeks } from '@/lib/dates';
+import { groupBy } from '@/lib/lists';
 import type { LocalDate } from '@/lib/model';
+import type { Round } from '@/lib/rounds';
 
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -16,38 +18,43 @@ import { Text } from '../ui/text';
 import { DayCell } from './day-cell';
 
 interface Props {
+  /** Each pair's next round, however far ahead. */
+  rounds: Round[];
   onOpenDay: (date: LocalDate) => void;
 }
 
-export function MonthGrid({ onOpenDay }: Props): ReactElement {
-  const { t, showDate } = useLocale();
+export function MonthGrid({ rounds, onOpenDay }: Props): ReactElement {
+  const { t, dates, firstWeekday } = useLocale();
   const today = useToday();
   // Null follows today, so that the grid turns over at the end of the month.
   const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);
   const month = chosenMonth ?? firstOfMonth(today);
   const counts = useFeedingCounts(month);
-  const weeks = monthWeeks(month);
+  const weeks = monthWeeks(month, firstWeekday);
+  const roundsByDay = groupBy(rounds, ({ workDay }) => workDay);
 
   return (
-    <Column>
+    <Column gap="none">
       <Row wrap gap="none" style={styles.head}>
         <Text role="heading" aria-live="polite" variant="heading" testID="month" style={styles.month}>
-          {showDate(month, 'month')}
+          {dates.month(month)}
         </Text>
         <Row gap="none" style={styles.controls}>
           <IconButton
+            repeats
             icon="chevron-left"
             label={t('calendar.previousMonth')}
             onPress={() => setChosenMonth(firstOfMonth(month, -1))}
             testID="previous-month"
           />
           <Button
-            variant="slim"
+            variant="link"
             label={t('calendar.today')}
             onPress={() => setChosenMonth(null)}
             testID="today"
           />
           <IconButton
+            repeats
             icon="chevron-right"
             label={t('calendar.nextMonth')}
             onPress={() => setChosenMonth(firstOfMonth(month, 1))}
@@ -66,24 +73,26 @@ export function MonthGrid({ onOpenDay }: Props): ReactElement {
               maxFontSizeMultiplier={ROW_TEXT_SCALE}
               style={styles.weekday}
             >
-              {showDate(date ?? month, 'weekday')}
+              {dates.weekday(date ?? month)}
             </Text>
           ))}
         </View>
         {weeks.map((week, index) => (
           <View key={index} style={styles.week}>
-            {week.map((date, weekday) => (
-              <View key={weekday} style={styles.day}>
-                {date !== null && (
-                  <DayCell
-                    date={date}
-                    isToday={date === today}
-                    feedings={counts?.[date] ?? 0}
-                    onOpen={onOpenDay}
-                  />
-                )}
-              </View>
-            ))}
+            {week.map((date, weekday) =>
+              date === null ? (
+                <View key={weekday} style={styles.noDay} />
+              ) : (
+                <DayCell
+                  key={weekday}
+                  date={date}
+                  isToday={date === today}
+                  feedings={counts?.[date] ?? 0}
+                  rounds={roundsByDay.get(date)?.length ?? 0}
+                  onOpen={onOpenDay}
+                />
+              ),
+            )}
           </View>
         ))}
       </Card>
@@ -101,5 +110,6 @@ const styles = StyleSheet.create({
   grid: { gap: 0, padding: 0, marginHorizontal: -SPACE.snug },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: SPACE.hair, textAlign: 'center', letterSpacing: 0 },
-  day: { flex: 1, flexDirection: 'row' },
+  // The margin stands for a day's border, so that the columns line up.
+  noDay: { flex: 1, marginHorizontal: STROKE.fine },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useLocale } from '@/hooks/use-locale';
+import { useLocale } from '@/contexts/locale';
 import { formatPastName } from '@/lib/format';
 import type { FedGroup } from '@/lib/model';
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useLocale } from '@/contexts/locale';
 import { ask } from '@/hooks/stores/confirm';
 import { useAction } from '@/hooks/use-action';
-import { useLocale } from '@/hooks/use-locale';
+import { useResultToasts } from '@/hooks/use-result-toasts';
 import { deleteFeeding } from '@/lib/actions/feedings';
+import { formatDose, joinFacts, nameGroups } from '@/lib/format';
 import type { FeedingWithGroups } from '@/lib/model';
 
 import { Button } from '../ui/button';
@@ -17,22 +19,26 @@ interface Props {
 }
 
 export function FeedingCard({ feeding, onEdit }: Props): ReactElement {
-  const { t } = useLocale();
-  const remove = useAction(deleteFeeding);
-  const which = { fertilizer: feeding.fertilizerName, time: feeding.time };
+  const { t, dates } = useLocale();
+  const toasts = useResultToasts();
+  const remove = useAction(deleteFeeding, {
+    onDone: (replaced) => toasts.undoable(t('feeding.deleted'), replaced),
+  });
+  const which = { fertilizer: feeding.fertilizerName, time: dates.time(feeding.time) };
 
   async function confirmAndDelete(): Promise<void> {
+    const facts = joinFacts(formatDose(t, feeding), nameGroups(t, feeding.groups));
     const question = {
-      title: t('day.deleteTitle'),
-      message: t('day.deleteMessage'),
+      title: t('day.deleteTitle', which),
+      message: `${facts}\n\n${t('day.deleteMessage')}`.trim(),
       yes: t('common.delete'),
     };
-    if (await ask(question)) remove.run(feeding.id);
+    if (await ask(question)) remove(feeding.id);
   }
 
   return (
     <Card testID="feeding">
-      <FeedingSummary feeding={feeding} when={feeding.time} groups={feeding.groups} />
+      <FeedingSummary feeding={feeding} when={which.time} groups={feeding.groups} />
       <Row wrap>
         <Button
           variant="slim"

@@ -1,33 +1,126 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { askToDiscard } from '@/hooks/ask-to-discard';
-import { useFertilizers, useGroups } from '@/hooks/queries';
-import { dropDraft, useDraftStore } from '@/hooks/stores/feeding-draft';
-import { useLocale } from '@/hooks/use-locale';
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
+import type { Draft } from '@/hooks/stores/form';
+import { useToday } from '@/hooks/stores/now';
+import { closeSheet } from '@/hooks/stores/sheet';
+import { useForm } from '@/hooks/use-form';
+import { useResultToasts } from '@/hooks/use-result-toasts';
+import { saveFeeding } from '@/lib/actions/feedings';
+import { latest } from '@/lib/dates';
+import { portionsOf, type FeedingDraft } from '@/lib/feeding-draft';
+import { formatPastName } from '@/lib/format';
+import { formatNumber } from '@/lib/numbers';
 
-import { Sheet } from '../ui/sheet';
-import { FeedingForm } from './feeding-form';
+import { DoseField } from '../forms/dose-field';
+import { FertilizerPicker } from '../forms/fertilizer-picker';
+import { FormSheet } from '../forms/form-sheet';
+import { GroupPicker } from '../forms/group-picker';
+import { Chip } from '../ui/chip';
+import { Row } from '../ui/layout';
+import { PickerField } from '../ui/picker-field';
+import { TextField } from '../ui/text-field';
+import { FeedingOutcome } from './feeding-outcome';
 
-/** The Log Feeding sheet, which is open whenever there is a draft that is not parked. */
-export function FeedingSheet(): ReactElement | null {
-  const open = useDraftStore(({ draft, parked }) => draft !== null && !parked);
-  return open ? <OpenSheet /> : null;
+interface Props {
+  draft: Draft<FeedingDraft>;
 }
 
-function OpenSheet(): ReactElement | null {
-  const { t } = useLocale();
-  const editing = useDraftStore(({ draft }) => Boolean(draft?.savedDate));
-  const fertilizers = useFertilizers();
-  const groups = useGroups();
-  if (!fertilizers || !groups) return null;
-
-  async function close(): Promise<void> {
-    if (!useDraftStore.getState().typedIn || (await askToDiscard(t))) dropDraft();
-  }
+export function FeedingSheet({ draft }: Props): ReactElement {
+  const { t, dates } = useLocale();
+  const state = useGardenState();
+  const today = useToday();
+  const toasts = useResultToasts();
+  const editing = draft.store.getState().original.savedDate !== null;
+  const { values, original, change, problem, submit } = useForm(draft, saveFeeding, (logged) => {
+    closeSheet();
+    toasts.logged(logged, editing ? t('feeding.updated') : undefined);
+  });
+  const { date, deletedGroups } = values;
+  const portions = portionsOf(values, state);
 
   return (
-    <Sheet title={t(editing ? 'feeding.edit' : 'feeding.log')} onClose={close}>
-      <FeedingForm fertilizers={fertilizers} groups={groups} />
-    </Sheet>
+    <FormSheet
+      title={t(editing ? 'feeding.edit' : 'feeding.log')}
+      draft={draft}
+      foot={<FeedingOutcome draft={values} original={original} portions={portions} />}
+      onSave={submit}
+    >
+      <FertilizerPicker
+        value={values.fertilizerId}
+        deletedName={values.deletedFertilizerName}
+        problem={problem('fertilizerId')}
+        onChange={change}
+      />
+      <GroupPicker
+        groups={state.groups}
+        value={values.groupIds}
+        original={original.groupIds}
+        problem={problem('groupIds')}
+        onChange={change}
+      >
+        {deletedGroups.map((group, index) => (
+          <Chip
+            key={index}
+            role="checkbox"
+            label={formatPastName(t, null, group.name)}
+            selected={group.selected}
+            onPress={() =>
+              change({
+                deletedGroups: deletedGroups.map((other) =>
+                  other === group ? { ...group, selected: !group.selected } : other,
+                ),
+              })
+            }
+          />
+        ))}
+      </GroupPicker>
+      <DoseField
+        label={t('feeding.amount')}
+        amount={values.amount ?? formatNumber(portions[0].dose.amount)}
+        measure={portions[0].measure}
+        hint={portions.length > 1 ? t('feeding.splitHint') : undefined}
+        problem={problem('amount')}
+        onAmount={(amount) => change({ amount })}
+        onMeasure={(measure) => change({ measure })}
+      />
+      <Row wrap style={styles.when}>
+        <PickerField
+          mode="date"
+          label={t('feeding.date')}
+          value={date}
+          shown={date === today ? `${dates.near(date)}, ${dates.short(date)}` : dates.withWeekday(date)}
+          max={latest(today, values.savedDate)}
+          onChange={(chosen) => change({ date: chosen })}
+          problem={problem('date')}
+          style={styles.date}
+          testID="field-date"
+        />
+        <PickerField
+          mode="time"
+          label={t('feeding.time')}
+          value={values.time}
+          shown={dates.time(values.time)}
+          onChange={(time) => change({ time })}
+          problem={problem('time')}
+          testID="field-time"
+        />
+      </Row>
+      <TextField
+        multiline
+        label={t('feeding.note')}
+        value={values.note}
+        onChangeText={(note) => change({ note })}
+        problem={problem('note')}
+        testID="field-note"
+      />
+    </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  when: { alignItems: 'flex-start' },
+  date: { flexGrow: 1, flexBasis: 160 },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useLocale } from '@/hooks/use-locale';
+import { useLocale } from '@/contexts/locale';
 import { formatDose, formatPastName, joinFacts } from '@/lib/format';
 import type { FedGroup, Feeding } from '@/lib/model';
 
@@ -23,7 +23,7 @@ export function FeedingSummary({ feeding, when, groups = [] }: Props): ReactElem
       <Text variant="label" tone="brand">
         {when}
       </Text>
-      <Text variant="strong">{joinFacts(fertilizer, formatDose(t, feeding.amount, feeding.unit))}</Text>
+      <Text variant="strong">{joinFacts(fertilizer, formatDose(t, feeding))}</Text>
       {groups.length > 0 && <FedGroups groups={groups} />}
       {feeding.note !== '' && (
         <Text variant="detail" tone="inkMuted">

@@ -3,23 +3,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import { resumeDraft, useDraftStore } from '@/hooks/stores/feeding-draft';
-import { useFeedingSheet } from '@/hooks/use-feeding-sheet';
-import { useLocale } from '@/hooks/use-locale';
+import { useLocale } from '@/contexts/locale';
+import { resumeSheet, useSheetStore } from '@/hooks/stores/sheet';
+import { useSheets } from '@/hooks/use-sheets';
 
 import { Button } from '../ui/button';
 
-/** The floating button. It brings back a draft that was set aside. */
+/** The floating button. It brings back a sheet that was set aside. */
 export function LogButton(): ReactElement | null {
   const { t } = useLocale();
-  const sheet = useFeedingSheet();
-  const parked = useDraftStore((state) => state.parked);
+  const sheets = useSheets();
+  const parked = useSheetStore((state) => state.parked?.kind);
   if (!useIsFocused()) return null;
+  const resume = parked === 'feeding' ? 'feeding.resume' : 'feeding.resumeOther';
   return (
     <Button
       icon={parked ? 'pencil' : 'plus'}
-      label={t(parked ? 'feeding.resume' : 'feeding.log')}
-      onPress={parked ? resumeDraft : () => sheet.log({})}
+      label={t(parked ? resume : 'feeding.log')}
+      onPress={parked ? resumeSheet : () => sheets.log({})}
       style={styles.floating}
       testID="log-feeding"
     />

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { usePhotoAddress } from '@/hooks/queries';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useLocale } from '@/hooks/use-locale';
 import type { Fertilizer, FertilizerType } from '@/lib/model';
 
 import { Icon, type IconName } from '../ui/icon';
@@ -21,21 +21,22 @@ const TYPE_ICONS: Record<FertilizerType, IconName> = {
 };
 
 interface Props extends Pick<Fertilizer, 'type' | 'photoUri'> {
-  height: number;
+  /** A thumbnail is cropped to fill its frame. A whole photo shows all of its label. */
+  size: 'thumbnail' | 'whole';
 }
 
 /** The fertilizer's photo, or the icon of its type. */
-export function FertilizerPicture({ type, photoUri, height }: Props): ReactElement {
+export function FertilizerPicture({ type, photoUri, size }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, { height }]}>
+    <View style={[styles.frame, styles[size]]}>
       <Icon name={TYPE_ICONS[type]} tone="brand" size={48} />
-      {photoUri !== null && <Photo name={photoUri} />}
+      {photoUri !== null && <Photo name={photoUri} cropped={size === 'thumbnail'} />}
     </View>
   );
 }
 
-function Photo({ name }: { name: string }): ReactElement | null {
+function Photo({ name, cropped }: { name: string; cropped: boolean }): ReactElement | null {
   const { t } = useLocale();
   const uri = usePhotoAddress(name);
   if (!uri) return null;
@@ -45,6 +46,7 @@ function Photo({ name }: { name: string }): ReactElement | null {
       source={{ uri }}
       accessibilityLabel={t('photo.of')}
       cachePolicy="memory"
+      contentFit={cropped ? 'cover' : 'contain'}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -52,6 +54,8 @@ function Photo({ name }: { name: string }): ReactElement | null {
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
+    thumbnail: { height: 88 },
+    whole: { height: 320 },
     frame: {
       alignItems: 'center',
       justifyContent: 'center',

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { useLocale } from '@/hooks/use-locale';
 import { FERTILIZER_TYPES } from '@/lib/model';
 
 import { Chip } from '../ui/chip';
@@ -16,7 +16,7 @@ export function GalleryFilter(): ReactElement {
   return (
     <Column style={styles.filter}>
       <SearchBox
-        label={t('fertilizer.search')}
+        label={t('common.search')}
         value={search}
         onChangeText={(text) => useGalleryFilter.setState({ search: text })}
         testID="search"

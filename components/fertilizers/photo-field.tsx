@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useGarden } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { useAction } from '@/hooks/use-action';
-import { useLocale } from '@/hooks/use-locale';
 import { deleteUnusedPhotos } from '@/lib/actions/photos';
 import type { FertilizerForm } from '@/lib/forms';
 import type { PhotoSource } from '@/lib/services';
@@ -44,20 +44,20 @@ export function PhotoField({ form, savedPhoto, onChange }: Props): ReactElement 
 
   return (
     <Field label={t('photo.label')} problem={denied ? t('photo.denied') : undefined}>
-      {form.photoUri !== null && <FertilizerPicture type={form.type} photoUri={form.photoUri} height={180} />}
+      {form.photoUri !== null && <FertilizerPicture type={form.type} photoUri={form.photoUri} size="whole" />}
       <Row wrap>
         <Button
           variant="slim"
           icon="camera"
           label={t('photo.camera')}
-          onPress={() => pick.run('camera')}
+          onPress={() => pick('camera')}
           testID="take-photo"
         />
         <Button
           variant="slim"
           icon="image"
           label={t('photo.library')}
-          onPress={() => pick.run('library')}
+          onPress={() => pick('library')}
           testID="choose-photo"
         />
         {form.photoUri !== null && (

@@ -1,54 +1,32 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { useLocale } from '@/hooks/use-locale';
-import type { GroupSchedule } from '@/lib/db/schedules';
+import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import type { Group } from '@/lib/model';
 
-import { Card } from '../ui/card';
+import { FittedText } from '../ui/fitted-text';
 import { Column, Row } from '../ui/layout';
-import { Swatch } from '../ui/swatch';
+import { Swatch, SWATCH_SIZE } from '../ui/swatch';
 import { Text } from '../ui/text';
-import { ScheduleRow } from './schedule-row';
 
-interface Props {
-  group: Group;
-  schedules: GroupSchedule[];
-  hasHistory: boolean;
-}
+const BESIDE_NAME = 2 * SPACE.gutter + SWATCH_SIZE + SPACE.snug;
 
-/** All of Group detail that comes above the history's rows. */
-export function GroupHeader({ group, schedules, hasHistory }: Props): ReactElement {
+export function GroupHeader({ group }: { group: Group }): ReactElement {
   const { t } = useLocale();
+  const { width } = useWindowDimensions();
   return (
-    <Column gap="gutter">
-      <Card>
-        <Column gap="none">
-          <Row>
-            <Swatch color={group.color} />
-            <Text role="heading" variant="title" verbatim>
-              {group.name}
-            </Text>
-          </Row>
-          {group.plantCount !== null && (
-            <Text tone="inkMuted">{t('count.plants', { count: group.plantCount })}</Text>
-          )}
-          {group.notes !== '' && <Text>{group.notes}</Text>}
-        </Column>
-      </Card>
-      <Column>
-        <Text role="heading" variant="heading">
-          {t('group.schedule')}
-        </Text>
-        {schedules.length === 0 && <Text tone="inkMuted">{t('group.noSchedule')}</Text>}
-        {schedules.map((schedule) => (
-          <ScheduleRow key={schedule.fertilizerId} schedule={schedule} />
-        ))}
-      </Column>
-      {hasHistory && (
-        <Text role="heading" variant="heading">
-          {t('group.history')}
-        </Text>
+    <Column gap="none">
+      <Row>
+        <Swatch color={group.color} />
+        <FittedText role="heading" variant="title" width={width - BESIDE_NAME}>
+          {group.name}
+        </FittedText>
+      </Row>
+      {group.plantCount !== null && (
+        <Text tone="inkMuted">{t('count.plants', { count: group.plantCount })}</Text>
       )}
+      {group.notes !== '' && <Text>{group.notes}</Text>}
     </Column>
   );
 }

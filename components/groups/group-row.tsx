@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useLocale } from '@/hooks/use-locale';
-import type { GroupSummary } from '@/lib/db/groups';
+import { useLocale } from '@/contexts/locale';
 import { joinFacts } from '@/lib/format';
+import type { GroupSummary } from '@/lib/garden-state';
 
 import { DueDate } from '../due-date';
 import { Card } from '../ui/card';
@@ -16,8 +16,8 @@ interface Props {
 }
 
 export function GroupRow({ group, onOpen }: Props): ReactElement {
-  const { t, showDate } = useLocale();
-  const { plantCount, lastFedDate, nextDueDate } = group;
+  const { t, dates } = useLocale();
+  const { plantCount, lastFedDate, next } = group;
   return (
     <Card variant="row" onPress={() => onOpen(group.id)} testID="group-row">
       <Row>
@@ -29,10 +29,10 @@ export function GroupRow({ group, onOpen }: Props): ReactElement {
       <Text variant="detail" tone="inkMuted">
         {joinFacts(
           plantCount === null ? '' : t('count.plants', { count: plantCount }),
-          lastFedDate === null ? t('group.neverFed') : t('group.lastFed', { date: showDate(lastFedDate) }),
+          lastFedDate === null ? t('group.neverFed') : t('group.lastFed', { date: dates.short(lastFedDate) }),
         )}
       </Text>
-      {nextDueDate !== null && <DueDate date={nextDueDate} wording="group.nextDue" />}
+      {next && <DueDate labelled nextDueDate={next.nextDueDate} remindOn={next.remindOn} />}
     </Card>
   );
 }

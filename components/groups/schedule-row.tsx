@@ -1,41 +1,68 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useAction } from '@/hooks/use-action';
-import { useLocale } from '@/hooks/use-locale';
-import { togglePair } from '@/lib/actions/reminders';
-import type { GroupSchedule } from '@/lib/db/schedules';
-import { formatCycle, joinFacts } from '@/lib/format';
+import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
+import { useSettings } from '@/contexts/settings';
+import type { PairControls } from '@/hooks/use-pair-controls';
+import { formatCycle, formatDose, joinFacts } from '@/lib/format';
+import type { GroupSchedule } from '@/lib/garden-state';
+import type { Schedule } from '@/lib/model';
 
 import { DueDate } from '../due-date';
-import { PostponedNote } from '../reminders/postponed-note';
 import { Card } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Toggle } from '../ui/toggle';
+import { Touchable } from '../ui/touchable';
 
 interface Props {
-  schedule: GroupSchedule;
+  row: GroupSchedule;
+  controls: PairControls;
+  onEdit: (schedule: Schedule) => void;
 }
 
-export function ScheduleRow({ schedule }: Props): ReactElement {
-  const { t, showDate } = useLocale();
-  const toggle = useAction(togglePair);
-  const { fertilizerName, cycleDays, enabled, lastFedDate, nextDueDate, remindOn } = schedule;
+export function ScheduleRow({
+  row: { schedule, fertilizer, cycleDays, dose },
+  controls,
+  onEdit,
+}: Props): ReactElement {
+  const { t, dates } = useLocale();
+  const { remindersEnabled } = useSettings();
+  const { enabled, lastFedDate, nextDueDate, remindOn, plannedOn } = schedule;
+  const fed =
+    lastFedDate === null ? t('group.neverFed') : t('group.lastFed', { date: dates.short(lastFedDate) });
+  const facts = [
+    joinFacts(formatDose(t, dose), formatCycle(t, cycleDays)),
+    joinFacts(fed, plannedOn && t('schedule.planned')),
+  ];
   return (
-    <Card variant="row" testID="schedule-row">
-      <Text variant="strong">{joinFacts(fertilizerName, formatCycle(t, cycleDays))}</Text>
-      <Text variant="detail" tone="inkMuted">
-        {t('group.lastFed', { date: showDate(lastFedDate) })}
-      </Text>
-      {nextDueDate !== null && <DueDate date={nextDueDate} wording="group.nextDue" />}
-      {nextDueDate !== null && enabled && <PostponedNote nextDueDate={nextDueDate} remindOn={remindOn} />}
+    <Card variant="row" style={styles.card} testID="schedule-row">
+      <Touchable onPress={() => onEdit(schedule)} style={styles.summary} testID="edit-schedule">
+        <Row>
+          <Text variant="strong">{fertilizer.name}</Text>
+          <Icon name="pencil" tone="brand" size={16} />
+        </Row>
+        <Text variant="detail" tone="inkMuted">
+          {facts.join('\n')}
+        </Text>
+        {nextDueDate !== null && (
+          <DueDate labelled quiet={!enabled} nextDueDate={nextDueDate} remindOn={remindOn} />
+        )}
+      </Touchable>
       <Toggle
-        label={t('group.remind')}
-        hint={cycleDays === null ? t('feeding.noCycle') : undefined}
-        spokenLabel={t('group.remindOf', { fertilizer: fertilizerName })}
+        spokenLabel={t('group.remindOf', { fertilizer: fertilizer.name })}
         on={enabled}
-        onChange={(on) => toggle.run(schedule, on)}
+        idle={!remindersEnabled || nextDueDate === null}
+        onChange={(on) => (on ? controls.start : controls.stop)([schedule])}
         testID="pair-switch"
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACE.snug },
+  summary: { flex: 1 },
+});

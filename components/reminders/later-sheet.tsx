@@ -1,114 +1,135 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useSettings } from '@/contexts/settings';
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
+import type { Draft } from '@/hooks/stores/form';
 import { useToday } from '@/hooks/stores/now';
-import { useReminderStore } from '@/hooks/stores/reminders';
-import { showToast } from '@/hooks/stores/toast';
-import { useAction } from '@/hooks/use-action';
-import { useLocale } from '@/hooks/use-locale';
-import { remindLater, togglePair } from '@/lib/actions/reminders';
-import type { Garden } from '@/lib/garden';
-import type { DuePair, LocalDate } from '@/lib/model';
-import { earliestLaterDate, laterChoices, postponedTo, reminderDay } from '@/lib/reminders/days';
-import { isPaused } from '@/lib/reminders/status';
+import { closeSheet } from '@/hooks/stores/sheet';
+import { useForm } from '@/hooks/use-form';
+import { usePairControls } from '@/hooks/use-pair-controls';
+import { useResultToasts } from '@/hooks/use-result-toasts';
+import { chosenPairs, putOff, type LaterForm } from '@/lib/actions/put-off';
+import { formatRoundTitle, joinFacts } from '@/lib/format';
+import { isPaused } from '@/lib/reminders/days';
+import { laterRange, possibleDelays } from '@/lib/reminders/later';
+import { putOffTo } from '@/lib/rounds';
+import { chosenGroups } from '@/lib/targets';
 
-import { ActionBar } from '../ui/action-bar';
+import { FormSheet } from '../forms/form-sheet';
+import { FutureDateField } from '../forms/future-date-field';
+import { GroupPicker } from '../forms/group-picker';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
-import { FormScroll } from '../ui/form-scroll';
-import { Column } from '../ui/layout';
-import { Sheet } from '../ui/sheet';
+import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
-import { LaterDateField } from './later-date-field';
 
-function close(): void {
-  useReminderStore.setState({ postponing: null });
-}
-
-function closeWith(message: string): void {
-  close();
-  showToast(message);
-}
-
-/** "Remind me later" and "Stop reminding", for the due row whose bell was tapped. */
-export function LaterSheet(): ReactElement | null {
-  const { t } = useLocale();
-  const pair = useReminderStore((state) => state.postponing);
-  if (!pair) return null;
-  return (
-    <Sheet title={t('later.title')} onClose={close}>
-      <Choices pair={pair} />
-    </Sheet>
-  );
-}
-
-function Choices({ pair }: { pair: DuePair }): ReactElement {
-  const { t, showDate } = useLocale();
-  const { remindersEnabled, pausedUntil } = useSettings();
+/** Puts off or stops a round, some of its groups, or all of one group's fertilizers. */
+export function LaterSheet({ draft }: { draft: Draft<LaterForm> }): ReactElement {
+  const { t, dates } = useLocale();
+  const { groups } = useGardenState();
   const today = useToday();
-  const [otherDate, setOtherDate] = useState<LocalDate | null>(null);
-
-  async function moveReminder(garden: Garden, remindOn: LocalDate | null): Promise<string> {
-    await remindLater(garden, pair, remindOn);
-    if (remindOn === null) return t('later.undone');
-    return t('due.postponed', { date: showDate(reminderDay({ ...pair, remindOn }, pausedUntil)) });
-  }
-  const move = useAction(moveReminder, { onDone: closeWith }).run;
-  const toggle = useAction(togglePair, { onDone: () => closeWith(t('later.stopped')) }).run;
+  const controls = usePairControls(closeSheet);
+  const toasts = useResultToasts();
+  const { values, original, problems, change, problem, submit } = useForm(draft, putOff, (result) => {
+    closeSheet();
+    toasts.putOff(result);
+  });
+  const pairs = chosenPairs(values);
 
   return (
-    <>
-      <FormScroll>
-        <Column gap="hair">
-          <Text variant="strong">
-            {t('common.pair', { group: pair.groupName, fertilizer: pair.fertilizerName })}
-          </Text>
-          <Text variant="detail">{t('later.explanation', { date: showDate(pair.nextDueDate) })}</Text>
-          {!remindersEnabled && <Text variant="strongDetail">{t('later.remindersOff')}</Text>}
-          {remindersEnabled && isPaused(pausedUntil, today) && (
-            <Text variant="strongDetail">{t('later.paused', { date: showDate(pausedUntil) })}</Text>
+    <FormSheet
+      title={t('later.title')}
+      draft={draft}
+      foot={
+        <Row wrap>
+          {pairs.some((pair) => putOffTo(pair, today)) && (
+            <Button
+              variant="slim"
+              label={t('later.undo')}
+              onPress={() => controls.bringBack(pairs)}
+              testID="later-undo"
+            />
           )}
-        </Column>
-        <Column>
-          {laterChoices(pair, today).map(({ kind, date }) => (
-            <Card key={kind} variant="row" onPress={() => move(date)} testID={`later-${kind}`}>
-              <Text variant="label" tone="brand">
-                {t(`later.${kind}`)}
-              </Text>
-              <Text variant="detail">{showDate(date)}</Text>
-            </Card>
-          ))}
-        </Column>
-        <LaterDateField
-          label={t('later.otherDate')}
-          blank={t('later.chooseDate')}
-          value={otherDate}
-          min={earliestLaterDate(pair.nextDueDate, today)}
-          onChange={setOtherDate}
-          testID="field-later-date"
-        />
-        {postponedTo(pair, pausedUntil, today) !== null && (
           <Button
-            variant="slim"
-            icon="undo"
-            label={t('later.undo')}
-            onPress={() => move(null)}
-            testID="later-undo"
+            variant="slimDestructive"
+            icon="bell-off-outline"
+            label={t('later.stop')}
+            disabled={pairs.length === 0}
+            onPress={() => controls.stop(pairs)}
+            testID="stop-reminding"
           />
-        )}
-      </FormScroll>
-      <ActionBar>
-        {otherDate !== null && (
-          <Button label={t('later.useDate')} onPress={() => move(otherDate)} testID="save" />
-        )}
-        <Button
-          variant="slimDestructive"
-          icon="bell-off-outline"
-          label={t('later.stop')}
-          onPress={() => toggle(pair, false)}
-          testID="stop-reminding"
+        </Row>
+      }
+      saveLabel={t('later.useDate')}
+      onSave={values.date === null ? undefined : submit}
+    >
+      <Subject pairs={values.pairs} />
+      {original.groupIds.length > 1 && (
+        <GroupPicker
+          closed
+          groups={chosenGroups(original.groupIds, groups)}
+          value={values.groupIds}
+          original={original.groupIds}
+          problem={problem('groupIds')}
+          onChange={change}
         />
-      </ActionBar>
-    </>
+      )}
+      {possibleDelays(pairs.length > 0 ? pairs : values.pairs, today).map(
+        ({ delay, dates: [first = today, second] }) => (
+          <Card
+            key={delay}
+            variant="row"
+            onPress={() => submit(delay)}
+            style={styles.choice}
+            testID={`later-${delay}`}
+          >
+            <Text variant="label" tone="brand">
+              {t(`later.${delay}`)}
+            </Text>
+            <Text variant="detail">
+              {second ? t('later.from', { date: dates.withWeekday(first) }) : dates.withWeekday(first)}
+            </Text>
+          </Card>
+        ),
+      )}
+      <FutureDateField
+        {...laterRange(today, pairs[0]?.nextDueDate)}
+        label={t('later.otherDate')}
+        value={values.date}
+        problem={problems.date}
+        onChange={(date) => change({ date })}
+        testID="field-later-date"
+      />
+    </FormSheet>
   );
 }
+
+function Subject({ pairs }: Pick<LaterForm, 'pairs'>): ReactElement | null {
+  const { t, dates } = useLocale();
+  const { remindersEnabled, pausedUntil } = useGardenState().settings;
+  const today = useToday();
+  const [first] = pairs;
+  if (!first) return null;
+  const oneRound = pairs.every(({ mix }) => mix === first.mix);
+  return (
+    <Column gap="none">
+      <Text variant="strong">
+        {oneRound
+          ? joinFacts(pairs.length === 1 && first.groupName, formatRoundTitle(t, first))
+          : t('later.wholeGroup', { group: first.groupName })}
+      </Text>
+      <Text variant="detail" tone="inkMuted">
+        {t('later.explanation')}
+      </Text>
+      {!remindersEnabled && <Text variant="strongDetail">{t('later.remindersOff')}</Text>}
+      {remindersEnabled && isPaused(pausedUntil, today) && (
+        <Text variant="strongDetail">{t('later.paused', { date: dates.full(pausedUntil) })}</Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,44 +1,53 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/contexts/settings';
 import { useAction } from '@/hooks/use-action';
 import { useTurnRemindersOn } from '@/hooks/use-reminder-controls';
-import { useLocale } from '@/hooks/use-locale';
-import { declineOffer } from '@/lib/actions/reminders';
-import { changeSettings } from '@/lib/actions/settings';
-import type { Offer } from '@/lib/db/settings';
+import { declineOffers } from '@/lib/actions/reminders';
 
 import { Button } from '../ui/button';
+import { Card } from '../ui/card';
 import { Row } from '../ui/layout';
-import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 
 interface Props {
-  offer: Offer;
+  offer: 'remindersEnabled' | 'followUps';
 }
 
 export function OfferCard({ offer }: Props): ReactElement {
-  const { t } = useLocale();
+  const { t, dates } = useLocale();
   const { reminderTime } = useSettings();
   const turnOn = useTurnRemindersOn();
-  const change = useAction(changeSettings);
-  const decline = useAction(declineOffer);
+  const decline = useAction(declineOffers);
   return (
-    <Section title={t(`offer.${offer}.title`)} testID="offer">
-      <Text>{t(`offer.${offer}.body`, { time: reminderTime })}</Text>
-      <Row wrap gap="gutter">
+    <Card variant="row" style={styles.card} testID="offer">
+      <Text variant="strongDetail">{t(`offer.${offer}.body`, { time: dates.around(reminderTime) })}</Text>
+      <Button
+        variant="outlined"
+        icon="bell-ring-outline"
+        label={t(`offer.${offer}.accept`)}
+        onPress={() => turnOn(true)}
+        testID="accept-offer"
+      />
+      <Row wrap gap="none" style={styles.otherAnswers}>
+        {offer === 'remindersEnabled' && (
+          <Button variant="link" label={t('offer.once')} onPress={() => turnOn(false)} testID="accept-once" />
+        )}
         <Button
-          label={t(`offer.${offer}.accept`)}
-          onPress={offer === 'remindersEnabled' ? turnOn : () => change.run({ followUps: true })}
-          testID="accept-offer"
-        />
-        <Button
-          variant="slim"
+          variant="link"
           label={t('offer.decline')}
-          onPress={() => decline.run(offer)}
+          onPress={() => decline(offer)}
           testID="decline-offer"
         />
       </Row>
-    </Section>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.hair, paddingHorizontal: SPACE.snug + SPACE.hair, paddingBottom: 0 },
+  otherAnswers: { justifyContent: 'space-around' },
+});

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, STROKE } from '@/constants/tokens';
 import { useGarden } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { themedStyles } from '@/hooks/themed-styles';
 import { useAction } from '@/hooks/use-action';
 import {
@@ -10,7 +11,7 @@ import {
   useReminderStatus,
   useTurnRemindersOn,
 } from '@/hooks/use-reminder-controls';
-import { useLocale } from '@/hooks/use-locale';
+import { declineOffers } from '@/lib/actions/reminders';
 import { changeSettings } from '@/lib/actions/settings';
 import type { ReminderStatus } from '@/lib/reminders/status';
 
@@ -19,86 +20,112 @@ import { Icon, type IconName } from '../ui/icon';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
+type Answer = [label: string, action: () => void];
+
 interface Line {
   icon: IconName;
   text: string;
+  detail?: string | false;
   /** Set where the grower expects a reminder that will not come. */
   alarming?: boolean;
-  mend?: [label: string, action: () => void];
+  mend?: Answer | false;
+  other?: Answer | false;
+}
+
+interface Props {
+  /** Leaves out the states that need no word in this place. */
+  shows?: (state: ReminderStatus['state']) => boolean;
 }
 
 function useLine(status: ReminderStatus): Line {
-  const { t, showDate } = useLocale();
+  const { t, dates } = useLocale();
   const garden = useGarden();
   const turnOn = useTurnRemindersOn();
   const allow = useAllowInSystemSettings();
-  const change = useAction(changeSettings).run;
+  const change = useAction(changeSettings);
+  const decline = useAction(declineOffers);
   const alarm = { icon: 'bell-alert', alarming: true } as const;
+  const keepReminding: Answer = [t('status.keepReminding'), () => change({ followUps: true })];
+  const resume: Answer = [t('status.resume'), () => change({ pausedUntil: null })];
 
   switch (status.state) {
     case 'next': {
-      const when = t('status.when', { date: showDate(status.reminder.date), time: status.reminder.time });
-      return { icon: 'bell-check', text: t('status.next', { when }) };
+      const count = status.unreminded;
+      const text = t('status.next', { when: dates.when(status.reminder) });
+      return {
+        icon: 'bell-check',
+        text,
+        detail: count > 0 && t('status.unreminded', { count }),
+        mend: count > 0 && keepReminding,
+      };
     }
     case 'idle':
       return { icon: 'bell-outline', text: t('status.idle') };
+    case 'stopped':
+      return { icon: 'bell-off-outline', text: t('status.stopped') };
     case 'off':
-      return { icon: 'bell-off-outline', text: t('status.off'), mend: [t('status.turnOn'), turnOn] };
+      return {
+        icon: 'bell-off-outline',
+        text: t('status.off'),
+        detail:
+          status.pausedUntil !== null && t('status.alsoPaused', { date: dates.full(status.pausedUntil) }),
+        mend: [t('status.turnOn'), turnOn],
+        other: status.pausedUntil !== null && resume,
+      };
     case 'paused':
       return {
         icon: 'bell-sleep-outline',
-        text: t('status.paused', { date: showDate(status.until) }),
-        mend: [t('status.resume'), () => change({ pausedUntil: null })],
+        text: t('status.paused', { date: dates.full(status.until) }),
+        mend: resume,
       };
-    case 'blocked':
+    case 'blocked': {
+      const other: Answer = [t('status.dismiss'), () => decline('unblock', 'remindersEnabled')];
       return garden.reminders.openSystemSettings
-        ? { ...alarm, text: t('status.blocked'), mend: [t('status.openSettings'), allow] }
-        : { ...alarm, text: t('status.blockedInBrowser'), mend: [t('common.retry'), turnOn] };
+        ? { ...alarm, other, text: t('status.blocked'), mend: [t('status.openSettings'), allow] }
+        : { ...alarm, other, text: t('status.blockedInBrowser'), mend: [t('common.retry'), turnOn] };
+    }
     case 'failed':
       return { ...alarm, text: t('status.failed'), mend: [t('common.retry'), garden.rebuildReminders] };
-    case 'overdue':
-      return {
-        ...alarm,
-        text: t('status.overdue'),
-        mend: [t('status.keepReminding'), () => change({ followUps: true })],
-      };
+    case 'waiting':
+      return { ...alarm, text: t('status.overdue'), mend: keepReminding };
   }
 }
 
-/** Says whether a reminder is coming, with the one button that mends it if not. */
-export function StatusLine(): ReactElement | null {
+/** Says whether a reminder is coming, with the button that mends it if not. */
+export function StatusLine({ shows }: Props): ReactElement | null {
   const status = useReminderStatus();
-  return status && <KnownStatus status={status} />;
+  return status && (shows?.(status.state) ?? true) ? <KnownStatus status={status} /> : null;
 }
 
 function KnownStatus({ status }: { status: ReminderStatus }): ReactElement {
   const styles = useStyles();
-  const { icon, text, alarming, mend } = useLine(status);
-  const tone = alarming ? 'onDue' : 'ink';
+  const { icon, text, detail, alarming, mend, other } = useLine(status);
+  const tone = alarming ? 'onDue' : 'inkMuted';
+  const variant = alarming ? 'slim' : 'link';
   return (
     <Row wrap testID="reminder-status" style={[styles.line, alarming && styles.alarming]}>
       <Row style={styles.message}>
-        <Icon name={icon} tone={tone} />
+        <Icon name={icon} tone={tone} size={20} />
         <Text variant="detail" tone={tone} aria-live="polite">
-          {text}
+          {detail ? `${text}\n${detail}` : text}
         </Text>
       </Row>
-      {mend && <Button variant="slim" label={mend[0]} onPress={mend[1]} testID="mend-reminders" />}
+      {other && <Button variant={variant} label={other[0]} onPress={other[1]} testID="other-answer" />}
+      {mend && <Button variant={variant} label={mend[0]} onPress={mend[1]} testID="mend-reminders" />}
     </Row>
   );
 }
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    line: {
-      justifyContent: 'flex-end',
+    line: { justifyContent: 'flex-end' },
+    alarming: {
       padding: SPACE.snug,
       borderWidth: STROKE.fine,
       borderRadius: RADIUS.control,
-      borderColor: palette.inkMuted,
-      backgroundColor: palette.well,
+      borderColor: palette.ink,
+      backgroundColor: palette.due,
     },
-    alarming: { borderColor: palette.ink, backgroundColor: palette.due },
-    message: { flexGrow: 1, flexShrink: 1 },
+    message: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
   }),
 );

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { useLocale } from '@/hooks/use-locale';
+import { useLocale } from '@/contexts/locale';
 import { joinFacts } from '@/lib/format';
 
 import { Section } from '../ui/section';

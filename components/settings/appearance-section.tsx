@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/contexts/settings';
 import { useAction } from '@/hooks/use-action';
-import { useLocale } from '@/hooks/use-locale';
 import { changeSettings } from '@/lib/actions/settings';
 import { LANGUAGES, THEMES } from '@/lib/model';
 
@@ -12,7 +12,7 @@ import { Section } from '../ui/section';
 export function AppearanceSection(): ReactElement {
   const { t } = useLocale();
   const settings = useSettings();
-  const change = useAction(changeSettings).run;
+  const change = useAction(changeSettings);
   return (
     <Section title={t('settings.appearance')}>
       <ChoiceField

@@ -1,34 +1,20 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 
-import { ask } from '@/hooks/stores/confirm';
-import { dropDraft } from '@/hooks/stores/feeding-draft';
-import { showToast } from '@/hooks/stores/toast';
-import { useAction } from '@/hooks/use-action';
-import { useBackup } from '@/hooks/use-backup';
-import { useLocale } from '@/hooks/use-locale';
-import { deleteAllData } from '@/lib/actions/settings';
+import { useLocale } from '@/contexts/locale';
+import { useDataControls } from '@/hooks/use-data-controls';
 
+import { BackupFeedback } from '../backup-feedback';
 import { Button } from '../ui/button';
-import { Column } from '../ui/layout';
-import { ProgressDialog } from '../ui/progress-dialog';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 
 export function DataSection(): ReactElement {
   const { t } = useLocale();
-  const { startExport, startImport, progress, refusal } = useBackup();
-  const erase = useAction(deleteAllData, {
-    onDone() {
-      dropDraft();
-      showToast(t('erase.done'));
-    },
-  });
-
-  async function confirmAndErase(): Promise<void> {
-    const typed = { prompt: t('erase.prompt'), words: t('erase.words').split(' ') };
-    if (await ask({ title: t('erase.title'), message: t('erase.message'), yes: t('common.delete'), typed }))
-      erase.run();
-  }
+  const navigation = useNavigation();
+  const { steps, startExport, startImport, startErasing } = useDataControls();
+  const { clearRefusal } = steps;
+  useEffect(() => navigation.addListener('blur', clearRefusal), [navigation, clearRefusal]);
 
   return (
     <Section title={t('backup.heading')}>
@@ -47,25 +33,14 @@ export function DataSection(): ReactElement {
         onPress={startImport}
         testID="import-backup"
       />
-      {refusal !== null && (
-        <Column role="alert" gap="none" testID="import-refusal">
-          <Text variant="strongDetail" tone="danger">
-            {t('backup.refused')}
-          </Text>
-          <Text selectable variant="detail" tone="danger">
-            {refusal}
-          </Text>
-        </Column>
-      )}
+      <BackupFeedback steps={steps} />
       <Button
         variant="slimDestructive"
         icon="delete-outline"
         label={t('erase.action')}
-        disabled={erase.busy}
-        onPress={confirmAndErase}
+        onPress={startErasing}
         testID="delete-all"
       />
-      {progress && <ProgressDialog label={t(`backup.${progress.step}`)} done={progress.done} />}
     </Section>
   );
 }

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { useLocale } from '@/contexts/locale';
 import { useNow } from '@/hooks/stores/now';
-import { useReminderStore } from '@/hooks/stores/reminders';
+import { useReminderReport } from '@/hooks/stores/reminder-report';
 import { showToast } from '@/hooks/stores/toast';
 import { useAction } from '@/hooks/use-action';
-import { useLocale } from '@/hooks/use-locale';
 import { sendTestReminder } from '@/lib/actions/reminders';
 import { upcomingReminders } from '@/lib/reminders/status';
 
@@ -20,7 +20,7 @@ const HELP = ['helpBattery', 'helpForceStop', 'helpHibernation', 'helpPhoneOff']
 /** The ways to see that reminders work: what is pending, a test, and help. */
 export function ReminderChecks(): ReactElement {
   const { t } = useLocale();
-  const report = useReminderStore((state) => state.report);
+  const report = useReminderReport();
   const { now } = useNow();
   const upcoming = report ? upcomingReminders(report, now) : [];
   const [showUpcoming, setShowUpcoming] = useState(false);
@@ -55,7 +55,7 @@ export function ReminderChecks(): ReactElement {
         variant="slim"
         icon="bell-ring-outline"
         label={t('settings.test')}
-        onPress={() => test.run()}
+        onPress={test}
         testID="send-test"
       />
     </Column>

@@ -9,7 +9,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type Variant = 'filled' | 'destructive' | 'outlined' | 'slim' | 'slimDestructive';
+type Variant = 'filled' | 'destructive' | 'outlined' | 'slim' | 'slimDestructive' | 'link';
 
 interface Props {
   label: string;
@@ -29,6 +29,7 @@ const TONES: Record<Variant, keyof Palette> = {
   outlined: 'brand',
   slim: 'brand',
   slimDestructive: 'danger',
+  link: 'brand',
 };
 
 export function Button({
@@ -40,7 +41,7 @@ export function Button({
   ...props
 }: Props): ReactElement {
   const styles = useStyles();
-  const slim = variant === 'slim' || variant === 'slimDestructive';
+  const slim = variant === 'slim' || variant === 'slimDestructive' || variant === 'link';
   return (
     <Touchable
       {...props}
@@ -66,6 +67,7 @@ const useStyles = themedStyles((palette) =>
     destructive: { backgroundColor: palette.danger, borderColor: palette.danger },
     outlined: {},
     slim: {},
+    link: { borderWidth: 0, gap: SPACE.hair, backgroundColor: 'transparent' },
     slimDestructive: { borderColor: palette.danger },
     label: { textAlign: 'center' },
   }),

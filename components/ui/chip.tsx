@@ -5,7 +5,8 @@ import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
 
 import { controlFrame } from './control-frame';
-import { Swatch } from './swatch';
+import { Icon } from './icon';
+import { Swatch, SWATCH_SIZE } from './swatch';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -21,8 +22,17 @@ interface Props {
 export function Chip({ label, selected, color, ...props }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...props} aria-checked={selected} style={[styles.frame, selected && styles.selected]}>
-      {color !== undefined && <Swatch color={color} />}
+    <Touchable
+      {...props}
+      aria-checked={selected}
+      style={[styles.frame, selected ? styles.selected : color === undefined && styles.unmarked]}
+    >
+      {/* The tick takes the swatch's place, so that choosing a chip does not move its neighbours. */}
+      {selected ? (
+        <Icon name="check" tone="onBrand" size={SWATCH_SIZE} />
+      ) : (
+        color !== undefined && <Swatch color={color} />
+      )}
       <Text variant="strongDetail" tone={selected ? 'onBrand' : 'ink'}>
         {label}
       </Text>
@@ -32,7 +42,8 @@ export function Chip({ label, selected, color, ...props }: Props): ReactElement 
 
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
-    frame: { ...controlFrame(palette), paddingHorizontal: SPACE.snug + SPACE.hair },
+    frame: { ...controlFrame(palette), gap: SPACE.hair, paddingHorizontal: SPACE.snug },
+    unmarked: { paddingHorizontal: SPACE.snug + (SWATCH_SIZE + SPACE.hair) / 2 },
     selected: { backgroundColor: palette.brand },
   }),
 );

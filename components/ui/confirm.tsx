@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { answerQuestion, useConfirmStore, type Question } from '@/hooks/stores/confirm';
-import { useLocale } from '@/hooks/use-locale';
-import { nameKey } from '@/lib/names';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { FormScroll } from './form-scroll';
-import { Row } from './layout';
+import { Column, Row } from './layout';
+import { OverlayTitle } from './overlay-title';
 import { Text } from './text';
 import { TextField } from './text-field';
 
@@ -27,14 +27,15 @@ export function ConfirmHost(): ReactElement | null {
 function QuestionBody({ title, message, yes, no, typed }: Question): ReactElement {
   const { t } = useLocale();
   const [word, setWord] = useState('');
-  const locked = typed !== undefined && !typed.words.map(nameKey).includes(nameKey(word));
+  const locked = typed !== undefined && !typed.accepts(word);
   return (
     <>
       <FormScroll>
-        <Text role="heading" variant="heading" verbatim>
-          {title}
-        </Text>
+        <OverlayTitle verbatim>{title}</OverlayTitle>
         <Text>{message}</Text>
+      </FormScroll>
+      <Column gap="gutter" style={styles.answers}>
+        {/* Outside the scrolling part, so that the reason for a disabled button is always in view. */}
         {typed && (
           <TextField
             label={typed.prompt}
@@ -44,24 +45,24 @@ function QuestionBody({ title, message, yes, no, typed }: Question): ReactElemen
             testID="field-word"
           />
         )}
-      </FormScroll>
-      <Row wrap gap="gutter" style={styles.answers}>
-        <Button
-          variant="outlined"
-          label={no ?? t('common.cancel')}
-          onPress={() => answerQuestion(false)}
-          style={styles.answer}
-          testID="cancel"
-        />
-        <Button
-          variant="destructive"
-          label={yes}
-          disabled={locked}
-          onPress={() => answerQuestion(true)}
-          style={styles.answer}
-          testID="confirm"
-        />
-      </Row>
+        <Row wrap gap="gutter">
+          <Button
+            variant="outlined"
+            label={no ?? t('common.cancel')}
+            onPress={() => answerQuestion(false)}
+            style={styles.answer}
+            testID="cancel"
+          />
+          <Button
+            variant="destructive"
+            label={yes}
+            disabled={locked}
+            onPress={() => answerQuestion(true)}
+            style={styles.answer}
+            testID="confirm"
+          />
+        </Row>
+      </Column>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { SPACE } from '@/constants/tokens';
 
@@ -12,11 +13,14 @@ interface Props {
   onDismiss?: () => void;
 }
 
+/** Its portal hands props on a render late, so a text input must keep its state inside it. */
 export function Dialog({ children, ...overlay }: Props): ReactElement {
   return (
-    <Overlay {...overlay} placement="center">
-      <Card style={styles.card}>{children}</Card>
-    </Overlay>
+    <Portal>
+      <Overlay {...overlay} placement="center">
+        <Card style={styles.card}>{children}</Card>
+      </Overlay>
+    </Portal>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 
 import { FormScrollContext, type FieldView } from './form-scroll';
+import { Refusal } from './refusal';
 import { Text } from './text';
 
 export interface FieldProps {
@@ -38,11 +39,8 @@ export function Field({ label, hint, problem, typing = false, style, children }:
     <View ref={view} collapsable={false} style={[styles.field, style]}>
       <Text variant="label">{label}</Text>
       {children}
-      {problem !== undefined && (
-        <Text role="alert" variant="strongDetail" tone="danger">
-          {problem}
-        </Text>
-      )}
+      {/* Keyed, so that it is announced again at each refused save. */}
+      {problem !== undefined && <Refusal key={form?.refusals}>{problem}</Refusal>}
       {problem === undefined && hint !== undefined && (
         <Text variant="detail" tone="inkMuted">
           {hint}
@@ -53,5 +51,5 @@ export function Field({ label, hint, problem, typing = false, style, children }:
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACE.hair },
+  field: { gap: SPACE.hair / 2 },
 });

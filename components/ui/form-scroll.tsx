@@ -11,17 +11,20 @@ interface FormScrolling {
   /** Keeps the field in view while the keyboard takes room. Null lets it go. */
   follow: (field: FieldView | null) => void;
   showProblem: (field: FieldView) => void;
+  reveal: (field: FieldView | null) => void;
 }
 
 interface Props {
   children: ReactNode;
   refusals?: number;
+  /** Sets the fields closer, so that a sheet fits a small phone. */
+  dense?: boolean;
 }
 
 export const FormScrollContext = createContext<FormScrolling | null>(null);
 
 /** The scrolling part of a form. It keeps the field being typed in, or the first problem, on screen. */
-export function FormScroll({ children, refusals = 0 }: Props): ReactElement {
+export function FormScroll({ children, refusals = 0, dense = false }: Props): ReactElement {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<FieldView>(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -39,6 +42,7 @@ export function FormScroll({ children, refusals = 0 }: Props): ReactElement {
 
   const scrolling: FormScrolling = {
     refusals,
+    reveal,
     follow(field) {
       followed.current = field;
       reveal(field);
@@ -67,7 +71,7 @@ export function FormScroll({ children, refusals = 0 }: Props): ReactElement {
       }}
       onContentSizeChange={() => reveal(followed.current)}
     >
-      <View ref={content} collapsable={false} style={styles.content}>
+      <View ref={content} collapsable={false} style={[styles.content, dense && styles.dense]}>
         <FormScrollContext value={scrolling}>{children}</FormScrollContext>
       </View>
     </ScrollView>
@@ -76,4 +80,5 @@ export function FormScroll({ children, refusals = 0 }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.gutter, padding: SPACE.gutter },
+  dense: { gap: SPACE.snug, paddingVertical: SPACE.snug },
 });

@@ -11,6 +11,7 @@ interface Props {
   label: string;
   onPress: () => void;
   tone?: keyof Palette;
+  repeats?: boolean;
   testID?: string;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import glyphs from '@/constants/glyphs.json';
 import { FONT, type Palette } from '@/constants/tokens';
-import { useTheme } from '@/contexts/theme';
+import { useToneStyles } from './tone-styles';
 
 /** The font holds only these. To use another, add its code point to that file and run `npm run icons`. */
 export type IconName = keyof typeof glyphs;
@@ -16,13 +16,9 @@ interface Props {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, tone = 'ink', size = 24 }: Props): ReactElement {
-  const { palette } = useTheme();
+  const tones = useToneStyles();
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.icon, { fontSize: size, color: palette[tone] }]}
-    >
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, tones[tone], { fontSize: size }]}>
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );

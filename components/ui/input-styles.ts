@@ -16,7 +16,8 @@ export const useInputStyles = themedStyles((palette) =>
       backgroundColor: palette.well,
     },
     typed: { fontFamily: FONT.plain, fontSize: TYPE_SIZE.body, color: palette.ink },
-    multiline: { minHeight: 2 * TOUCH_TARGET, maxHeight: 3 * TOUCH_TARGET, textAlignVertical: 'top' },
+    sharesRow: { flexGrow: 1, width: 2 * TOUCH_TARGET },
+    multiline: { maxHeight: 3 * TOUCH_TARGET, textAlignVertical: 'top' },
     refused: { borderColor: palette.danger },
   }),
 );

@@ -11,12 +11,8 @@ interface Props {
 export function Layer({ children, covered }: Props): ReactElement {
   const outOfReach = Platform.OS === 'web' ? { inert: covered } : null;
   return (
-    <View {...outOfReach} aria-hidden={covered} collapsable={false} style={styles.full}>
+    <View {...outOfReach} aria-hidden={covered} collapsable={false} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  full: { flex: 1 },
-});

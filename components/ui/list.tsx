@@ -11,6 +11,8 @@ type Props<Item> = FlatListProps<Item> & {
   spacing?: keyof typeof SEPARATORS;
   /** Leaves room at the end for the floating button. */
   underButton?: boolean;
+  /** What the rows are filtered by. A change starts the list from its top, where the first matches are. */
+  filter?: string;
 };
 
 // Not `gap`: when the edge of FlatList's window falls between two cells, it draws every row to the end.
@@ -22,6 +24,7 @@ const SEPARATORS = {
 /** A virtualised list. It draws about one screenful at first, so a long list opens as fast as a short one. */
 export function List<Item>({
   data,
+  filter,
   spacing = 'snug',
   underButton = false,
   contentContainerStyle,
@@ -32,6 +35,7 @@ export function List<Item>({
   if (useIsFocused() && rows !== data) setRows(data);
   return (
     <FlatList
+      key={filter}
       data={rows}
       tabIndex={0}
       initialNumToRender={6}

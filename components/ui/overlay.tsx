@@ -1,13 +1,13 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACE } from '@/constants/tokens';
-import { addOverlay, useOverlayStore } from '@/hooks/stores/overlays';
+import { useIsTopOverlay } from '@/hooks/stores/overlays';
 import { themedStyles } from '@/hooks/themed-styles';
 import { onBackButton } from '@/utils/back-button';
 
+import { acceptTap } from './double-tap';
 import { Layer } from './layer';
 
 interface Props {
@@ -18,38 +18,39 @@ interface Props {
   onDismiss?: () => void;
 }
 
-/**
- * The base of sheets and dialogs. It is not a native modal, because iOS shows only one of those at a time and
- * draws it over the toast. A portal hands props on a render late, so a text input keeps its state inside it.
- */
+/** The base of sheets and dialogs. It is not a native modal, because iOS shows only one of those at a time. */
 export function Overlay({ children, label, placement, onDismiss }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const id = useId();
-  const covered = useOverlayStore(({ open }) => open.includes(id) && open.at(-1) !== id);
+  const covered = !useIsTopOverlay();
   const dismiss = useEffectEvent(() => onDismiss?.());
 
-  useLayoutEffect(() => addOverlay(id), [id]);
+  // KeyboardAvoidingView knows nothing of a keyboard that was already up, and would leave this under it.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => (covered ? undefined : onBackButton(() => dismiss())), [covered]);
 
   return (
-    <Portal>
-      <Layer covered={covered}>
+    <Layer covered={covered}>
+      <View
+        style={styles.veil}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => acceptTap(event) && onDismiss?.()}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.area, styles[placement], { paddingTop: top + SPACE.gutter }]}
+      >
         <View
-          style={styles.veil}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onDismiss?.()}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.area, styles[placement], { paddingTop: top + SPACE.gutter }]}
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={onDismiss}
+          style={styles.content}
         >
-          <View role="dialog" aria-modal aria-label={label} style={styles.content}>
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-      </Layer>
-    </Portal>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Layer>
   );
 }
 

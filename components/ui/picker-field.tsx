@@ -17,7 +17,7 @@ export function PickerField({ hint, problem, style, ...picker }: Props): ReactEl
     <Field label={picker.label} hint={hint} problem={problem} style={style}>
       <SystemPicker {...picker}>
         <Row style={[styles.well, problem !== undefined && styles.refused]}>
-          <Icon name={picker.mode === 'date' ? 'calendar' : 'clock-outline'} tone="brand" size={20} />
+          {picker.mode === 'date' && <Icon name="calendar" tone="brand" size={20} />}
           <Text>{picker.shown}</Text>
         </Row>
       </SystemPicker>

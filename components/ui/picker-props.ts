@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { LocalDate } from '@/lib/model';
-
-/** What `system-picker.tsx` and its web twin both take. Values are a `LocalDate` or a `LocalTime`. */
+/** What `system-picker.tsx` and its web twin both take. Values are `YYYY-MM-DD` or `HH:mm`. */
 export interface PickerProps {
   mode: 'date' | 'time';
   label: string;
@@ -10,8 +8,8 @@ export interface PickerProps {
   /** The value in the app's language. */
   shown: string;
   onChange: (value: string) => void;
-  min?: LocalDate;
-  max?: LocalDate;
+  min?: string;
+  max?: string;
   testID?: string;
   children: ReactNode;
 }

@@ -6,7 +6,7 @@ import { themedStyles } from '@/hooks/themed-styles';
 
 import { Dialog } from './dialog';
 import { Column } from './layout';
-import { Text } from './text';
+import { OverlayTitle } from './overlay-title';
 
 interface Props {
   label: string;
@@ -20,7 +20,7 @@ export function ProgressDialog({ label, done }: Props): ReactElement {
   return (
     <Dialog label={label}>
       <Column style={styles.body}>
-        <Text variant="strong">{label}</Text>
+        <OverlayTitle verbatim>{label}</OverlayTitle>
         <View
           role="progressbar"
           aria-label={label}

@@ -3,8 +3,8 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACE, STROKE, TOUCH_TARGET } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useLocale } from '@/hooks/use-locale';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
 
-import { useTheme } from '@/contexts/theme';
+import { Input } from './input';
 
-import { useInputStyles } from './input-styles';
+/** A list of more names than this gets a search box. */
+export const LONG_LIST = 12;
 
 interface Props {
   label: string;
@@ -13,19 +13,7 @@ interface Props {
 }
 
 export function SearchBox({ label, ...input }: Props): ReactElement {
-  const styles = useInputStyles();
-  const { palette, scheme } = useTheme();
   return (
-    <TextInput
-      {...input}
-      aria-label={label}
-      placeholder={label}
-      placeholderTextColor={palette.inkMuted}
-      autoCorrect={false}
-      autoComplete="off"
-      enterKeyHint="search"
-      keyboardAppearance={scheme}
-      style={[styles.well, styles.typed]}
-    />
+    <Input {...input} aria-label={label} placeholder={label} autoCorrect={false} enterKeyHint="search" />
   );
 }

@@ -3,18 +3,20 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { MOTION_MS, RADIUS, SPACE, STROKE } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
 import { themedStyles } from '@/hooks/themed-styles';
 import { useSlideIn } from '@/hooks/use-slide-in';
-import { useLocale } from '@/hooks/use-locale';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Overlay } from './overlay';
-import { Text } from './text';
+import { OverlayTitle } from './overlay-title';
 
 interface Props {
   children: ReactNode;
   title: string;
+  /** Set where the title holds the grower's own words. */
+  verbatim?: boolean;
   onClose: () => void;
 }
 
@@ -26,16 +28,14 @@ export function Sheet(props: Props): ReactElement {
   );
 }
 
-function Panel({ children, title, onClose }: Props): ReactElement {
+function Panel({ children, title, verbatim, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useLocale();
   const entrance = useSlideIn(2 * SPACE.roomy, MOTION_MS.steady);
   return (
     <Animated.View style={[styles.panel, entrance]}>
       <Row style={styles.head}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
+        <OverlayTitle verbatim={verbatim}>{title}</OverlayTitle>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="close-sheet" />
       </Row>
       {children}

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, STROKE } from '@/constants/tokens';
+import { STROKE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
+
+export const SWATCH_SIZE = 16;
 
 interface Props {
   color: string;
@@ -15,10 +17,10 @@ export function Swatch({ color }: Props): ReactElement {
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     swatch: {
-      width: 18,
-      height: 18,
+      width: SWATCH_SIZE,
+      height: SWATCH_SIZE,
       borderWidth: STROKE.fine,
-      borderRadius: RADIUS.tag,
+      borderRadius: SWATCH_SIZE / 2,
       borderColor: palette.ink,
     },
   }),

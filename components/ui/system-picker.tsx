@@ -1,10 +1,11 @@
+import type { Day } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
-import { useGarden } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { useTheme } from '@/contexts/theme';
-import { useLocale } from '@/hooks/use-locale';
+import { useNow } from '@/hooks/stores/now';
 
 import type { PickerProps } from './picker-props';
 import { Touchable } from './touchable';
@@ -19,14 +20,13 @@ interface Dialog {
 /** Opens the system's date or time dialog when its children are tapped. */
 export function SystemPicker(props: PickerProps): ReactElement {
   const { mode, label, value, shown, onChange, min, max, testID, children } = props;
-  const { clock } = useGarden();
+  const { zone, today, time } = useNow();
   const { scheme, palette } = useTheme();
-  const { t } = useLocale();
+  const { t, uses24Hours, firstWeekday } = useLocale();
   // Fixed on opening: Android restarts its dialog whenever it is handed another Date.
   const [dialog, setDialog] = useState<Dialog | null>(null);
 
   function open(): void {
-    const { zone, today, time } = clock();
     const at = (day: string, clockTime: string): Date => new Date(zone.instantOf(day, clockTime));
     Keyboard.dismiss();
     setDialog({
@@ -50,7 +50,8 @@ export function SystemPicker(props: PickerProps): ReactElement {
         <DateTimePickerModal
           {...dialog}
           mode={mode}
-          is24Hour
+          is24Hour={uses24Hours}
+          {...(Platform.OS === 'android' && { firstDayOfWeek: firstWeekday as Day })}
           isDarkModeEnabled={scheme === 'dark'}
           themeVariant={scheme}
           buttonTextColorIOS={palette.brand}
@@ -59,7 +60,7 @@ export function SystemPicker(props: PickerProps): ReactElement {
           onCancel={close}
           onConfirm={(picked) => {
             close();
-            onChange(clock().zone.wallClock(picked.getTime())[mode]);
+            onChange(zone.wallClock(picked.getTime())[mode]);
           }}
         />
       )}

@@ -5,6 +5,7 @@ import { STROKE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
 import { isRealDate } from '@/lib/dates';
 
+import { acceptTap } from './double-tap';
 import type { PickerProps } from './picker-props';
 
 /** Lays the browser's own input, unseen, over its children, which show the value in the app's language. */
@@ -32,7 +33,7 @@ export function SystemPicker({
         min={min}
         max={max}
         style={UNSEEN}
-        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onClick={(event) => (acceptTap(event) ? event.currentTarget.showPicker() : event.preventDefault())}
         onFocus={() => setTyping(value ?? '')}
         onBlur={() => setTyping(null)}
         onChange={({ target }) => {

@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import { FONT, LINE_HEIGHT, TITLE_TEXT_SCALE, TYPE_SIZE, type Palette } from '@/constants/tokens';
-import { useTheme } from '@/contexts/theme';
+import { useLocale } from '@/contexts/locale';
+
+import { useToneStyles } from './tone-styles';
 
 type Variant = keyof typeof variants;
 
 interface Props extends TextProps {
   children: ReactNode;
+  ref?: Ref<ComponentRef<typeof NativeText>>;
   variant?: Variant;
   tone?: keyof Palette;
   /** Set for what the grower typed, which keeps its case and spacing. */
@@ -24,14 +26,15 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const { palette, language } = useTheme();
+  const tones = useToneStyles();
+  const { language } = useLocale();
   // Letter-spacing breaks the head line that joins Devanagari letters.
   const capitals = language === 'en' && !verbatim && CAPITALISED.includes(variant);
   return (
-    <PaperText
+    <NativeText
       maxFontSizeMultiplier={variant === 'title' ? TITLE_TEXT_SCALE : undefined}
       {...props}
-      style={[variants[variant], capitals && styles.capitals, { color: palette[tone] }, style]}
+      style={[variants[variant], capitals && styles.capitals, tones[tone], style]}
     />
   );
 }

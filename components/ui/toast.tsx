@@ -1,43 +1,60 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION_MS, RADIUS, SPACE, STROKE } from '@/constants/tokens';
-import { hideToast, useToastStore, type Toast } from '@/hooks/stores/toast';
+import { MOTION_MS, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { useLocale } from '@/contexts/locale';
+import { createPile } from '@/hooks/stores/overlays';
+import { useToastStore, type Toast } from '@/hooks/stores/toast';
 import { themedStyles } from '@/hooks/themed-styles';
 import { useSlideIn } from '@/hooks/use-slide-in';
 
 import { Text } from './text';
+import { Touchable } from './touchable';
 
-const SHOWN_FOR_MS = { brand: 3000, danger: 5000 };
+const { useIsOnTop: useIsTopPlainSlot } = createPile();
+const { useIsOnTop: useIsTopUndoSlot } = createPile();
 
-/** Shows the latest toast at the top, where no keyboard or sheet can hide it. */
-export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
-  return toast && <Banner key={toast.id} {...toast} />;
+/** A sheet's slot. Undo stays on the screen beneath, since it could remove what the sheet is editing. */
+export function PlainToastSlot(): ReactElement | null {
+  const toast = useToastStore(({ plain }) => plain);
+  return useIsTopPlainSlot() && toast ? <Banner key={toast.id} {...toast} /> : null;
 }
 
-function Banner({ message, tone }: Toast): ReactElement {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const entrance = useSlideIn(-SPACE.section, MOTION_MS.quick);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(hideToast, SHOWN_FOR_MS[tone]);
-    return () => clearTimeout(timer);
-  }, [message, tone]);
-
+/** Room for toasts at the foot of a screen. They take their own space, so they cover no control. */
+export function ToastSlot(): ReactElement {
+  const toast = useToastStore(({ undoable }) => undoable);
+  const onTop = useIsTopUndoSlot();
   return (
-    <Animated.View
-      role="alert"
-      testID="toast"
-      style={[styles.banner, styles[tone], { top: top + SPACE.snug }, entrance]}
-    >
-      <Text variant="strong" tone={tone === 'brand' ? 'onBrand' : 'onDanger'}>
+    <>
+      <PlainToastSlot />
+      {onTop && toast && <Banner key={toast.id} {...toast} />}
+    </>
+  );
+}
+
+function Banner({ message, tone, onUndo }: Toast): ReactElement {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const entrance = useSlideIn(SPACE.snug, MOTION_MS.quick);
+  return (
+    <Animated.View style={[styles.banner, styles[tone], entrance]}>
+      <Text
+        role="alert"
+        testID="toast"
+        variant="strongDetail"
+        tone={tone === 'ink' ? 'page' : 'onDanger'}
+        style={styles.message}
+      >
         {message}
       </Text>
+      {onUndo && (
+        <Touchable onPress={onUndo} testID="undo" style={styles.undo}>
+          <Text variant="label" tone="brandOnInk">
+            {t('common.undo')}
+          </Text>
+        </Touchable>
+      )}
     </Animated.View>
   );
 }
@@ -45,17 +62,16 @@ function Banner({ message, tone }: Toast): ReactElement {
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     banner: {
-      position: 'absolute',
-      left: SPACE.snug,
-      right: SPACE.snug,
+      flexDirection: 'row',
       alignItems: 'center',
-      padding: SPACE.snug,
-      borderWidth: STROKE.bold,
+      minHeight: TOUCH_TARGET,
+      margin: SPACE.snug,
+      marginTop: SPACE.hair,
       borderRadius: RADIUS.control,
-      borderColor: palette.ink,
-      pointerEvents: 'none',
     },
-    brand: { backgroundColor: palette.brand },
+    ink: { backgroundColor: palette.ink },
     danger: { backgroundColor: palette.danger },
+    message: { flex: 1, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.snug },
+    undo: { justifyContent: 'center', paddingHorizontal: SPACE.gutter },
   }),
 );

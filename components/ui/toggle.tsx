@@ -9,8 +9,10 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface Props {
-  label: string;
+  label?: string;
   on: boolean;
+  /** Set where being on has no effect for now, so that its colour promises none. */
+  idle?: boolean;
   onChange: (on: boolean) => void;
   hint?: string;
   spokenLabel?: string;
@@ -18,7 +20,7 @@ interface Props {
 }
 
 /** A switch whose whole row can be tapped. */
-export function Toggle({ label, on, onChange, hint, spokenLabel, testID }: Props): ReactElement {
+export function Toggle({ label, on, idle, onChange, hint, spokenLabel, testID }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -29,15 +31,17 @@ export function Toggle({ label, on, onChange, hint, spokenLabel, testID }: Props
       onPress={() => onChange(!on)}
       style={styles.row}
     >
-      <Column fill gap="none">
-        <Text variant="strong">{label}</Text>
-        {hint !== undefined && (
-          <Text variant="detail" tone="inkMuted">
-            {hint}
-          </Text>
-        )}
-      </Column>
-      <View style={[styles.track, on && styles.trackOn]}>
+      {label !== undefined && (
+        <Column fill gap="none">
+          <Text variant="strong">{label}</Text>
+          {hint !== undefined && (
+            <Text variant="detail" tone="inkMuted">
+              {hint}
+            </Text>
+          )}
+        </Column>
+      )}
+      <View style={[styles.track, on && styles.trackOn, on && idle && styles.trackIdle]}>
         <View style={[styles.thumb, on && styles.thumbOn]} />
       </View>
     </Touchable>
@@ -56,6 +60,7 @@ const useStyles = themedStyles((palette) =>
       backgroundColor: palette.well,
     },
     trackOn: { alignItems: 'flex-end', borderColor: palette.brand, backgroundColor: palette.brand },
+    trackIdle: { borderColor: palette.inkMuted, backgroundColor: palette.inkMuted },
     thumb: { width: 20, height: 20, borderRadius: RADIUS.tag, backgroundColor: palette.inkMuted },
     thumbOn: { backgroundColor: palette.onBrand },
   }),

@@ -6,8 +6,8 @@ export interface Question {
   yes: string;
   /** "Cancel" unless given. */
   no?: string;
-  /** Yes stays disabled until one of the words is typed. */
-  typed?: { prompt: string; words: string[] };
+  /** Yes stays disabled until an accepted word is typed. */
+  typed?: { prompt: string; accepts: (word: string) => boolean };
 }
 
 interface ConfirmState {

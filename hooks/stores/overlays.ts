@@ -1,10 +1,27 @@
+import { useId, useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
-/** The ids of the open sheets and dialogs, the topmost last. */
-export const useOverlayStore = create<{ open: string[] }>(() => ({ open: [] }));
-
-/** Returns the function that takes it off again. */
-export function addOverlay(id: string): () => void {
-  useOverlayStore.setState(({ open }) => ({ open: [...open, id] }));
-  return () => useOverlayStore.setState(({ open }) => ({ open: open.filter((other) => other !== id) }));
+interface Pile {
+  useIsEmpty: () => boolean;
+  /** Puts the component on top while it is mounted, and says whether it still is the topmost. */
+  useIsOnTop: () => boolean;
 }
+
+/** Keeps the order of components that lie over one another. */
+export function createPile(): Pile {
+  const useIds = create<{ ids: string[] }>(() => ({ ids: [] }));
+  return {
+    useIsEmpty: () => useIds(({ ids }) => ids.length === 0),
+    useIsOnTop() {
+      const id = useId();
+      useLayoutEffect(() => {
+        useIds.setState(({ ids }) => ({ ids: [...ids, id] }));
+        return () => useIds.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+      }, [id]);
+      return useIds(({ ids }) => ids.at(-1) === id || !ids.includes(id));
+    },
+  };
+}
+
+/** The open sheets and dialogs. */
+export const { useIsEmpty: useNoOverlay, useIsOnTop: useIsTopOverlay } = createPile();

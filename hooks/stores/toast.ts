@@ -3,15 +3,25 @@ import { create } from 'zustand';
 export interface Toast {
   id: number;
   message: string;
-  tone: 'brand' | 'danger';
+  tone: 'ink' | 'danger';
+  onUndo?: () => void;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+/** The two have a place each, so that no message cuts an Undo short. */
+export type ToastKind = 'plain' | 'undoable';
 
-export function showToast(message: string, tone: Toast['tone'] = 'brand'): void {
-  useToastStore.setState(({ toast }) => ({ toast: { id: (toast?.id ?? 0) + 1, message, tone } }));
+export const useToastStore = create<Record<ToastKind, Toast | null>>(() => ({ plain: null, undoable: null }));
+
+let lastId = 0;
+
+export function showToast(message: string, tone: Toast['tone'] = 'ink'): void {
+  useToastStore.setState({ plain: { id: ++lastId, message, tone } });
 }
 
-export function hideToast(): void {
-  useToastStore.setState({ toast: null });
+export function showUndoToast(message: string, onUndo: () => void): void {
+  useToastStore.setState({ plain: null, undoable: { id: ++lastId, message, tone: 'ink', onUndo } });
+}
+
+export function hideToast(kind: ToastKind): void {
+  useToastStore.setState({ [kind]: null });
 }

@@ -1,31 +1,48 @@
-import { MAX_BACKUP_BYTES, type Backup, type BackupRefusal } from '../backup/format';
+import { LIST_NAMES, MAX_BACKUP_BYTES, type Backup, type BackupRefusal } from '../backup/format';
 import { parseBackup } from '../backup/parse';
-import type { OnProgress } from '../backup/progress';
-import { restoreBackup } from '../backup/restore';
-import { serializeBackup } from '../backup/serialize';
+import { BATCH_SIZE, type OnProgress } from '../backup/progress';
+import { fitToPhone, restoreBackup } from '../backup/restore';
+import { serializeBackup, type BackupSource } from '../backup/serialize';
 import { timestamp } from '../clock';
+import { countRows, readInBatches } from '../db/whole-tables';
 import type { Garden } from '../garden';
-import { accept, refuse, type Result } from '../result';
+import type { Result } from '../result';
+import type { Device } from '../services';
 import { deleteUnusedPhotos } from './photos';
 
-export async function exportBackup(
-  garden: Garden,
-  onProgress: OnProgress,
-): Promise<Result<null, 'tooLarge'>> {
-  const moment = garden.clock();
-  const content = await garden.read((sql) => serializeBackup(sql, timestamp(moment), onProgress));
-  // A file that import would refuse is no backup.
-  if (content.length > MAX_BACKUP_BYTES) return refuse('tooLarge');
-  await garden.backupFiles.share(`fertilizer-tracker-${moment.today}.json`, content);
-  return accept(null);
+export interface Exported {
+  /** The file is written all the same, so that the records can always leave the phone. */
+  overImportLimit: boolean;
+}
+
+export async function shareBackup(
+  device: Device,
+  content: Uint8Array<ArrayBuffer>,
+  suffix = '',
+): Promise<Exported> {
+  await device.backupFiles.share(`fertilizer-tracker-${device.clock().today}${suffix}.json`, content);
+  return { overImportLimit: content.length > MAX_BACKUP_BYTES };
+}
+
+export async function exportBackup(garden: Garden, onProgress: OnProgress): Promise<Exported> {
+  const { settings } = await garden.state();
+  const content = await garden.read(async (reader) => {
+    const source: BackupSource = {
+      settings,
+      rowCount: await countRows(reader, LIST_NAMES),
+      readList: (table, take) => readInBatches(reader, table, BATCH_SIZE, take),
+    };
+    return serializeBackup(source, timestamp(garden.clock()), onProgress);
+  });
+  return shareBackup(garden, content);
 }
 
 /** Null if the grower picked no file. */
 export async function pickBackup(
-  garden: Garden,
+  device: Device,
   onProgress: OnProgress,
 ): Promise<Result<Backup, BackupRefusal> | null> {
-  const file = await garden.backupFiles.pick();
+  const file = await device.backupFiles.pick();
   if (file === null) return null;
   try {
     onProgress(0);
@@ -35,11 +52,17 @@ export async function pickBackup(
   }
 }
 
+/** How many of the photos here an import would delete. */
+export async function countPhotosLost(garden: Garden, backup: Backup): Promise<number> {
+  const { fertilizers } = await garden.state();
+  const kept = new Set(
+    (await fitToPhone(garden, backup, fertilizers)).fertilizers.map(({ photoUri }) => photoUri),
+  );
+  return fertilizers.filter(({ photoUri }) => photoUri !== null && !kept.has(photoUri)).length;
+}
+
 export async function importBackup(garden: Garden, backup: Backup, onProgress: OnProgress): Promise<void> {
-  const phone = {
-    photos: await garden.photos.list(),
-    permitsReminders: (await garden.reminders.getPermission()) === 'granted',
-  };
-  await garden.write((sql) => restoreBackup(sql, backup, phone, onProgress));
+  const fitted = await fitToPhone(garden, backup, (await garden.state()).fertilizers);
+  await garden.write(({ writer }) => restoreBackup(writer, fitted, onProgress));
   await deleteUnusedPhotos(garden);
 }

@@ -1,50 +1,78 @@
-import { timestamp } from '../clock';
 import { removeFeeding, writeFeeding } from '../db/feedings';
-import { findFertilizer } from '../db/fertilizers';
-import { listGroups } from '../db/groups';
-import { lastAllowedDate, selectedGroups, type FeedingDraft } from '../feeding-draft';
+import type { Replaced } from '../db/writer';
+import { chosenFertilizer, endsPlans, portionsOf, type FeedingDraft } from '../feeding-draft';
 import { checkForm, feedingForm, type Problems } from '../forms';
-import type { Garden } from '../garden';
-import type { FedGroup } from '../model';
+import type { Garden, Transaction } from '../garden';
 import { accept, refuse, type Result } from '../result';
+import { gatherRounds, type Round } from '../rounds';
+import { targetProblems } from '../targets';
 
-/** Gives the number of groups fed. */
+export interface Logged {
+  groupCount: number;
+  replaced: Replaced;
+}
+
+/** Writes one feeding for each dose. */
 export function saveFeeding(
   garden: Garden,
   draft: FeedingDraft,
-): Promise<Result<number, Problems<FeedingDraft>>> {
-  return garden.write(async (sql, moment) => {
-    const fertilizer = await findFertilizer(sql, draft.fertilizerId);
+): Promise<Result<Logged, Problems<FeedingDraft>>> {
+  return garden.write(async (transaction) => {
+    const { writer, state, moment } = transaction;
+    const fertilizer = chosenFertilizer(draft, state);
     const fertilizerName = fertilizer?.name ?? draft.deletedFertilizerName;
-    const existingGroups = await listGroups(sql);
-    const groups: FedGroup[] = [
-      ...selectedGroups(draft, existingGroups).map(({ id, name }) => ({ groupId: id, groupName: name })),
-      ...draft.deletedGroups
-        .filter(({ selected }) => selected)
-        .map(({ name }) => ({ groupId: null, groupName: name })),
-    ];
+    const portions = portionsOf(draft, state);
+    const groupCount = portions.reduce((sum, { groups }) => sum + groups.length, 0);
 
     const form = checkForm(feedingForm, draft);
-    const problems: Problems<FeedingDraft> = form.ok ? {} : { ...form.refusal };
-    if (fertilizerName === null) problems.fertilizerId = 'fertilizerMissing';
-    if (groups.length === 0) problems.groupIds = existingGroups.length === 0 ? 'noGroups' : 'groupMissing';
-    if (draft.date > lastAllowedDate(draft, moment.today)) problems.date ??= 'futureDate';
+    // A feeding keeps its own date where travel west has put that in the future.
+    const inFuture = draft.date > moment.today && draft.date !== draft.savedDate;
+    const problems: Problems<FeedingDraft> = {
+      ...targetProblems(fertilizerName !== null, groupCount, state),
+      ...(inFuture && { date: 'futureDate' }),
+      ...(!form.ok && form.refusal),
+    };
     if (!form.ok || fertilizerName === null || Object.keys(problems).length > 0) return refuse(problems);
 
-    const unit = form.value.amount === null ? null : form.value.unit;
-    const feeding = {
-      ...form.value,
-      id: draft.id,
-      fertilizerId: fertilizer?.id ?? null,
-      fertilizerName,
-      unit,
-      groups,
-    };
-    await writeFeeding(sql, feeding, timestamp(moment));
-    return accept(groups.length);
+    const shared = { ...form.value, fertilizerId: fertilizer?.id ?? null, fertilizerName };
+    for (const [index, { dose, groups }] of portions.entries()) {
+      const id = index === 0 ? draft.id : `${draft.id}-${index}`;
+      await writeFeeding(transaction, { ...shared, ...dose, id, groups }, endsPlans(draft, moment.today));
+    }
+    return accept({ groupCount, replaced: writer.replaced });
   });
 }
 
-export function deleteFeeding(garden: Garden, id: string): Promise<void> {
-  return garden.write((sql) => removeFeeding(sql, id));
+export function deleteFeeding(garden: Garden, id: string): Promise<Replaced> {
+  return garden.write(async (transaction) => {
+    await removeFeeding(transaction, id);
+    return transaction.writer.replaced;
+  });
+}
+
+/** Writes the round as one feeding, now, with its dose. */
+export async function writeRound(
+  transaction: Transaction,
+  id: string,
+  { fertilizerId, fertilizerName, dose, pairs }: Round,
+): Promise<Logged> {
+  const { today: date, time } = transaction.moment;
+  await writeFeeding(
+    transaction,
+    { id, fertilizerId, fertilizerName, ...dose, date, time, note: '', groups: pairs },
+    true,
+  );
+  return { groupCount: pairs.length, replaced: transaction.writer.replaced };
+}
+
+/** "Done". It logs only the pairs that the grower saw and that are still in that round of today. */
+export function logRound(garden: Garden, seen: Round): Promise<Result<Logged, 'outdated'>> {
+  return garden.write(async (transaction) => {
+    const { state, moment } = transaction;
+    const round = gatherRounds(state.duePairs, moment.today).find(({ key }) => key === seen.key);
+    const seenIds = new Set(seen.pairs.map(({ groupId }) => groupId));
+    const pairs = round?.pairs.filter(({ groupId }) => seenIds.has(groupId)) ?? [];
+    if (round?.workDay !== moment.today || pairs.length === 0) return refuse('outdated');
+    return accept(await writeRound(transaction, garden.newId(), { ...round, pairs }));
+  });
 }

@@ -1,27 +1,33 @@
 import { timestamp } from '../clock';
-import { deleteNamed, saveIfNameIsFree } from '../db/groups-and-fertilizers';
-import { recomputeFertilizer } from '../db/schedules';
+import { deleteNamed } from '../db/groups-and-fertilizers';
+import { revisePairs } from '../db/schedules';
+import { stamped } from '../db/writer';
 import { checkForm, fertilizerForm, type FertilizerForm, type Problems } from '../forms';
 import type { Garden } from '../garden';
 import type { Fertilizer } from '../model';
-import { accept, refuse, type Result } from '../result';
+import { isNameTaken, withNameKey } from '../names';
+import { refuse, type Result } from '../result';
 
-export async function saveFertilizer(
+export function saveFertilizer(
   garden: Garden,
   form: FertilizerForm,
 ): Promise<Result<Fertilizer, Problems<FertilizerForm>>> {
-  const checked = checkForm(fertilizerForm, form);
-  if (!checked.ok) return checked;
-  const fertilizer = checked.value;
-  return garden.write(async (sql, moment) => {
-    if (!(await saveIfNameIsFree(sql, 'fertilizers', fertilizer, timestamp(moment)))) {
-      return refuse({ name: 'duplicateFertilizer' });
-    }
-    await recomputeFertilizer(sql, fertilizer.id);
-    return accept(fertilizer);
+  return garden.write(async ({ writer, state, moment }) => {
+    const checked = checkForm(fertilizerForm, form);
+    if (!checked.ok) return checked;
+    const fertilizer = withNameKey(checked.value);
+    if (isNameTaken(fertilizer, state.fertilizers)) return refuse({ name: 'duplicateFertilizer' });
+    await writer.revise('fertilizers', [fertilizer], ([stored]) => [
+      stamped(fertilizer, stored, timestamp(moment)),
+    ]);
+
+    // The due dates follow its cycle.
+    const pairs = state.schedules.filter(({ fertilizerId }) => fertilizerId === fertilizer.id);
+    await revisePairs({ writer, state: { ...state, fertilizers: [fertilizer] } }, pairs, () => ({}));
+    return checked;
   });
 }
 
 export function deleteFertilizer(garden: Garden, id: string): Promise<void> {
-  return garden.write((sql) => deleteNamed(sql, 'fertilizers', id));
+  return garden.write(({ writer }) => deleteNamed(writer, 'fertilizers', id));
 }

@@ -1,4 +1,3 @@
-import { findFertilizer, listFertilizers } from '../db/fertilizers';
 import type { FertilizerForm } from '../forms';
 import type { Garden } from '../garden';
 import type { Fertilizer } from '../model';
@@ -13,7 +12,7 @@ export async function deleteUnusedPhotos(
 ): Promise<void> {
   try {
     const files = await garden.photos.list();
-    const inUse = new Set((await garden.read(listFertilizers)).map(({ photoUri }) => photoUri));
+    const inUse = new Set((await garden.state()).fertilizers.map(({ photoUri }) => photoUri));
     for (const name of files) if (!inUse.has(name) && mayGo(name)) await garden.photos.remove(name);
   } catch (error) {
     garden.logError(error);
@@ -30,6 +29,6 @@ export async function recoverFromLastRun(garden: Garden): Promise<InterruptedEdi
   const recovered = await garden.photos.recover?.();
   await deleteUnusedPhotos(garden, (name) => name !== recovered?.photoUri);
   if (!recovered) return null;
-  const fertilizer = await garden.read((sql) => findFertilizer(sql, recovered.id));
-  return { fertilizer: fertilizer ?? undefined, recovered };
+  const { fertilizers } = await garden.state();
+  return { fertilizer: fertilizers.find(({ id }) => id === recovered.id), recovered };
 }

@@ -1,22 +1,23 @@
-import { eraseFreeSpace, replaceRecords } from '../db/whole-tables';
 import { writeSettings } from '../db/settings';
+import { replaceRecords } from '../db/whole-tables';
 import type { Garden } from '../garden';
 import { DEFAULT_SETTINGS, type Settings } from '../model';
 import { deleteUnusedPhotos } from './photos';
 import { TEST_REMINDER_ID } from './reminders';
 
 export function changeSettings(garden: Garden, changes: Partial<Settings>): Promise<void> {
-  return garden.write((sql) => writeSettings(sql, changes));
+  return garden.write(({ writer }) => writeSettings(writer, changes));
 }
 
 /** Keeps only the language. Rejects only if the records are still there. */
 export async function deleteAllData(garden: Garden): Promise<void> {
-  await garden.write(async (sql) => {
-    await replaceRecords(sql);
-    await writeSettings(sql, DEFAULT_SETTINGS);
+  await garden.write(async ({ writer }) => {
+    await replaceRecords(writer);
+    await writeSettings(writer, DEFAULT_SETTINGS);
   });
   const removeTraces = [
-    () => garden.read(eraseFreeSpace),
+    () => garden.eraseTraces(),
+    () => garden.photos.clearSetAside(),
     () => deleteUnusedPhotos(garden),
     async () => garden.backupFiles.clearExports(),
     () => garden.reminders.dismiss(TEST_REMINDER_ID),

@@ -1,7 +1,6 @@
 import type { Totals } from '../db/whole-tables';
-import { formatDate } from '../format';
+import type { DateFormats } from '../format-dates';
 import type { Translate } from '../i18n';
-import type { Language } from '../model';
 import type { Backup, BackupRefusal } from './format';
 
 export function describeRefusal(t: Translate, refusal: BackupRefusal): string {
@@ -23,12 +22,12 @@ export function totalsOf({ groups, fertilizers, feedingEvents }: Backup): Totals
   };
 }
 
-export function describeTotals(t: Translate, language: Language, totals: Totals): string {
+export function describeTotals(t: Translate, dates: DateFormats, totals: Totals): string {
   const counts = [
     t('count.groups', { count: totals.groups }),
     t('count.fertilizers', { count: totals.fertilizers }),
     t('count.feedings', { count: totals.feedings }),
   ].join(', ');
   if (totals.latestFeeding === null) return counts;
-  return t('backup.totalsWithLatest', { counts, date: formatDate(totals.latestFeeding, language) });
+  return t('backup.totalsWithLatest', { counts, date: dates.full(totals.latestFeeding) });
 }

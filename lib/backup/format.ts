@@ -1,10 +1,11 @@
-// Backup format version 1, as docs/backup-format.md describes it.
+// The current backup format, as docs/backup-format.md describes it.
 import * as v from 'valibot';
 
+import { TABLES, type Row } from '../db/tables';
 import * as fields from '../field-rules';
-import { DEFAULT_SETTINGS, LANGUAGES, LIMITS, THEMES } from '../model';
+import { LIMITS } from '../model';
 
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;
 
 function row<Entries extends v.ObjectEntries>(
@@ -13,71 +14,27 @@ function row<Entries extends v.ObjectEntries>(
   return v.object(entries, (issue) => fields.problem(issue.expected === 'Object' ? 'notARow' : 'missing'));
 }
 
-function orNull<Schema extends v.GenericSchema>(schema: Schema): v.NullishSchema<Schema, null> {
-  return v.nullish(schema, null);
-}
+/** Parents first. */
+export const LIST_NAMES = ['groups', 'fertilizers', 'feedingEvents', 'eventGroups', 'schedules'] as const;
 
-const timestamps = { createdAt: fields.timestamp, updatedAt: fields.timestamp };
+export type ListName = (typeof LIST_NAMES)[number];
 
-/** The lists, parents first. A row's fields are its table's columns. */
-export const ROW_SCHEMAS = {
-  groups: row({
-    id: fields.id,
-    name: fields.name,
-    color: fields.color,
-    plantCount: orNull(fields.plantCount),
-    notes: v.nullish(fields.note, ''),
-    ...timestamps,
-  }),
-  fertilizers: row({
-    id: fields.id,
-    name: fields.name,
-    type: fields.fertilizerType,
-    dosageAmount: orNull(fields.amount),
-    dosageUnit: fields.unit,
-    cycleDays: orNull(fields.cycleDays),
-    photoUri: orNull(fields.text),
-    notes: v.nullish(fields.text, ''),
-    ...timestamps,
-  }),
-  feedingEvents: row({
-    id: fields.id,
-    fertilizerId: orNull(fields.id),
-    fertilizerName: fields.name,
-    amount: orNull(fields.amount),
-    unit: orNull(fields.unit),
-    date: fields.date,
-    time: fields.time,
-    note: v.nullish(fields.note, ''),
-    ...timestamps,
-  }),
-  eventGroups: row({ eventId: fields.id, groupId: orNull(fields.id), groupName: fields.name }),
-  schedules: row({
-    groupId: fields.id,
-    fertilizerId: fields.id,
-    enabled: v.nullish(fields.flag, true),
-    lastFedDate: orNull(fields.date),
-    nextDueDate: orNull(fields.date),
-    remindOn: orNull(fields.date),
-    notificationId: orNull(fields.text),
-  }),
+export const ROW_SCHEMAS = Object.fromEntries<v.GenericSchema>(
+  LIST_NAMES.map((name) => [name, row(TABLES[name].columns)]),
+) as {
+  [Name in ListName]: v.GenericSchema<unknown, Row<Name>>;
 };
 
 export const settingsSchema = row({
-  remindersEnabled: v.nullish(fields.flag, DEFAULT_SETTINGS.remindersEnabled),
-  reminderTime: v.nullish(fields.time, DEFAULT_SETTINGS.reminderTime),
-  followUps: v.nullish(fields.flag, DEFAULT_SETTINGS.followUps),
-  pausedUntil: orNull(fields.date),
-  theme: v.nullish(fields.oneOf(THEMES), DEFAULT_SETTINGS.theme),
+  ...TABLES.settings.columns,
   /** Null leaves the phone's language as it is. */
-  language: orNull(fields.oneOf(LANGUAGES)),
+  language: v.nullish(TABLES.settings.columns.language, null),
 });
 
-export type ListName = keyof typeof ROW_SCHEMAS;
+export type BackupLists = { [Name in ListName]: Row<Name>[] };
 
-export const LIST_NAMES = Object.keys(ROW_SCHEMAS) as ListName[];
-
-export type BackupLists = { [Name in ListName]: v.InferOutput<(typeof ROW_SCHEMAS)[Name]>[] };
+/** A file that has the six tables, with rows that are still to be checked. */
+export type UncheckedBackup = Record<ListName, unknown[]> & { schemaVersion: number; settings: unknown };
 
 export interface Backup extends BackupLists {
   settings: v.InferOutput<typeof settingsSchema>;

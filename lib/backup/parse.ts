@@ -13,12 +13,11 @@ import {
   type BackupLists,
   type BackupRefusal,
   type BadRow,
-  type ListName,
+  type UncheckedBackup,
 } from './format';
-import { findBrokenReference } from './references';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
-
-type Unchecked = Record<ListName, unknown[]> & { settings: unknown };
+import { findBrokenReference } from './references';
+import { upgradeBackup } from './upgrade';
 
 /** Checks the whole file and touches no stored data. */
 export async function parseBackup(
@@ -30,6 +29,7 @@ export async function parseBackup(
   if (!json.ok) return json;
   const outline = checkOutline(json.value);
   if (!outline.ok) return outline;
+  upgradeBackup(outline.value);
 
   const lists = await checkLists(outline.value, onProgress);
   if (!lists.ok) return lists;
@@ -55,20 +55,21 @@ function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function checkOutline(json: unknown): Result<Unchecked, BackupRefusal> {
+function checkOutline(json: unknown): Result<UncheckedBackup, BackupRefusal> {
   if (!isRecord(json) || !('schemaVersion' in json)) return refuse({ reason: 'notABackup' });
   const version = json.schemaVersion;
-  if (version !== BACKUP_VERSION) {
-    const newer = typeof version === 'number' && version > BACKUP_VERSION;
-    return refuse({ reason: newer ? 'newerVersion' : 'unknownVersion' });
-  }
+  if (typeof version === 'number' && version > BACKUP_VERSION) return refuse({ reason: 'newerVersion' });
+  if (!Number.isInteger(version) || Number(version) < 1) return refuse({ reason: 'unknownVersion' });
   const table = LIST_NAMES.find((name) => !Array.isArray(json[name]));
   if (table) return refuse({ reason: 'missingTable', table });
   if (!isRecord(json.settings)) return refuse({ reason: 'missingTable', table: 'settings' });
-  return accept(json as Unchecked);
+  return accept(json as UncheckedBackup);
 }
 
-async function checkLists(file: Unchecked, onProgress: OnProgress): Promise<Result<BackupLists, BadRow>> {
+async function checkLists(
+  file: UncheckedBackup,
+  onProgress: OnProgress,
+): Promise<Result<BackupLists, BadRow>> {
   const advance = trackProgress(countListRows(file), onProgress);
   for (const table of LIST_NAMES) {
     const rows = file[table];

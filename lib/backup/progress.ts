@@ -14,5 +14,5 @@ export function countListRows(lists: Record<ListName, unknown[]>): number {
 export function trackProgress(totalRows: number, onProgress: OnProgress): (rows: number) => void {
   let done = 0;
   onProgress(0);
-  return (rows) => onProgress((done += rows) / totalRows);
+  return (rows) => onProgress((done += rows) / Math.max(totalRows, 1));
 }

@@ -1,69 +1,80 @@
+import { insertRows } from '../db/bulk-statements';
 import type { Sql } from '../db/database';
 import { eventGroupRow } from '../db/feedings';
-import { withNameKey } from '../db/groups-and-fertilizers';
-import { replaceRecords } from '../db/whole-tables';
-import { insertRows, overwriting, type Row } from '../db/bulk-statements';
-import { recomputePairs } from '../db/schedules';
+import { listPairsEverFed, readLastFedDates } from '../db/schedules';
 import { writeSettings } from '../db/settings';
-import type { Feeding, Pair } from '../model';
+import type { StoredRow } from '../db/tables';
+import { replaceRecords } from '../db/whole-tables';
+import type { Writer } from '../db/writer';
+import { byId } from '../lists';
+import type { Feeding, Fertilizer, Schedule } from '../model';
+import { withNameKey } from '../names';
+import { blankSchedule, pairKey, withDueDate } from '../schedule';
+import type { Device } from '../services';
 import type { Backup, ListName } from './format';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
 
-/** What of the backup's own phone holds on this one. */
-export interface ThisPhone {
-  photos: string[];
-  permitsReminders: boolean;
+/** The backup as it holds on this phone: with the photos that are here, and reminders only if permitted. */
+export async function fitToPhone(
+  { photos, reminders }: Device,
+  backup: Backup,
+  fertilizersHere: Fertilizer[],
+): Promise<Backup> {
+  const files = new Set<string | null | undefined>(await photos.list());
+  const here = byId(fertilizersHere);
+  const permitted = (await reminders.getPermission()) === 'granted';
+  return {
+    ...backup,
+    fertilizers: backup.fertilizers.map((fertilizer) => ({
+      ...fertilizer,
+      photoUri:
+        [here.get(fertilizer.id)?.photoUri, fertilizer.photoUri].find((name) => files.has(name)) ?? null,
+    })),
+    settings: { ...backup.settings, remindersEnabled: backup.settings.remindersEnabled && permitted },
+  };
 }
 
-/** Replaces everything with a checked backup. The caller supplies the transaction. */
-export async function restoreBackup(
-  sql: Sql,
-  backup: Backup,
-  phone: ThisPhone,
-  onProgress: OnProgress,
-): Promise<void> {
+/** The grower's choices come from the file, and the dates from the feedings. */
+async function recomputeSchedules(sql: Sql, backup: Backup): Promise<Schedule[]> {
+  const inFile = new Set(backup.schedules.map(pairKey));
+  const missing = (await listPairsEverFed(sql)).filter((pair) => !inFile.has(pairKey(pair)));
+  const schedules = [...backup.schedules, ...missing.map(blankSchedule)];
+  const lastFedDates = await readLastFedDates(sql, schedules);
+  const fertilizers = byId(backup.fertilizers);
+  return schedules.map((schedule) =>
+    withDueDate(
+      { ...schedule, lastFedDate: lastFedDates.get(pairKey(schedule)) ?? null, notificationId: null },
+      fertilizers.get(schedule.fertilizerId) as Fertilizer,
+    ),
+  );
+}
+
+/** Replaces everything with a checked backup. */
+export async function restoreBackup(writer: Writer, backup: Backup, onProgress: OnProgress): Promise<void> {
   const advance = trackProgress(countListRows(backup), onProgress);
 
-  async function insert<Name extends ListName>(
-    table: Name,
-    toRow: (item: Backup[Name][number]) => Row,
-    onConflict?: string,
-  ): Promise<void> {
-    for (let start = 0; start < backup[table].length; start += BATCH_SIZE) {
-      const rows = backup[table].slice(start, start + BATCH_SIZE).map(toRow);
-      await insertRows(sql, table, rows, onConflict);
-      advance(rows.length);
+  await replaceRecords(writer, async (sql) => {
+    async function insert<Name extends ListName>(
+      table: Name,
+      toRow: (item: Backup[Name][number]) => StoredRow<Name>,
+    ): Promise<void> {
+      for (let start = 0; start < backup[table].length; start += BATCH_SIZE) {
+        const rows = backup[table].slice(start, start + BATCH_SIZE).map(toRow);
+        await insertRows(sql, table, rows);
+        advance(rows.length);
+      }
     }
-  }
 
-  await replaceRecords(sql, async () => {
+    const feedings = byId(backup.feedingEvents);
     await insert('groups', withNameKey);
-    await insert('fertilizers', (fertilizer) =>
-      withNameKey({
-        ...fertilizer,
-        photoUri: phone.photos.find((name) => name === fertilizer.photoUri) ?? null,
-      }),
-    );
+    await insert('fertilizers', withNameKey);
     await insert('feedingEvents', (feeding) => feeding);
-    const feedings = new Map(backup.feedingEvents.map((feeding) => [feeding.id, feeding]));
     await insert('eventGroups', (fed) => eventGroupRow(feedings.get(fed.eventId) as Feeding, fed));
   });
+  // Only now, because it needs the indexes that `replaceRecords` builds at its end.
+  await writer.unrecorded(async (sql) => insertRows(sql, 'schedules', await recomputeSchedules(sql, backup)));
+  advance(backup.schedules.length);
 
-  // Dates come from the feedings. The grower's choices go on top, after the recomputation that would clear them.
-  const pairsFed = await sql.all<Pair>(
-    'SELECT DISTINCT fertilizerId, groupId FROM eventGroups WHERE fertilizerId NOT NULL AND groupId NOT NULL',
-  );
-  await recomputePairs(sql, pairsFed);
-  await insert(
-    'schedules',
-    ({ groupId, fertilizerId, enabled, remindOn }) => ({ groupId, fertilizerId, enabled, remindOn }),
-    overwriting(['enabled', 'remindOn'], 'groupId, fertilizerId'),
-  );
-
-  const { language, remindersEnabled, ...settings } = backup.settings;
-  await writeSettings(sql, {
-    ...settings,
-    ...(language && { language }),
-    remindersEnabled: remindersEnabled && phone.permitsReminders,
-  });
+  const { language, ...settings } = backup.settings;
+  await writeSettings(writer, { ...settings, ...(language && { language }) });
 }

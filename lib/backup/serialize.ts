@@ -1,12 +1,11 @@
-import type { Sql } from '../db/database';
-import { countRows, readInBatches } from '../db/whole-tables';
-import type { Row } from '../db/bulk-statements';
-import { readSettings } from '../db/settings';
-import { BACKUP_VERSION, LIST_NAMES, ROW_SCHEMAS } from './format';
-import { BATCH_SIZE, trackProgress, type OnProgress } from './progress';
+import { BACKUP_VERSION, LIST_NAMES, type Backup, type ListName } from './format';
+import { trackProgress, type OnProgress } from './progress';
 
-function toJson(row: Row): string {
-  return JSON.stringify('enabled' in row ? { ...row, enabled: Boolean(row.enabled) } : row);
+export interface BackupSource {
+  settings: Backup['settings'];
+  rowCount: number;
+  /** Hands over a list's rows, in as many batches as it likes. */
+  readList(table: ListName, take: (rows: object[]) => void): Promise<void>;
 }
 
 function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
@@ -19,13 +18,13 @@ function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   return whole;
 }
 
-/** The whole database as a backup file, a row on each line so that a refusal's row can be found. */
+/** A backup file, with a row on each line so that a refusal's row can be found. */
 export async function serializeBackup(
-  sql: Sql,
+  source: BackupSource,
   exportedAt: string,
   onProgress: OnProgress,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const advance = trackProgress(await countRows(sql, LIST_NAMES), onProgress);
+  const advance = trackProgress(source.rowCount, onProgress);
   // Encoded piece by piece: as one string, a file with any Hindi in it takes two bytes for every letter.
   const parts: Uint8Array[] = [];
   const write = (text: string): void => void parts.push(new TextEncoder().encode(text));
@@ -34,14 +33,15 @@ export async function serializeBackup(
   for (const table of LIST_NAMES) {
     write(`"${table}":[\n`);
     let separator = '';
-    await readInBatches(sql, table, Object.keys(ROW_SCHEMAS[table].entries), BATCH_SIZE, (rows) => {
-      write(separator + rows.map(toJson).join(',\n'));
+    await source.readList(table, (rows) => {
+      if (rows.length === 0) return;
+      write(separator + rows.map((row) => JSON.stringify(row)).join(',\n'));
       separator = ',\n';
       advance(rows.length);
     });
     write('\n],\n');
   }
-  const settings = { ...(await readSettings(sql)), schemaVersion: BACKUP_VERSION };
+  const settings = { ...source.settings, schemaVersion: BACKUP_VERSION };
   write(`"settings":${JSON.stringify(settings)}\n}\n`);
   return joinBytes(parts);
 }

@@ -2,10 +2,13 @@ import { createQueue } from '../queue';
 
 export type SqlValue = string | number | null;
 
-export interface Sql {
+export interface Reader {
+  all<Row>(source: string, values?: SqlValue[]): Promise<Row[]>;
+}
+
+export interface Sql extends Reader {
   /** Runs one statement with bound values. */
   run(source: string, values?: SqlValue[]): Promise<void>;
-  all<Row>(source: string, values?: SqlValue[]): Promise<Row[]>;
   /** Runs a script that takes no values. */
   exec(source: string): Promise<void>;
 }
@@ -13,13 +16,25 @@ export interface Sql {
 /** One SQLite connection: expo-sqlite in the app, better-sqlite3 in Node. */
 export interface Connection extends Sql {
   inTransaction(): Promise<boolean>;
+  close(): Promise<void>;
 }
 
 export interface Database {
-  /** Runs `job` alone on the connection, outside any transaction, so its reads agree with each other. */
-  read<Value>(job: (sql: Sql) => Promise<Value>): Promise<Value>;
+  /** Runs `job` alone on the connection, so its reads agree with each other. It cannot write. */
+  read<Value>(job: (reader: Reader) => Promise<Value>): Promise<Value>;
   /** Keeps all that `job` writes, or none of it if it throws. */
   transaction<Value>(job: (sql: Sql) => Promise<Value>): Promise<Value>;
+  /** For pragmas and VACUUM, which no transaction may hold. */
+  maintain<Value>(job: (connection: Connection) => Promise<Value>): Promise<Value>;
+}
+
+export function readOnly(sql: Reader): Reader {
+  return {
+    async all(source, values) {
+      if (!source.startsWith('SELECT ')) throw new Error(`A reader runs only SELECT: ${source}`);
+      return sql.all(source, values);
+    },
+  };
 }
 
 /**
@@ -28,23 +43,20 @@ export interface Database {
  */
 export function createDatabase(connection: Connection): Database {
   const enqueue = createQueue();
-
-  // SQLite has already rolled back after some errors, a full disk among them.
-  async function rollBackIfOpen(): Promise<void> {
-    if (await connection.inTransaction()) await connection.exec('ROLLBACK');
-  }
-
   return {
-    read: (job) => enqueue(() => job(connection)),
+    read: (job) => enqueue(() => job(readOnly(connection))),
+    maintain: (job) => enqueue(() => job(connection)),
     transaction: (job) =>
       enqueue(async () => {
+        // Outside the try: a BEGIN that fails has nothing of its own to roll back.
+        await connection.exec('BEGIN IMMEDIATE');
         try {
-          await connection.exec('BEGIN IMMEDIATE');
           const value = await job(connection);
           await connection.exec('COMMIT');
           return value;
         } catch (error) {
-          await rollBackIfOpen();
+          // SQLite has already rolled back after some errors, a full disk among them.
+          if (await connection.inTransaction()) await connection.exec('ROLLBACK');
           throw error;
         }
       }),
@@ -52,8 +64,8 @@ export function createDatabase(connection: Connection): Database {
 }
 
 /** For a query that always gives one row. */
-export async function onlyRow<Row>(sql: Sql, source: string, values?: SqlValue[]): Promise<Row> {
-  const [row] = await sql.all<Row>(source, values);
+export async function onlyRow<Row>(reader: Reader, source: string, values?: SqlValue[]): Promise<Row> {
+  const [row] = await reader.all<Row>(source, values);
   if (row === undefined) throw new Error(`No row from: ${source}`);
   return row;
 }

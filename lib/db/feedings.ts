@@ -1,39 +1,55 @@
+import { timestamp } from '../clock';
+import type { Transaction } from '../garden';
 import type { FedGroup, Feeding, FeedingWithGroups, Pair } from '../model';
-import type { Sql } from './database';
-import { insertRows, saveRecord, type Row } from './bulk-statements';
-import { recomputePairs } from './schedules';
+import { refreshLastFed } from './schedules';
+import type { StoredRow } from './tables';
+import { stamped } from './writer';
 
-function readPairsFed(sql: Sql, eventId: string): Promise<Pair[]> {
-  return sql.all(
-    `SELECT groupId, fertilizerId FROM eventGroups
-     WHERE eventId = ? AND groupId NOT NULL AND fertilizerId NOT NULL`,
-    [eventId],
-  );
-}
-
-export function eventGroupRow({ id, fertilizerId, date, time }: Feeding, group: FedGroup): Row {
+export function eventGroupRow(
+  { id, fertilizerId, date, time }: Feeding,
+  group: FedGroup,
+): StoredRow<'eventGroups'> {
   return { eventId: id, groupId: group.groupId, groupName: group.groupName, fertilizerId, date, time };
 }
 
-/** Creates or replaces the feeding, and recomputes the pairs that it fed before and feeds now. */
-export async function writeFeeding(
-  sql: Sql,
-  { groups, ...feeding }: FeedingWithGroups,
-  at: string,
-): Promise<void> {
-  const pairsBefore = await readPairsFed(sql, feeding.id);
-  await saveRecord(sql, 'feedingEvents', feeding, at);
-  await sql.run('DELETE FROM eventGroups WHERE eventId = ?', [feeding.id]);
-  await insertRows(
-    sql,
-    'eventGroups',
-    groups.map((group) => eventGroupRow(feeding, group)),
-  );
-  await recomputePairs(sql, [...pairsBefore, ...(await readPairsFed(sql, feeding.id))]);
+/** Replaces a feeding's groups, and refreshes the pairs that it fed before and feeds now. */
+async function replaceGroups(
+  transaction: Transaction,
+  eventId: string,
+  rows: StoredRow<'eventGroups'>[],
+  endsPlans: boolean,
+): Promise<boolean> {
+  const pairs: Pair[] = [];
+  const changed = await transaction.writer.revise('eventGroups', [{ eventId }], (stored) => {
+    for (const { groupId, fertilizerId } of [...stored, ...rows]) {
+      if (groupId !== null && fertilizerId !== null) pairs.push({ groupId, fertilizerId });
+    }
+    return rows;
+  });
+  if (changed) await refreshLastFed(transaction, pairs, endsPlans);
+  return changed;
 }
 
-export async function removeFeeding(sql: Sql, id: string): Promise<void> {
-  const pairs = await readPairsFed(sql, id);
-  await sql.run('DELETE FROM feedingEvents WHERE id = ?', [id]);
-  await recomputePairs(sql, pairs);
+export async function writeFeeding(
+  transaction: Transaction,
+  { groups, ...feeding }: FeedingWithGroups,
+  endsPlans: boolean,
+): Promise<void> {
+  const { writer, moment } = transaction;
+  const at = timestamp(moment);
+  const changed = await writer.revise('feedingEvents', [feeding], ([stored]) => [
+    stamped(feeding, stored, at),
+  ]);
+  const rows = groups.map((group) => eventGroupRow(feeding, group));
+  if ((await replaceGroups(transaction, feeding.id, rows, endsPlans)) && !changed) {
+    await writer.revise('feedingEvents', [feeding], (stored) =>
+      stored.map((row) => ({ ...row, updatedAt: at })),
+    );
+  }
+}
+
+export async function removeFeeding(transaction: Transaction, id: string): Promise<void> {
+  // Not left to the cascade, of which Undo would have no record.
+  await replaceGroups(transaction, id, [], false);
+  await transaction.writer.revise('feedingEvents', [{ id }], () => []);
 }

@@ -1,59 +1,77 @@
 // Reads of past feedings. Names are the live ones while their records exist, and the snapshots afterwards.
 import { firstOfMonth } from '../dates';
 import type { FedGroup, Feeding, FeedingWithGroups, LocalDate, LocalTime } from '../model';
-import type { Sql } from './database';
+import { compareNames } from '../names';
+import type { Reader } from './database';
+import { storedColumns } from './tables';
 
-const FEEDING_COLUMNS = `event.id, event.fertilizerId, event.amount, event.unit, event.date, event.time, event.note,
-  coalesce((SELECT name FROM fertilizers WHERE id = event.fertilizerId), event.fertilizerName) AS fertilizerName`;
+const LIVE_NAME =
+  'coalesce((SELECT name FROM fertilizers WHERE id = event.fertilizerId), event.fertilizerName)';
+const FEEDING_COLUMNS = storedColumns('feedingEvents')
+  .map((column) => `${column === 'fertilizerName' ? LIVE_NAME : `event.${column}`} AS ${column}`)
+  .join();
 
 const HISTORY_PAGE_SIZE = 20;
 
-export interface HistoryCursor {
+interface HistoryCursor {
   date: LocalDate;
   time: LocalTime;
   position: number;
 }
 
-export interface HistoryPage {
+interface HistoryPage {
   feedings: Feeding[];
   next: HistoryCursor | null;
 }
 
-export const NEWEST: HistoryCursor = { date: '9999-99-99', time: '', position: 0 };
-
-export async function hasFeedings(sql: Sql): Promise<boolean> {
-  const [row] = await sql.all<{ date: LocalDate | null }>('SELECT max(date) AS date FROM feedingEvents');
-  return Boolean(row?.date);
+/** What a group has had of one fertilizer, apart from the feeding in the sheet. */
+export interface OtherFeedings {
+  groupId: string;
+  lastFedDate: LocalDate | null;
+  countOnDate: number;
 }
 
-export async function countFeedingsByDay(sql: Sql, month: LocalDate): Promise<Record<LocalDate, number>> {
-  const days = await sql.all<{ date: LocalDate; count: number }>(
+export const NEWEST: HistoryCursor = { date: '9999-99-99', time: '', position: 0 };
+
+export async function countFeedingsByDay(
+  reader: Reader,
+  month: LocalDate,
+): Promise<Record<LocalDate, number>> {
+  const days = await reader.all<{ date: LocalDate; count: number }>(
     'SELECT date, count(*) AS count FROM feedingEvents WHERE date >= ? AND date < ? GROUP BY date',
     [month, firstOfMonth(month, 1)],
   );
   return Object.fromEntries(days.map(({ date, count }) => [date, count]));
 }
 
-export async function listFeedingsOn(sql: Sql, date: LocalDate): Promise<FeedingWithGroups[]> {
-  const feedings = await sql.all<Feeding & { groups: string }>(
+function deletedLast(first: FedGroup, second: FedGroup): number {
+  return (
+    Number(first.groupId === null) - Number(second.groupId === null) ||
+    compareNames(first.groupName, second.groupName)
+  );
+}
+
+export async function listFeedingsOn(reader: Reader, date: LocalDate): Promise<FeedingWithGroups[]> {
+  const feedings = await reader.all<Feeding & { groups: string }>(
     `SELECT ${FEEDING_COLUMNS},
-       (SELECT json_group_array(
-          json_object('groupId', groupId, 'groupName', coalesce(name, groupName))
-          ORDER BY nameKey NULLS LAST, groupName)
+       (SELECT json_group_array(json_object('groupId', groupId, 'groupName', coalesce(name, groupName)))
         FROM eventGroups LEFT JOIN groups ON groups.id = groupId WHERE eventId = event.id) AS groups
      FROM feedingEvents event WHERE date = ? ORDER BY time, rowid`,
     [date],
   );
-  return feedings.map((feeding) => ({ ...feeding, groups: JSON.parse(feeding.groups) as FedGroup[] }));
+  return feedings.map((feeding) => ({
+    ...feeding,
+    groups: (JSON.parse(feeding.groups) as FedGroup[]).sort(deletedLast),
+  }));
 }
 
 /** The group's feedings that come before the cursor, newest first. */
 export async function readGroupHistory(
-  sql: Sql,
+  reader: Reader,
   groupId: string,
   before: HistoryCursor,
 ): Promise<HistoryPage> {
-  const feedings = await sql.all<Feeding & HistoryCursor>(
+  const feedings = await reader.all<Feeding & HistoryCursor>(
     `SELECT ${FEEDING_COLUMNS}, fed.rowid AS position
      FROM eventGroups fed JOIN feedingEvents event ON event.id = fed.eventId
      WHERE fed.groupId = ? AND (fed.date, fed.time, fed.rowid) < (?, ?, ?)
@@ -61,4 +79,18 @@ export async function readGroupHistory(
     [groupId, before.date, before.time, before.position, HISTORY_PAGE_SIZE],
   );
   return { feedings, next: feedings[HISTORY_PAGE_SIZE - 1] ?? null };
+}
+
+export function listOtherFeedings(
+  reader: Reader,
+  { id, fertilizerId, date }: Pick<Feeding, 'id' | 'fertilizerId' | 'date'>,
+): Promise<OtherFeedings[]> {
+  const ofPair =
+    'FROM eventGroups WHERE fertilizerId = schedules.fertilizerId AND groupId = schedules.groupId AND eventId <> ?';
+  return reader.all(
+    `SELECT groupId, (SELECT date ${ofPair} ORDER BY date DESC LIMIT 1) AS lastFedDate,
+       (SELECT count(*) ${ofPair} AND date = ?) AS countOnDate
+     FROM schedules WHERE fertilizerId = ?`,
+    [id, id, date, fertilizerId],
+  );
 }

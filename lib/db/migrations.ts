@@ -83,4 +83,14 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE answeredOffers (offer TEXT PRIMARY KEY NOT NULL);
   `,
+  // Adding a column rewrites no row, so ten years migrate as fast as one.
+  `
+  ALTER TABLE fertilizers ADD COLUMN dosagePer TEXT;
+  ALTER TABLE feedingEvents ADD COLUMN per TEXT;
+  ALTER TABLE schedules ADD COLUMN cycleDays INTEGER;
+  ALTER TABLE schedules ADD COLUMN dosageAmount REAL;
+  ALTER TABLE schedules ADD COLUMN dosageUnit TEXT;
+  ALTER TABLE schedules ADD COLUMN dosagePer TEXT;
+  ALTER TABLE schedules ADD COLUMN plannedOn TEXT;
+  `,
 ];

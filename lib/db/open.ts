@@ -1,7 +1,8 @@
 import { DEFAULT_SETTINGS, type Language } from '../model';
-import { createDatabase, onlyRow, type Connection, type Database } from './database';
-import { MIGRATIONS } from './migrations';
 import { insertRows } from './bulk-statements';
+import { onlyRow, type Connection, type Database } from './database';
+import { StorageError } from './faults';
+import { MIGRATIONS } from './migrations';
 
 const CONNECTION_SETTINGS = `
   -- Only a new file takes this. An import costs a call to storage for each page, so larger pages speed it up.
@@ -11,37 +12,35 @@ const CONNECTION_SETTINGS = `
   PRAGMA foreign_keys = ON;
   PRAGMA journal_mode = WAL`;
 
-/** A reason for not opening that the grower can act on. */
-export class CannotOpen extends Error {
-  constructor(readonly reason: 'newerVersion' | 'otherTab') {
-    super(`The database cannot be opened: ${reason}`);
-  }
+async function readVersion(connection: Connection): Promise<number> {
+  const { version, entries } = await onlyRow<{ version: number; entries: number }>(
+    connection,
+    'SELECT user_version AS version, (SELECT count(*) FROM sqlite_schema) AS entries FROM pragma_user_version',
+  );
+  if (version === MIGRATIONS.length || (version === 0 && entries === 0)) return version;
+  // Only a damaged header disagrees with the settings. It must not be migrated, or wait for an update.
+  const agreeing = await connection.all('SELECT 1 FROM settings WHERE schemaVersion = ?', [version]);
+  if (agreeing.length === 0) throw new StorageError('damaged');
+  return version;
 }
 
 /** Brings the database up to date. If that fails, it throws and the file stays as it was. */
-export async function openDatabase(
-  connection: Connection,
-  deviceLanguage: Language,
-  migrations = MIGRATIONS,
-): Promise<Database> {
-  const { user_version: version } = await onlyRow<{ user_version: number }>(
-    connection,
-    'PRAGMA user_version',
-  );
-  const schemaVersion = migrations.length;
-  if (version > schemaVersion) throw new CannotOpen('newerVersion');
+export async function prepareDatabase(database: Database, deviceLanguage: Language): Promise<void> {
+  const version = await database.maintain(readVersion);
+  const schemaVersion = MIGRATIONS.length;
+  if (version > schemaVersion) throw new StorageError('newerVersion');
 
-  await connection.exec(CONNECTION_SETTINGS);
-  const database = createDatabase(connection);
-  if (version === schemaVersion) return database;
+  await database.maintain((connection) => connection.exec(CONNECTION_SETTINGS));
+  if (version === schemaVersion) return;
 
   await database.transaction(async (sql) => {
-    for (const script of migrations.slice(version)) await sql.exec(script);
+    for (const script of MIGRATIONS.slice(version)) await sql.exec(script);
     if (version === 0) {
-      await insertRows(sql, 'settings', [{ ...DEFAULT_SETTINGS, language: deviceLanguage, schemaVersion }]);
+      await insertRows(sql, 'settings', [
+        { ...DEFAULT_SETTINGS, id: 1, language: deviceLanguage, schemaVersion },
+      ]);
     }
     await sql.run('UPDATE settings SET schemaVersion = ?', [schemaVersion]);
     await sql.exec(`PRAGMA user_version = ${schemaVersion}`);
   });
-  return database;
 }

@@ -1,114 +1,77 @@
-import type { DuePair, LocalDate, Pair } from '../model';
-import type { Sql } from './database';
+import type { GardenState } from '../garden-state';
+import { byId } from '../lists';
+import type { LocalDate, Pair, Schedule } from '../model';
+import { blankSchedule, pairKey, reviseSchedule, type ScheduleChanges } from '../schedule';
+import { cellsOf } from './bulk-statements';
+import { onlyRow, type Reader, type Sql } from './database';
+import { TABLES } from './tables';
+import type { Writer } from './writer';
 
-export interface GroupSchedule extends Pair {
-  fertilizerName: string;
-  cycleDays: number | null;
-  enabled: boolean;
-  lastFedDate: LocalDate;
-  nextDueDate: LocalDate | null;
-  remindOn: LocalDate | null;
+interface Context {
+  writer: Writer;
+  state: Pick<GardenState, 'groups' | 'fertilizers'>;
 }
 
-export interface OtherFeedings {
-  groupId: string;
-  enabled: boolean;
-  lastFedDate: LocalDate | null;
+/** The one way to change schedules. It makes missing rows, and passes over a pair that was deleted meanwhile. */
+export async function revisePairs(
+  { writer, state }: Context,
+  pairs: Pair[],
+  changesFor: (pair: Schedule) => ScheduleChanges,
+): Promise<void> {
+  const groups = byId(state.groups);
+  const fertilizers = byId(state.fertilizers);
+  await writer.revise('schedules', pairs, (stored) => {
+    const schedules = new Map([...pairs.map(blankSchedule), ...stored].map((row) => [pairKey(row), row]));
+    return [...schedules.values()].flatMap((schedule) => {
+      const fertilizer = fertilizers.get(schedule.fertilizerId);
+      if (!fertilizer || !groups.has(schedule.groupId)) return [];
+      return reviseSchedule(schedule, changesFor(schedule), fertilizer);
+    });
+  });
 }
 
-/** The columns that do not follow from the feedings. */
-export interface PairChanges {
-  enabled?: boolean;
-  remindOn?: LocalDate | null;
-  notificationId?: string | null;
+/** The greatest date among each pair's feedings, by `pairKey`. */
+export async function readLastFedDates(
+  reader: Reader,
+  pairs: Pair[],
+): Promise<Map<string, LocalDate | null>> {
+  const { json } = await onlyRow<{ json: string }>(
+    reader,
+    `SELECT json_group_array((
+       SELECT max(date) FROM eventGroups WHERE groupId = value ->> 0 AND fertilizerId = value ->> 1
+     )) AS json FROM jsonb_each(?)`,
+    [JSON.stringify(cellsOf(pairs, TABLES.schedules.key))],
+  );
+  const dates = JSON.parse(json) as (LocalDate | null)[];
+  return new Map(pairs.map((pair, index) => [pairKey(pair), dates[index] ?? null]));
 }
 
-function withFlag<Stored extends { enabled: boolean }>(row: Stored): Stored {
-  return { ...row, enabled: Boolean(row.enabled) };
+export async function refreshLastFed(context: Context, pairs: Pair[], endsPlans: boolean): Promise<void> {
+  const lastFedDates = await readLastFedDates(context.writer, pairs);
+  await revisePairs(context, pairs, (pair) => ({
+    lastFedDate: lastFedDates.get(pairKey(pair)) ?? null,
+    plannedOn: endsPlans ? null : pair.plannedOn,
+  }));
 }
 
-/**
- * Derives the pairs' dates from their feedings, making rows that are missing. The toggle is never touched,
- * and "remind me later" lasts until the last fed date changes.
- */
-export async function recomputePairs(sql: Sql, pairs: Pair[]): Promise<void> {
-  await sql.run(
-    `WITH pair AS (
-       SELECT DISTINCT value ->> 'groupId' AS groupId, value ->> 'fertilizerId' AS fertilizerId FROM jsonb_each(?)
-     ), lastFed AS MATERIALIZED (
-       SELECT *, (SELECT max(date) FROM eventGroups WHERE fertilizerId = pair.fertilizerId AND groupId = pair.groupId)
-         AS lastFedDate
-       FROM pair
+export function listPairsEverFed(reader: Reader): Promise<Pair[]> {
+  return reader.all(
+    'SELECT DISTINCT fertilizerId, groupId FROM eventGroups WHERE fertilizerId NOT NULL AND groupId NOT NULL',
+  );
+}
+
+/** Gives each pair its id from `idsByPair`, and every other pair null. Only the rows that differ are written. */
+export function storeNotificationIds(sql: Sql, idsByPair: Map<Pair, string>): Promise<void> {
+  return sql.run(
+    `WITH given AS MATERIALIZED (
+       SELECT schedules.rowid AS position, value ->> 2 AS id
+       FROM jsonb_each(?) CROSS JOIN schedules ON groupId = value ->> 0 AND fertilizerId = value ->> 1
+     ), wanted AS (
+       SELECT * FROM given
+       UNION ALL SELECT rowid, NULL FROM schedules WHERE rowid NOT IN (SELECT position FROM given)
      )
-     INSERT INTO schedules (groupId, fertilizerId, lastFedDate, nextDueDate)
-     SELECT groupId, fertilizerId, lastFedDate, date(lastFedDate, cycleDays || ' days')
-     FROM lastFed JOIN fertilizers ON id = fertilizerId WHERE true
-     ON CONFLICT DO UPDATE SET
-       remindOn = iif(lastFedDate IS excluded.lastFedDate, remindOn, NULL),
-       lastFedDate = excluded.lastFedDate,
-       nextDueDate = excluded.nextDueDate,
-       notificationId = iif(excluded.nextDueDate IS NULL, NULL, notificationId)`,
-    [JSON.stringify(pairs)],
+     UPDATE schedules SET notificationId = id FROM wanted
+     WHERE schedules.rowid = position AND notificationId IS NOT id`,
+    [JSON.stringify([...idsByPair].map(([pair, id]) => [pair.groupId, pair.fertilizerId, id]))],
   );
-}
-
-export async function recomputeFertilizer(sql: Sql, fertilizerId: string): Promise<void> {
-  const pairs = await sql.all<Pair>('SELECT groupId, fertilizerId FROM schedules WHERE fertilizerId = ?', [
-    fertilizerId,
-  ]);
-  await recomputePairs(sql, pairs);
-}
-
-/** Sets the same columns on several pairs. A pair that has been deleted meanwhile is passed over. */
-export async function updatePairs(sql: Sql, pairs: (Pair & PairChanges)[]): Promise<void> {
-  if (pairs[0] === undefined) return;
-  const columns = Object.keys(pairs[0]).filter((column) => column !== 'groupId' && column !== 'fertilizerId');
-  await sql.run(
-    `UPDATE schedules SET ${columns.map((column) => `${column} = value ->> '${column}'`).join()}
-     FROM jsonb_each(?) WHERE groupId = value ->> 'groupId' AND fertilizerId = value ->> 'fertilizerId'`,
-    [JSON.stringify(pairs)],
-  );
-}
-
-/** Pairs that are on and due by `until`, in the order that lists and notifications name them. */
-export function listDuePairs(sql: Sql, until: LocalDate = '9999-12-31'): Promise<DuePair[]> {
-  return sql.all(
-    `SELECT groupId, fertilizerId, groups.name AS groupName, color, fertilizers.name AS fertilizerName,
-       dosageAmount, dosageUnit, cycleDays, nextDueDate, remindOn, notificationId
-     FROM schedules JOIN groups ON groups.id = groupId JOIN fertilizers ON fertilizers.id = fertilizerId
-     WHERE enabled AND nextDueDate <= ?
-     ORDER BY nextDueDate, groups.nameKey, fertilizers.nameKey`,
-    [until],
-  );
-}
-
-export async function hasDueDates(sql: Sql): Promise<boolean> {
-  return (await sql.all('SELECT 1 FROM schedules WHERE enabled AND nextDueDate NOT NULL LIMIT 1')).length > 0;
-}
-
-export async function listGroupSchedules(sql: Sql, groupId: string): Promise<GroupSchedule[]> {
-  const rows = await sql.all<GroupSchedule>(
-    `SELECT groupId, fertilizerId, name AS fertilizerName, cycleDays, enabled, lastFedDate, nextDueDate, remindOn
-     FROM schedules JOIN fertilizers ON id = fertilizerId
-     WHERE groupId = ? AND lastFedDate NOT NULL ORDER BY nameKey`,
-    [groupId],
-  );
-  return rows.map(withFlag);
-}
-
-/** When each group last had the fertilizer, leaving out the feeding that is being written. */
-export async function listOtherFeedings(
-  sql: Sql,
-  fertilizerId: string | null,
-  exceptEventId: string,
-): Promise<OtherFeedings[]> {
-  const rows = await sql.all<OtherFeedings>(
-    `SELECT groupId, enabled,
-       (SELECT date FROM eventGroups
-        WHERE fertilizerId = schedules.fertilizerId AND groupId = schedules.groupId AND eventId <> ?
-        ORDER BY date DESC LIMIT 1) AS lastFedDate
-     FROM schedules WHERE fertilizerId = ?`,
-    [exceptEventId, fertilizerId],
-  );
-  return rows.map(withFlag);
 }

@@ -1,32 +1,14 @@
-import type { Settings } from '../model';
-import { onlyRow, type Sql } from './database';
+import type { Offer, Settings } from '../model';
+import type { Writer } from './writer';
 
-/** The settings that the Calendar offers once, each on a card. */
-const OFFERS = ['remindersEnabled', 'followUps'] as const;
-
-export type Offer = (typeof OFFERS)[number];
-
-export async function readSettings(sql: Sql): Promise<Settings> {
-  const row = await onlyRow<Settings>(
-    sql,
-    'SELECT remindersEnabled, reminderTime, followUps, pausedUntil, theme, language FROM settings',
-  );
-  return { ...row, remindersEnabled: Boolean(row.remindersEnabled), followUps: Boolean(row.followUps) };
-}
-
-export async function writeSettings(sql: Sql, changes: Partial<Settings>): Promise<void> {
-  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
-  const values = Object.values(changes).map((value) => (typeof value === 'boolean' ? Number(value) : value));
-  await sql.run(`UPDATE settings SET ${assignments.join()}`, values);
+export async function writeSettings(writer: Writer, changes: Partial<Settings>): Promise<void> {
+  await writer.revise('settings', [{ id: 1 }], (rows) => rows.map((row) => ({ ...row, ...changes })));
   // A grower who has found a switch is not offered it after turning it off again.
-  for (const offer of OFFERS) if (changes[offer]) await markOfferAnswered(sql, offer);
+  const found = (['remindersEnabled', 'followUps'] as const).filter((offer) => changes[offer]);
+  if (found.length > 0) await setOffersAnswered(writer, found, true);
 }
 
-export async function listAnsweredOffers(sql: Sql): Promise<Offer[]> {
-  const rows = await sql.all<{ offer: Offer }>('SELECT offer FROM answeredOffers');
-  return rows.map((row) => row.offer);
-}
-
-export function markOfferAnswered(sql: Sql, offer: Offer): Promise<void> {
-  return sql.run('INSERT OR IGNORE INTO answeredOffers (offer) VALUES (?)', [offer]);
+export async function setOffersAnswered(writer: Writer, offers: Offer[], answered: boolean): Promise<void> {
+  const rows = offers.map((offer) => ({ offer }));
+  await writer.revise('answeredOffers', rows, () => (answered ? rows : []));
 }

@@ -1,79 +1,58 @@
 // On which days a pair is reminded. Nothing here changes a due date.
-import { addDays, daysBetween, firstOfMonth, latest } from '../dates';
+import { addDays, firstOfMonth, latest } from '../dates';
 import type { DuePair, LocalDate, Settings } from '../model';
+import type { PairDates } from '../rounds';
 
 const FOLLOW_UP_DAYS = [1, 3, 7];
 const MONTHLY_FOLLOW_UPS_WITHIN_DAYS = 365;
 
-type PairDates = Pick<DuePair, 'nextDueDate' | 'remindOn'>;
-
-export interface LaterChoice {
-  kind: 'tomorrow' | 'inThreeDays' | 'skipRound';
-  date: LocalDate;
+export function isPaused(pausedUntil: LocalDate | null, today: LocalDate): pausedUntil is LocalDate {
+  return pausedUntil !== null && pausedUntil > today;
 }
 
 export function reminderDay(pair: PairDates, pausedUntil: LocalDate | null): LocalDate {
   return latest(pair.nextDueDate, pair.remindOn, pausedUntil);
 }
 
-/** The reminder day and its follow-ups, from `today` on. */
-function reminderDates(day: LocalDate, followUps: boolean, today: LocalDate): LocalDate[] {
-  const dates = [day];
-  if (followUps) {
-    dates.push(...FOLLOW_UP_DAYS.map((days) => addDays(day, days)));
-    const start = latest(firstOfMonth(latest(day, ...dates), 1), firstOfMonth(today));
-    const end = addDays(today, MONTHLY_FOLLOW_UPS_WITHIN_DAYS);
-    for (let first = start; first <= end; first = firstOfMonth(first, 1)) dates.push(first);
-  }
-  return dates.filter((date) => date >= today);
+function firstsOfMonths(from: LocalDate, today: LocalDate): LocalDate[] {
+  const end = addDays(today, MONTHLY_FOLLOW_UPS_WITHIN_DAYS);
+  const firsts = [];
+  for (let first = firstOfMonth(from); first <= end; first = firstOfMonth(first, 1)) firsts.push(first);
+  return firsts;
 }
 
-/** The pairs that each date reminds of, from `today` on. Pairs keep their order. */
-export function pairsByDate<Item extends PairDates>(
-  pairs: Item[],
-  { followUps, pausedUntil }: Pick<Settings, 'followUps' | 'pausedUntil'>,
-  today: LocalDate,
-): Map<LocalDate, Item[]> {
+function withFollowUps(day: LocalDate, firsts: LocalDate[]): LocalDate[] {
+  const soon = FOLLOW_UP_DAYS.map((days) => addDays(day, days));
+  const lastOfThem = latest(day, ...soon);
+  return [day, ...soon, ...firsts.filter((first) => first > lastOfThem)];
+}
+
+/** The pairs that each date reminds of, from `from` on. Pairs keep their order. */
+export function pairsByDate(
+  pairs: DuePair[],
+  { followUps, pausedUntil }: Settings,
+  from: LocalDate,
+  today = from,
+): Map<LocalDate, DuePair[]> {
+  const firsts = followUps ? firstsOfMonths(from, today) : [];
   // A nursery's hundreds of pairs share a few dozen reminder days.
   const datesByDay = new Map<LocalDate, LocalDate[]>();
-  const byDate = new Map<LocalDate, Item[]>();
+  const byDate = new Map<LocalDate, DuePair[]>();
   for (const pair of pairs) {
     const day = reminderDay(pair, pausedUntil);
-    const dates = datesByDay.get(day) ?? reminderDates(day, followUps, today);
+    const dates =
+      datesByDay.get(day) ?? (followUps ? withFollowUps(day, firsts) : [day]).filter((date) => date >= from);
     datesByDay.set(day, dates);
     for (const date of dates) {
-      const sharing = byDate.get(date) ?? [];
-      sharing.push(pair);
-      byDate.set(date, sharing);
+      const sharing = byDate.get(date);
+      if (sharing) sharing.push(pair);
+      else byDate.set(date, [pair]);
     }
   }
   return byDate;
 }
 
-/** The first day that "remind me later" can name. An earlier one would leave the reminder where it is. */
-export function earliestLaterDate(nextDueDate: LocalDate, today: LocalDate): LocalDate {
-  return addDays(latest(nextDueDate, today), 1);
-}
-
-export function laterChoices(
-  { nextDueDate, cycleDays }: Pick<DuePair, 'nextDueDate' | 'cycleDays'>,
-  today: LocalDate,
-): LaterChoice[] {
-  const rounds = Math.max(1, Math.floor(daysBetween(nextDueDate, today) / cycleDays) + 1);
-  const choices: LaterChoice[] = [
-    { kind: 'tomorrow', date: addDays(today, 1) },
-    { kind: 'inThreeDays', date: addDays(today, 3) },
-    { kind: 'skipRound', date: addDays(nextDueDate, rounds * cycleDays) },
-  ];
-  return choices.filter(({ date }) => date >= earliestLaterDate(nextDueDate, today));
-}
-
-/** The day to which the grower has moved the pair's reminder, while that is still to come. */
-export function postponedTo(
-  pair: PairDates,
-  pausedUntil: LocalDate | null,
-  today: LocalDate,
-): LocalDate | null {
-  const moved = pair.remindOn !== null && pair.remindOn > pair.nextDueDate && pair.remindOn >= today;
-  return moved ? reminderDay(pair, pausedUntil) : null;
+/** The pairs that the notification of `date` counts as things stand. Feeding or putting off takes a pair out. */
+export function pairsRemindedOn(pairs: DuePair[], settings: Settings, date: LocalDate): DuePair[] {
+  return pairsByDate(pairs, settings, date).get(date) ?? [];
 }

@@ -1,20 +1,14 @@
-import {
-  scheduleEach,
-  type NotificationText,
-  type PendingReminder,
-  type Permission,
-  type Reminder,
-  type Reminders,
-} from './reminders';
+import type { Message, Permission, Reminder, ReminderResponse, Reminders } from './reminders';
 
 /** Reminders kept in arrays. Tests stand it in for the OS, and the web build adds timers to it. */
 export class MemoryReminders implements Reminders {
   permission: Permission = 'unasked';
   /** What the grower answers at the prompt. */
   answer: 'granted' | 'denied' = 'granted';
+  /** Nearest first. */
   pending: Reminder[] = [];
-  delivered: (NotificationText & { id: string })[] = [];
-  private readonly tapListeners = new Set<() => void>();
+  delivered: Message[] = [];
+  private readonly listeners = new Set<(response: ReminderResponse) => Promise<void>>();
 
   async getPermission(): Promise<Permission> {
     return this.permission;
@@ -25,19 +19,20 @@ export class MemoryReminders implements Reminders {
     return this.permission;
   }
 
-  schedule(items: Reminder[]): Promise<void> {
-    return scheduleEach(items, (item) => this.scheduleOne(item));
+  async schedule(items: Reminder[]): Promise<void> {
+    const others = this.pending.filter(({ id }) => !items.some((item) => item.id === id));
+    this.pending = [...others, ...items].sort((a, b) => a.fireAt - b.fireAt);
   }
 
-  async scheduleOne(item: Reminder): Promise<void> {
-    this.pending = [...this.pending.filter(({ id }) => id !== item.id), item];
+  async cancel(id: string): Promise<void> {
+    this.pending = this.pending.filter((item) => item.id !== id);
   }
 
   async cancelAll(): Promise<void> {
     this.pending = [];
   }
 
-  async getPending(): Promise<PendingReminder[]> {
+  async getPending(): Promise<Reminder[]> {
     return this.pending;
   }
 
@@ -49,24 +44,24 @@ export class MemoryReminders implements Reminders {
     this.delivered = this.delivered.filter((shown) => shown.id !== id);
   }
 
-  async showNow(id: string, { title, body }: NotificationText): Promise<void> {
-    this.delivered = [...this.delivered.filter((shown) => shown.id !== id), { id, title, body }];
+  async showNow(message: Message): Promise<void> {
+    this.delivered = [...this.delivered.filter(({ id }) => id !== message.id), message];
   }
 
-  onTap(listener: () => void): () => void {
-    this.tapListeners.add(listener);
-    return () => this.tapListeners.delete(listener);
+  onResponse(listener: (response: ReminderResponse) => Promise<void>): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
-  tap(): void {
-    this.tapListeners.forEach((listener) => listener());
+  async tap(id: string): Promise<void> {
+    for (const listener of this.listeners) await listener({ id, digest: '', button: null });
   }
 
   /** Shows the reminders whose time has come, and returns them. */
   async deliverDue(now: number): Promise<Reminder[]> {
     const due = this.pending.filter(({ fireAt }) => fireAt <= now);
     this.pending = this.pending.filter(({ fireAt }) => fireAt > now);
-    for (const item of due) await this.showNow(item.id, item);
+    for (const item of due) await this.showNow(item);
     return due;
   }
 }

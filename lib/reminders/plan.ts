@@ -1,51 +1,51 @@
 import type { Moment } from '../clock';
-import { formatDose } from '../format';
-import { TRANSLATIONS, type Translate } from '../i18n';
-import type { DuePair, Settings } from '../model';
-import { pairsByDate } from './days';
-import { reminderId, type NotificationText, type Reminder } from './reminders';
+import { addDays, compareDates } from '../dates';
+import type { DuePair, LocalDate, Settings } from '../model';
+import { gatherRounds } from '../rounds';
+import { pairsByDate, reminderDay } from './days';
+import { digestOf } from './digest';
+import { reminderId, type Reminder } from './reminders';
+import { wordReminder } from './wording';
 
-/** iOS keeps 64 pending notifications at most. */
 const MAX_NOTIFICATIONS = 50;
-const PAIRS_NAMED_IN_BODY = 3;
 
-export interface PlannedReminder extends Reminder {
-  pairs: DuePair[];
+export interface Plan {
+  /** What should be pending, nearest first. */
+  upcoming: Reminder[];
+  /** Today's once its time has passed, and yesterday's, since a late alarm or a flight can cross midnight. */
+  passed: Reminder[];
+  /** The pairs that each title counts, by the reminder's id. */
+  pairsOf: Map<string, DuePair[]>;
 }
 
-/** What should be pending at `moment`, nearest first. `pairs` come in the order of `listDuePairs`. */
-export function planReminders(pairs: DuePair[], settings: Settings, moment: Moment): PlannedReminder[] {
-  if (!settings.remindersEnabled) return [];
-  const { t } = TRANSLATIONS[settings.language];
-  const days = [...pairsByDate(pairs, settings, moment.today)].sort(([a], [b]) => (a < b ? -1 : 1));
+export function planReminders(duePairs: DuePair[], settings: Settings, moment: Moment): Plan {
+  const plan: Plan = { upcoming: [], passed: [], pairsOf: new Map() };
+  const reminderDays = duePairs.map((pair) => reminderDay(pair, settings.pausedUntil));
 
-  const plan: PlannedReminder[] = [];
-  for (const [date, covered] of days) {
-    if (plan.length === MAX_NOTIFICATIONS) break;
+  function reminderFor(date: LocalDate, pairs: DuePair[]): Reminder {
+    const counted = new Set(pairs);
+    const stillWaiting = duePairs.filter(
+      (pair, index) => (reminderDays[index] ?? date) < date && !counted.has(pair),
+    );
+    const rounds = gatherRounds(pairs, date);
     const fireAt = moment.zone.instantOf(date, settings.reminderTime);
-    if (fireAt <= moment.now) continue;
-    // Read back from the instant, because a daylight-saving gap moves the time.
-    const firesOn = moment.zone.wallClock(fireAt);
-    plan.push({ id: reminderId(date), fireAt, ...firesOn, ...describe(t, covered), pairs: covered });
+    return {
+      id: reminderId(date),
+      fireAt,
+      // Read back from the instant, because a daylight-saving gap moves the time.
+      ...moment.zone.wallClock(fireAt),
+      ...wordReminder({ date, pairs, rounds, stillWaiting }, settings),
+      buttons: rounds.length === 1 ? 'doneOrTomorrow' : 'tomorrow',
+      digest: digestOf(pairs),
+    };
+  }
+
+  const days = pairsByDate(duePairs, settings, addDays(moment.today, -1), moment.today);
+  for (const [date, pairs] of [...days].sort(([a], [b]) => compareDates(a, b))) {
+    if (plan.upcoming.length === MAX_NOTIFICATIONS) break;
+    const reminder = reminderFor(date, pairs);
+    plan[reminder.fireAt > moment.now ? 'upcoming' : 'passed'].push(reminder);
+    plan.pairsOf.set(reminder.id, pairs);
   }
   return plan;
-}
-
-function describe(t: Translate, pairs: DuePair[]): NotificationText {
-  const [lead, ...others] = pairs as [DuePair, ...DuePair[]];
-  const title = t('notification.title', { pairs: nameFirst(t, pairs, 1) });
-  if (others.length > 0) {
-    return { title, body: t('notification.also', { pairs: nameFirst(t, others, PAIRS_NAMED_IN_BODY) }) };
-  }
-  const dose = formatDose(t, lead.dosageAmount, lead.dosageUnit);
-  return { title, body: dose === '' ? t('notification.noDose') : t('notification.dose', { dose }) };
-}
-
-/** "Roses – Liquid feed, +2 more" */
-function nameFirst(t: Translate, pairs: DuePair[], limit: number): string {
-  const named = pairs
-    .slice(0, limit)
-    .map((pair) => t('common.pair', { group: pair.groupName, fertilizer: pair.fertilizerName }));
-  const rest = pairs.length - named.length;
-  return (rest > 0 ? [...named, t('notification.more', { rest })] : named).join(', ');
 }

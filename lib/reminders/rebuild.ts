@@ -1,17 +1,19 @@
-import { listDuePairs, updatePairs } from '../db/schedules';
-import { readSettings, writeSettings } from '../db/settings';
+import type { GardenState } from '../garden-state';
 import { TRANSLATIONS } from '../i18n';
-import type { DuePair, Settings } from '../model';
+import type { DuePair, Language } from '../model';
 import { createQueue } from '../queue';
-import type { Services } from '../services';
-import { pairsByDate } from './days';
-import { planReminders, type PlannedReminder } from './plan';
-import { dateOfReminder, type PendingReminder, type Reminders } from './reminders';
+import type { Device } from '../services';
+import { pairsRemindedOn } from './days';
+import { planReminders, type Plan } from './plan';
+import { reconcile, type Scope, type Step } from './reconcile';
+import { dateOfReminder, type Labels, type Reminder, type Reminders } from './reminders';
 import type { ReminderReport } from './status';
 
-export interface RebuildListeners {
-  /** The stored data changed, so screens should read it again. */
-  onChange(): void;
+interface Context extends Pick<Device, 'reminders' | 'clock' | 'logError'> {
+  state(): Promise<GardenState>;
+  /** Turns the setting off, once permission has been revoked. */
+  switchOff(): Promise<void>;
+  storeIds(idsByPair: Map<DuePair, string>): Promise<void>;
   onReport(report: ReminderReport): void;
 }
 
@@ -19,79 +21,114 @@ export interface RebuildListeners {
  * Gives the function that makes the system's pending notifications match the database. Rebuilds run one at
  * a time, and callers share one that has not started yet. It never rejects: a failure goes into the report.
  */
-export function createRebuild(services: Services, listeners: RebuildListeners): () => Promise<void> {
+export function createRebuild(context: Context): (scope: Scope) => Promise<void> {
+  const { reminders, logError } = context;
   const enqueue = createQueue();
   let waiting: Promise<void> | null = null;
+  let waitingScope: Scope = 'changes';
+  let labelledIn: Language | null = null;
 
-  return () =>
-    (waiting ??= enqueue(async () => {
-      waiting = null;
-      const report = await rebuild(services, listeners).catch((error: unknown): ReminderReport => {
-        services.logError(error);
-        return { failed: true, pending: [] };
-      });
-      listeners.onReport(report);
-    }));
-}
-
-async function rebuild(services: Services, listeners: RebuildListeners): Promise<ReminderReport> {
-  const { database, reminders, clock, logError } = services;
-  const [stored, pairs] = await database.read(
-    async (sql) => [await readSettings(sql), await listDuePairs(sql)] as const,
-  );
-
-  const { t } = TRANSLATIONS[stored.language];
-  await reminders.nameChannel?.(t('notification.channel'), t('notification.channelDescription'));
-  const permission = await reminders.getPermission();
-  const settings = { ...stored, remindersEnabled: stored.remindersEnabled && permission === 'granted' };
-  if (settings.remindersEnabled !== stored.remindersEnabled) {
-    await database.transaction((sql) => writeSettings(sql, { remindersEnabled: false }));
-    listeners.onChange();
+  async function label(language: Language): Promise<void> {
+    await reminders.setLabels?.(labelsIn(language));
+    labelledIn = language;
   }
 
-  // Planned before anything is cancelled, so that a fault in planning leaves the old reminders in place.
-  const plan = planReminders(pairs, settings, clock());
-  await reminders.cancelAll();
-  const failed = await reminders.schedule(plan.map(({ pairs: _covered, ...reminder }) => reminder)).then(
-    () => false,
-    (error: unknown) => {
+  async function runWaiting(): Promise<void> {
+    const scope = waitingScope;
+    [waiting, waitingScope] = [null, 'changes'];
+    let report: ReminderReport = { failed: true, permission: null, pending: [] };
+    try {
+      const state = await context.state();
+      if (state.settings.language !== labelledIn) await label(state.settings.language).catch(logError);
+      report = await rebuild(context, state, scope);
+    } catch (error) {
       logError(error);
-      return true;
-    },
-  );
-  const pending = [...(await reminders.getPending())].sort((a, b) => a.fireAt - b.fireAt);
+    }
+    context.onReport(report);
+  }
+
+  return (scope) => {
+    if (scope === 'all') waitingScope = scope;
+    return (waiting ??= enqueue(runWaiting));
+  };
+}
+
+function labelsIn(language: Language): Labels {
+  const { t } = TRANSLATIONS[language];
+  return {
+    channel: t('notification.channel'),
+    channelDescription: t('notification.channelDescription'),
+    done: t('due.done'),
+    tomorrow: t('notification.tomorrow'),
+  };
+}
+
+async function rebuild(context: Context, state: GardenState, scope: Scope): Promise<ReminderReport> {
+  const { reminders, clock, logError } = context;
+  const { settings, duePairs } = state;
+  const permission = await reminders.getPermission();
+  const on = settings.remindersEnabled && permission === 'granted';
+  if (settings.remindersEnabled && !on) await context.switchOff();
+
+  // In this order, one that fires between the two calls is seen in the tray, and is not shown again.
+  const before = await readPending(reminders);
+  const delivered = (await reminders.getDelivered().catch(logError)) ?? [];
+  const plan = on ? planReminders(duePairs, settings, clock()) : null;
+  const steps = reconcile({ pending: before, delivered }, plan, scope);
+
+  let failed = false;
+  for (const step of steps) {
+    try {
+      await carryOut(reminders, step);
+    } catch (error) {
+      logError(error);
+      failed = true;
+      if ('makesRoom' in step) break;
+    }
+  }
+  const pending = steps.length > 0 ? await readPending(reminders) : before;
 
   // The reminders are set by now, so a fault in this bookkeeping is no reason to say that they are not.
-  await storeNotificationIds(services, pairs, plan, pending).catch(logError);
-  await clearTray(reminders, pairs, settings).catch(logError);
-
-  if (failed) return { failed, pending };
-  return { failed, pending, permission, settings, firstDueDate: pairs[0]?.nextDueDate ?? null };
+  await context.storeIds(nextIds(plan, pending)).catch(logError);
+  await clearTray(reminders, delivered, state).catch(logError);
+  return { failed, permission, pending };
 }
 
-async function storeNotificationIds(
-  { database }: Services,
-  pairs: DuePair[],
-  plan: PlannedReminder[],
-  pending: PendingReminder[],
-): Promise<void> {
-  const pendingIds = new Set(pending.map(({ id }) => id));
-  const nextId = new Map<DuePair, string>();
-  for (const reminder of plan.filter(({ id }) => pendingIds.has(id))) {
-    for (const pair of reminder.pairs) if (!nextId.has(pair)) nextId.set(pair, reminder.id);
+async function readPending(reminders: Reminders): Promise<Reminder[]> {
+  return [...(await reminders.getPending())].sort((a, b) => a.fireAt - b.fireAt);
+}
+
+async function carryOut(reminders: Reminders, step: Step): Promise<void> {
+  switch (step.kind) {
+    case 'schedule':
+      return reminders.schedule([step.reminder]);
+    case 'showThenCancel':
+      await reminders.showNow(step.reminder);
+      return reminders.cancel(step.reminder.id);
+    case 'cancel':
+      return reminders.cancel(step.id);
+    case 'cancelAll':
+      return reminders.cancelAll();
   }
-  const changes = pairs.flatMap((pair) => {
-    const notificationId = nextId.get(pair) ?? null;
-    if (notificationId === pair.notificationId) return [];
-    return { groupId: pair.groupId, fertilizerId: pair.fertilizerId, notificationId };
-  });
-  if (changes.length > 0) await database.transaction((sql) => updatePairs(sql, changes));
 }
 
-/** A delivered reminder stays for as long as some pair still falls on its date. Feeding moves a pair off it. */
-async function clearTray(reminders: Reminders, pairs: DuePair[], settings: Settings): Promise<void> {
-  for (const id of await reminders.getDelivered()) {
+/** The pending notification that next covers each pair. */
+function nextIds(plan: Plan | null, pending: Reminder[]): Map<DuePair, string> {
+  const ids = new Map<DuePair, string>();
+  for (const { id } of pending) {
+    for (const pair of plan?.pairsOf.get(id) ?? []) if (!ids.has(pair)) ids.set(pair, id);
+  }
+  return ids;
+}
+
+/** A delivered reminder stays for as long as some pair still falls on its date. */
+async function clearTray(
+  reminders: Reminders,
+  delivered: string[],
+  { duePairs, settings }: GardenState,
+): Promise<void> {
+  for (const id of delivered) {
     const date = dateOfReminder(id);
-    if (date !== null && !pairsByDate(pairs, settings, date).has(date)) await reminders.dismiss(id);
+    if (date !== null && pairsRemindedOn(duePairs, settings, date).length === 0) await reminders.dismiss(id);
   }
 }

@@ -3,40 +3,54 @@ import type { LocalDate, LocalTime } from '../model';
 /** `unasked` means that asking would still show the system's prompt. */
 export type Permission = 'granted' | 'denied' | 'unasked';
 
-export interface NotificationText {
+export const BUTTON_SETS = { doneOrTomorrow: ['done', 'tomorrow'], tomorrow: ['tomorrow'] } as const;
+
+export type ButtonSet = keyof typeof BUTTON_SETS;
+export type NotificationButton = (typeof BUTTON_SETS)[ButtonSet][number];
+
+export interface Message {
+  id: string;
   title: string;
   body: string;
 }
 
-export interface PendingReminder {
-  id: string;
-  title: string;
+export interface Reminder extends Message {
   /** When it fires, as an instant and on the local clock. */
   fireAt: number;
   date: LocalDate;
   time: LocalTime;
+  buttons: ButtonSet;
+  /** Of the pairs that the title counts and their doses, so that a button acts on no others. */
+  digest: string;
 }
 
-export interface Reminder extends PendingReminder, NotificationText {}
+/** What the grower did with a notification. */
+export interface ReminderResponse extends Pick<Reminder, 'id' | 'digest'> {
+  /** Null for a tap on the notification itself. */
+  button: NotificationButton | null;
+}
+
+export type Labels = Record<'channel' | 'channelDescription' | NotificationButton, string>;
 
 /** All that the app asks of the system's notifications. */
 export interface Reminders {
   /** Never prompts. A blocked Android channel counts as denied. */
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<'granted' | 'denied'>;
-  /** Tries every item in order, and rejects afterwards if any failed. */
+  /** An item replaces the pending one that has its id. */
   schedule(items: Reminder[]): Promise<void>;
+  cancel(id: string): Promise<void>;
   /** Cancels what is pending. What was delivered stays in the tray. */
   cancelAll(): Promise<void>;
-  getPending(): Promise<PendingReminder[]>;
+  getPending(): Promise<Reminder[]>;
   /** The ids of the notifications in the tray. */
   getDelivered(): Promise<string[]>;
   dismiss(id: string): Promise<void>;
-  showNow(id: string, text: NotificationText): Promise<void>;
-  /** Reports each tap once, the one that launched the app included. Returns its stop function. */
-  onTap(listener: () => void): () => void;
-  /** Android only: names the channel as the system's settings show it. */
-  nameChannel?(name: string, description: string): Promise<void>;
+  showNow(message: Message | Reminder): Promise<void>;
+  /** Reports each response, the one that launched the app included. Returns its stop function. */
+  onResponse(listener: (response: ReminderResponse) => Promise<void>): () => void;
+  /** Names the buttons and Android's channel. A browser's notifications have neither. */
+  setLabels?(labels: Labels): Promise<void>;
   /** Absent in a browser, where a page cannot open its own settings. */
   openSystemSettings?(): Promise<void>;
 }
@@ -49,18 +63,4 @@ export function reminderId(date: LocalDate): string {
 
 export function dateOfReminder(id: string): LocalDate | null {
   return id.startsWith(ID_PREFIX) ? id.slice(ID_PREFIX.length) : null;
-}
-
-/** The loop of `Reminders.schedule`, given a way to schedule one item. */
-export async function scheduleEach(
-  items: Reminder[],
-  scheduleOne: (item: Reminder) => Promise<void>,
-): Promise<void> {
-  const failures: unknown[] = [];
-  for (const item of items) await scheduleOne(item).catch((error: unknown) => failures.push(error));
-  if (failures.length > 0) {
-    throw new Error(`${failures.length} of ${items.length} reminders were not scheduled`, {
-      cause: failures,
-    });
-  }
 }

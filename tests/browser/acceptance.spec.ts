@@ -47,19 +47,20 @@ test('check 4: "All groups" logs to 3 groups, with one dot', async ({ grower }) 
 test('check 5: Day detail lists the fertilizer, amount, groups and time', async ({ grower }) => {
   await logToThreeGroups(grower);
   await grower.tap(`day-${TODAY}`);
-  await expect(grower.find('feeding')).toHaveText([/07:45.*Liquid feed · 10 ml.*Herbs, Roses, Tulsi/]);
+  await expect(grower.find('feeding')).toHaveText([/7:45 am.*Liquid feed · 10 ml.*Herbs, Roses, Tulsi/]);
 });
 
 test('check 6: fed 10 days ago is due in 4, and in "Due soon"', async ({ grower }) => {
   await grower.importBackup(fedOn('2026-02-28'));
-  await expect(grower.find('due-row')).toHaveText('Roses – Liquid feedDue 14 March 2026');
+  await expect(grower.find('due-row')).toHaveText('RosesSat 14 Mar');
+  await expect(grower.find('round')).toContainText('Liquid feed');
   await grower.tap('tab-groups', 'group-row');
-  await expect(grower.find('schedule-row')).toContainText('Next due 14 March 2026');
+  await expect(grower.find('schedule-row')).toContainText('Next due Sat 14 Mar');
 });
 
 test('check 7: fed 20 days ago is overdue', async ({ grower }) => {
   await grower.importBackup(fedOn('2026-02-18'));
-  await expect(grower.find('due-row')).toHaveText(/4 March 2026.*Overdue/);
+  await expect(grower.find('due-row')).toHaveText(/4 Mar.*Overdue/);
 });
 
 test.describe(() => {
@@ -81,7 +82,7 @@ test('check 9: one notification for tomorrow at 08:00, and none after switching 
   await grower.importBackup(fedOn('2026-02-25'));
   await grower.tap('tab-settings', 'reminders-switch', 'upcoming');
   await expect(page.getByTestId(/^upcoming-/)).toHaveText([
-    '11 March 2026, around 08:00Feeding due: Roses – Liquid feed',
+    'Tomorrow, around 8 amFeeding due: Roses – Liquid feed',
   ]);
   await grower.tap('reminders-switch');
   await expect(page.getByTestId(/^upcoming-/)).toHaveCount(0);

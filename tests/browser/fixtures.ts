@@ -67,3 +67,36 @@ export async function deleteAllData(grower, word = 'DELETE') {
   await grower.tap('confirm');
   await expect(grower.find('toast')).toHaveText(/All data deleted|पूरा डेटा हटा दिया गया/);
 }
+
+/** Moves on to a moment on the clock in India, as a computer that wakes from sleep would. */
+export async function skipTo(page, localTime) {
+  await page.clock.setSystemTime(Date.parse(`${localTime}+05:30`) - 3_600_000);
+  await page.clock.fastForward(3_600_000);
+}
+
+export const shownNotifications = (page) =>
+  page.evaluate(() => window.shownNotifications.map(({ title, body, closed }) => ({ title, body, closed })));
+
+/** Every group is due today for every fertilizer. */
+export function nurseryDue(groupCount, fertilizerCount) {
+  const groups = Array.from(
+    { length: groupCount },
+    (_, index) => `${index < 10 ? 'Bed' : 'Bench'} ${index + 1}`,
+  );
+  const fertilizers = Array.from({ length: fertilizerCount }, (_, index) => ({
+    name: `Mix ${index}`,
+    cycleDays: 14,
+    notes: 'Shake well.',
+  }));
+  return backupOf({
+    groups,
+    fertilizers,
+    feedings: fertilizers.map(({ name }) => ({ fertilizer: name, groups, date: '2026-02-24' })),
+  });
+}
+
+/** What is stored, without the ids and times that differ from one run to the next. */
+export async function storedRecords(grower) {
+  const varying = ['id', 'eventId', 'time', 'createdAt', 'updatedAt', 'exportedAt'];
+  return JSON.parse(await exported(grower), (key, value) => (varying.includes(key) ? undefined : value));
+}

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { sampleGarden } from '../support/sample-backup';
-import { deleteAllData, expect, test, TODAY } from './fixtures';
+import { backupOf, sampleGarden } from '../support/sample-backup';
+import { deleteAllData, expect, nurseryDue, test, TODAY } from './fixtures';
 
 const PICTURE = readFileSync('assets/notification-icon.png');
 
@@ -24,7 +24,7 @@ test('the gallery is searched by name and filtered by type', async ({ grower, pa
   await grower.tap('tab-fertilizers');
   await grower.find('search').fill(' MEAL');
   await expect(grower.find('fertilizer-card')).toHaveText([/Bone meal/]);
-  await page.getByRole('radio', { name: 'Liquid' }).click();
+  await grower.press(page.getByRole('radio', { name: 'Liquid' }));
   await expect(page.getByText('No fertilizer matches.')).toBeVisible();
   await grower.find('search').fill('');
   await expect(grower.find('fertilizer-card')).toHaveText([/Liquid feed/]);
@@ -78,5 +78,51 @@ test('an unreadable photo gives a toast, and the fertilizer is saved without it'
   await grower.tap('save');
   await expect(grower.find('fertilizer-card')).toContainText('Compost');
   expect(await photoFiles(page)).toEqual([]);
-  expect(loggedErrors.splice(0)).toEqual([expect.stringContaining('not a readable image')]);
+  expect(loggedErrors.splice(0)).toEqual([expect.stringContaining('Failed to load the image')]);
 });
+
+test('a large photo is stored at 1,600 px, and the editor shows it uncropped', async ({ grower, page }) => {
+  const dataUrl = await page.evaluate(() =>
+    Object.assign(document.createElement('canvas'), { width: 3000, height: 4000 }).toDataURL(),
+  );
+  await grower.tap('tab-fertilizers', 'add-fertilizer');
+  await grower.chooseFile(
+    'choose-photo',
+    'label.png',
+    Buffer.from(dataUrl.split(',')[1], 'base64'),
+    'image/png',
+  );
+  await expect(page.locator('img')).toHaveJSProperty('naturalHeight', 1600);
+  await expect(page.locator('img')).toHaveCSS('object-fit', 'contain');
+});
+
+test('a search after scrolling shows its first matches', async ({ grower, page }) => {
+  await grower.importBackup(nurseryDue(1, 40));
+  await grower.tap('tab-fertilizers');
+  await grower.find('fertilizer-card').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Mix 39', { exact: true })).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await grower.find('search').fill('mix 1');
+  await expect(page.getByText('Mix 1', { exact: true })).toBeInViewport();
+});
+
+for (const width of [320, 360]) {
+  test(`names do not break inside a word at ${width} px`, async ({ grower, page }) => {
+    await page.setViewportSize({ width, height: 640 });
+    await grower.importBackup(
+      backupOf({
+        groups: ['Chrysanthemums'],
+        fertilizers: [{ name: 'Superphosphate', cycleDays: 7 }],
+        feedings: [],
+      }),
+    );
+    const lines = (name) =>
+      name.evaluate((text) => Math.round(text.clientHeight / parseFloat(getComputedStyle(text).lineHeight)));
+    await grower.tap('tab-fertilizers');
+    expect(await lines(page.getByText('Superphosphate'))).toBe(1);
+    await grower.tap('tab-groups', 'group-row');
+    expect(await lines(page.getByRole('heading', { name: 'Chrysanthemums' }))).toBe(1);
+  });
+}

@@ -1,5 +1,5 @@
 import { buildGarden } from '../../bench/gardens';
-import { expect, test, TODAY } from './fixtures';
+import { expect, nurseryDue, test, TODAY } from './fixtures';
 
 test('a long list draws only the rows near the screen, wherever it is scrolled to', async ({
   grower,
@@ -21,27 +21,28 @@ test('a long list draws only the rows near the screen, wherever it is scrolled t
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    await expect(rows.last()).toContainText('मोगरा 95', { timeout: 500 });
+    await expect(rows.last()).toContainText('मोगरा 119', { timeout: 500 });
   }).toPass();
 });
 
-test("a feeding of 120 groups keeps its buttons in reach, and an edit keeps the groups that it doesn't draw", async ({
+test('a feeding of 120 groups keeps its buttons in reach, and an edit sums them up', async ({
   grower,
   page,
 }) => {
   await grower.importBackup(buildGarden('nursery', TODAY, 1));
   await grower.tap('log-feeding', 'all-groups');
-  await page.getByRole('radio').first().click();
+  await grower.press(page.getByRole('radio').first());
   await grower.tap('save', `day-${TODAY}`);
   await expect(grower.find('delete-feeding')).toBeInViewport();
 
   await grower.tap('edit-feeding');
-  await expect(page.getByText('Groups (120 chosen)')).toBeVisible();
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(12);
-  await page.getByRole('checkbox', { checked: true }).first().click();
+  await expect(page.getByText('Groups (120 of 120)')).toBeVisible();
+  await grower.tap('change-groups');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(120);
+  await grower.press(page.getByRole('checkbox', { checked: true }).first());
   await grower.tap('save');
-  await expect(grower.find('toast')).toHaveText('Logged for 119 groups');
-  await page.getByRole('button', { name: 'Show all 119' }).click();
+  await expect(grower.find('toast')).toHaveText('Feeding updated');
+  await grower.press(page.getByRole('button', { name: 'Show all 119' }));
   await expect(grower.find('delete-feeding')).not.toBeInViewport();
 });
 
@@ -51,11 +52,19 @@ test('the due list stays virtualised after its rows have moved', async ({ grower
   const counts = [];
   for (const fertilizer of [0, 1, 2]) {
     await grower.tap('log-feeding', 'all-groups');
-    await page.getByRole('radio').nth(fertilizer).click();
+    await grower.press(page.getByRole('radio').nth(fertilizer));
     await grower.tap('save', `day-${TODAY}`, 'delete-feeding', 'confirm', 'back');
     // Time for a runaway list to show itself.
     await page.waitForTimeout(1500);
-    counts.push(await grower.find('due-row').count());
+    counts.push(await grower.find('round').count());
   }
-  expect(Math.max(...counts)).toBeLessThan(45);
+  expect(Math.max(...counts)).toBeLessThan(20);
+});
+
+test('a long list of groups is in natural order, and can be searched', async ({ grower }) => {
+  await grower.importBackup(nurseryDue(40, 1));
+  await grower.tap('tab-groups');
+  await expect(grower.find('group-row').nth(1)).toContainText('Bed 2');
+  await grower.find('search').fill('bed 1');
+  await expect(grower.find('group-row')).toHaveText([/^Bed 1/, /^Bed 10/]);
 });

@@ -1,5 +1,5 @@
 import { buildGarden } from '../../bench/gardens';
-import { expect, fedOn, test, TODAY } from './fixtures';
+import { expect, fedOn, nurseryDue, test, TODAY } from './fixtures';
 
 test('the sheet leads to both editors and keeps its draft', async ({ grower, page }) => {
   await grower.tap('log-feeding');
@@ -7,11 +7,11 @@ test('the sheet leads to both editors and keeps its draft', async ({ grower, pag
   await grower.tap('save');
   await expect(page.getByText('Create a group first')).toBeInViewport();
 
-  await page.getByRole('dialog').getByRole('button', { name: 'Add fertilizer' }).click();
+  await grower.press(page.getByRole('dialog').getByRole('button', { name: 'Add fertilizer' }));
   await grower.find('field-name').fill('Compost');
   await grower.find('field-amount').fill('2');
   await grower.tap('save');
-  await page.getByRole('dialog').getByRole('button', { name: 'Add group' }).click();
+  await grower.press(page.getByRole('dialog').getByRole('button', { name: 'Add group' }));
   await grower.find('field-name').fill("Tom's roses");
   await grower.tap('save');
   await expect(grower.find('next-due')).toHaveText("This fertilizer has no cycle, so it won't remind you.");
@@ -34,11 +34,11 @@ test('a future date and a bad amount are refused with the reason, in view', asyn
   await grower.find('field-amount').fill('1,000');
   await grower.find('field-note').fill('Scrolled to the end');
   await grower.tap('save');
-  await expect(page.getByText('That date is in the future.')).toBeInViewport();
-  await grower.find('field-date').fill('2026-03-09');
-  await grower.tap('save');
   await expect(page.getByText('That comma could mean thousands or decimals.')).toBeInViewport();
   await grower.find('field-amount').fill('1000');
+  await grower.tap('save');
+  await expect(page.getByText('That date is in the future.')).toBeInViewport();
+  await grower.find('field-date').fill('2026-03-09');
   await grower.tap('save');
   await expect(grower.find('toast')).toHaveText('Logged for 1 group');
 });
@@ -67,20 +67,21 @@ test('"Add for this day" sets the date, and a day to come takes no feeding', asy
   await grower.tap('previous-month', 'day-2026-02-10', 'add-for-day', 'all-groups');
   await grower.find('field-time').fill('06:00');
   await grower.tap('save');
-  await expect(grower.find('feeding')).toHaveText([/^06:00/, /^07:10/]);
+  await expect(grower.find('feeding')).toHaveText([/^6:00 am/, /^7:10 am/]);
   await grower.tap('back');
   await expect(grower.find('feeding-count')).toHaveText('2');
   await grower.tap('today', 'day-2026-03-11');
-  await expect(grower.find('add-for-day')).toBeDisabled();
+  await expect(grower.find('plan-feeding')).toBeVisible();
+  await expect(grower.find('add-for-day')).toHaveCount(0);
 });
 
 test('a deleted fertilizer stays selected in an edit', async ({ grower, page }) => {
   await grower.importBackup(fedOn(TODAY));
   await grower.tap('tab-fertilizers', 'fertilizer-card', 'delete-fertilizer', 'confirm');
-  await grower.tap('tab-calendar', `day-${TODAY}`, 'edit-feeding');
+  await grower.tap('tab-calendar', `day-${TODAY}`, 'edit-feeding', 'change-fertilizer');
   await expect(page.getByRole('radio', { name: 'Liquid feed (deleted)' })).toBeChecked();
   await grower.tap('save');
-  await expect(grower.find('toast')).toHaveText('Logged for 1 group');
+  await expect(grower.find('toast')).toHaveText('Feeding updated');
 });
 
 test("with 120 groups the chips can be filtered, and a group's history loads as it is scrolled", async ({
@@ -89,12 +90,12 @@ test("with 120 groups the chips can be filtered, and a group's history loads as 
 }) => {
   await grower.importBackup(buildGarden('nursery', TODAY, 3));
   await grower.tap('log-feeding');
-  await page.getByRole('radio').first().click();
+  await grower.press(page.getByRole('radio').first());
   await page.getByLabel('Filter groups').fill('tulsi 114');
-  await page.getByRole('checkbox', { name: 'Tulsi 114' }).click();
+  await grower.press(page.getByRole('checkbox', { name: 'Tulsi 114' }));
   await page.getByLabel('Filter groups').fill('');
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Tulsi 114']);
-  await page.getByRole('button', { name: 'Show all 120' }).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Tulsi 114/]);
+  await grower.press(page.getByRole('button', { name: 'Show all 120' }));
   await expect(page.getByRole('checkbox')).toHaveCount(121);
   await grower.tap('save', 'tab-groups', 'group-row');
 
@@ -102,4 +103,55 @@ test("with 120 groups the chips can be filtered, and a group's history loads as 
     await grower.find('group-history').evaluate((list) => (list.scrollTop = list.scrollHeight));
     expect(await grower.find('history-row').last().textContent()).toContain('March 2025');
   }).toPass({ intervals: [50] });
+});
+
+test('with a filter typed, the chip for all picks only the matches', async ({ grower, page }) => {
+  await grower.importBackup(nurseryDue(40, 1));
+  await grower.tap('log-feeding');
+  await page.getByLabel('Filter groups').fill('Bed');
+  await expect(grower.find('all-groups')).toHaveText('All 10 matching');
+  await grower.tap('all-groups', 'save');
+  await expect(grower.find('toast')).toHaveText('Logged for 10 groups');
+});
+
+test('a round of 28 with two left out says who is in and who is not', async ({ grower, page }) => {
+  await grower.importBackup(nurseryDue(28, 1));
+  await grower.tap('log-round', 'change-groups');
+  await grower.choose('Bed 2', 'Bench 28');
+  await expect(page.getByText('Mix 0 10 ml: 26 groups')).toBeInViewport();
+  await expect(page.getByText('Left out: Bed 2, Bench 28')).toBeInViewport();
+});
+
+test('a touch outside the sheet asks first once anything was chosen', async ({ grower, page }) => {
+  await grower.importBackup(nurseryDue(2, 1));
+  await grower.tap('log-feeding', 'all-groups');
+  await page.mouse.click(180, 5);
+  await expect(page.getByText('Discard your changes?')).toBeFocused();
+  await grower.tap('cancel');
+  await expect(grower.find('all-groups')).toBeChecked();
+});
+
+test('a recorded dose survives a wrong fertilizer, and deleting names the feeding', async ({
+  grower,
+  page,
+}) => {
+  await grower.importBackup(nurseryDue(1, 2));
+  await grower.tap('due-row');
+  await grower.find('field-amount').fill('25');
+  await grower.tap('save', `day-${TODAY}`, 'edit-feeding', 'change-fertilizer');
+  await grower.choose('Mix 1', 'Mix 0');
+  await grower.tap('save', 'delete-feeding');
+  await expect(page.getByRole('dialog')).toContainText(/Delete Mix 0 at 9:0\d am\?25 ml · Bed 1/);
+});
+
+test('the sheet can always add a group, which starts in another colour and comes back chosen', async ({
+  grower,
+  page,
+}) => {
+  await grower.addGroup('Roses');
+  await grower.tap('log-feeding', 'sheet-add-group');
+  await expect(page.getByRole('radio', { checked: true })).toHaveAccessibleName('Red');
+  await grower.find('field-name').fill('Aloe');
+  await grower.tap('save');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Aloe/, /Roses/]);
 });

@@ -1,5 +1,5 @@
 import { buildGarden } from '../../bench/gardens';
-import { deleteAllData, expect, fedOn, test, TODAY } from './fixtures';
+import { deleteAllData, expect, exported, fedOn, test, TODAY } from './fixtures';
 
 test('language and theme switch at once and last, and deleting all data keeps the language', async ({
   grower,
@@ -7,8 +7,8 @@ test('language and theme switch at once and last, and deleting all data keeps th
 }) => {
   await grower.tap('tab-settings');
   await expect(page.getByText('Version 1.0.0')).toBeVisible();
-  await page.getByRole('radio', { name: 'Dark' }).click();
-  await page.getByRole('radio', { name: 'हिन्दी' }).click();
+  await grower.press(page.getByRole('radio', { name: 'Dark' }));
+  await grower.press(page.getByRole('radio', { name: 'हिन्दी' }));
   await expect(grower.find('tab-groups')).toContainText('समूह');
   await page.reload();
   await expect(page.locator('html')).toHaveAttribute('lang', 'hi');
@@ -39,6 +39,78 @@ test('a refused or cancelled import changes nothing', async ({ grower }) => {
   );
   await grower.tap('cancel', 'tab-groups');
   await expect(grower.find('group-row')).toHaveText([/Roses/]);
+});
+
+test('with Import just above the tab bar, its refusal comes into view, and goes with the data', async ({
+  grower,
+}) => {
+  await grower.tap('tab-settings');
+  await grower.find('import-backup').evaluate((button) => button.scrollIntoView({ block: 'end' }));
+  await grower.chooseFile('import-backup', 'bad.json', Buffer.from('['));
+  await expect(grower.find('import-refusal')).toBeInViewport({ ratio: 0.99 });
+  await deleteAllData(grower);
+  await expect(grower.find('import-refusal')).toHaveCount(0);
+});
+
+test.describe(() => {
+  test.use({ locale: 'en-GB' });
+
+  test('the week and the clock follow the device', async ({ grower, page }) => {
+    await expect(page.getByTestId('weekdays')).toHaveText(/^Mon/);
+    await grower.tap('tab-settings');
+    await expect(page.getByText('around 08:00')).toBeVisible();
+  });
+});
+
+test('a damaged database is named, and is kept once a backup has been restored', async ({
+  grower,
+  page,
+  appUrl,
+  loggedErrors,
+}) => {
+  await grower.importBackup(fedOn('2026-03-01'));
+  const backup = await exported(grower);
+
+  /** Runs with the app closed. Gives how many stored files hold `text`, and overwrites it with `replacement`. */
+  async function inFiles(text, replacement = text) {
+    await page.goto(`${appUrl}metadata.json`);
+    const count = await page.evaluate(
+      async ([wanted, data]) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+        let found = 0;
+        for await (const handle of folder.values()) {
+          const position = new TextDecoder('latin1')
+            .decode(await (await handle.getFile()).arrayBuffer())
+            .indexOf(wanted);
+          if (position === -1) continue;
+          found++;
+          if (data === wanted) continue;
+          const writable = await handle.createWritable({ keepExistingData: true });
+          await writable.write({ type: 'write', position, data });
+          await writable.close();
+        }
+        return found;
+      },
+      [text, replacement],
+    );
+    await page.goto(appUrl);
+    return count;
+  }
+
+  // Tried again until the closed page's worker has let go of the file.
+  await expect(async () => expect(await inFiles('SQLite format 3', 'Damaged on disk')).toBe(1)).toPass();
+  await expect(page.getByText('The file with your records is damaged')).toBeVisible();
+  await grower.tap('export-backup');
+  await expect(page.getByText('No record in the damaged file can be read.')).toBeVisible();
+  await grower.chooseFile('restore-backup', 'backup.json', backup);
+  await grower.tap('confirm');
+  await expect(grower.find('due-row')).toContainText('Roses');
+  expect(await inFiles('Damaged on disk')).toBe(1);
+  await expect(grower.find('due-row')).toContainText('Roses');
+
+  await deleteAllData(grower);
+  expect(await inFiles('Damaged on disk')).toBe(0);
+  expect(loggedErrors.splice(0)).toEqual([expect.stringContaining('not a database')]);
 });
 
 test('a long import shows its progress', async ({ grower, page }) => {

@@ -30,7 +30,7 @@ test.each([
   ['Latin-1', Buffer.from(good.replace('Watered', 'Arrosé'), 'latin1'), 'UTF-8'],
   ['other JSON', '[1]', "isn't a backup"],
   ['null', 'null', "isn't a backup"],
-  ['a newer version', { schemaVersion: 2 }, 'update the app'],
+  ['a newer version', { schemaVersion: 3 }, 'update the app'],
   ['an unknown version', changed((file) => (file.schemaVersion = 0)), 'unknown version'],
   ...['groups', 'fertilizers', 'feedingEvents', 'eventGroups', 'schedules', 'settings'].map((table) => [
     `no ${table}`,
@@ -58,6 +58,7 @@ test.each([
   ['groups', 1, 'color', 'url(x)', "isn't a colour"],
   ['groups', 1, 'plantCount', -1, '0 to 9999'],
   ['fertilizers', 1, 'cycleDays', 14.5, 'whole number'],
+  ['fertilizers', 1, 'dosagePer', 'acre', 'allowed values'],
   ['fertilizers', 1, 'type', 'magic', 'allowed values'],
   ['eventGroups', 4, 'eventId', 'gone', "isn't in the file"],
   ['eventGroups', 1, 'groupId', 'gone', "isn't in the file"],

@@ -1,14 +1,16 @@
 import * as fc from 'fast-check';
 
-import { exportBackup, pickBackup } from '@/lib/actions/backup';
+import { countPhotosLost, exportBackup, pickBackup } from '@/lib/actions/backup';
 import { saveFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
-import { remindLater, sendTestReminder, togglePair, turnRemindersOn } from '@/lib/actions/reminders';
+import { sendTestReminder, turnRemindersOn } from '@/lib/actions/reminders';
+import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
 import { describeTotals, totalsOf } from '@/lib/backup/describe';
 import { addDays } from '@/lib/dates';
 import { readTotals } from '@/lib/db/whole-tables';
+import { createDateFormats } from '@/lib/format-dates';
 import { TRANSLATIONS } from '@/lib/i18n';
 import { DEFAULT_SETTINGS, UNITS } from '@/lib/model';
 import { formatNumber } from '@/lib/numbers';
@@ -21,8 +23,8 @@ let file;
 beforeEach(async () => {
   phone = await Phone.planted();
   await phone.feed(['Roses', 'Herbs'], '2026-03-01');
-  await phone.act(remindLater, ROSES, '2026-03-20');
-  await phone.act(togglePair, { ...ROSES, groupId: 'Herbs' }, false);
+  await phone.putOff(ROSES, '2026-03-20');
+  await phone.act(switchPairs, [{ ...ROSES, groupId: 'Herbs' }], false);
   file = JSON.parse(await phone.exportFile());
 });
 
@@ -32,13 +34,18 @@ test('the file has the documented shape', () => {
     'schemaVersion,exportedAt,groups,fertilizers,feedingEvents,eventGroups,schedules,settings',
   );
   expect(file).toMatchObject({
-    schemaVersion: 1,
+    schemaVersion: 2,
     exportedAt: '2026-03-10T03:30:00.000Z',
     settings: { remindersEnabled: true },
   });
   expect(file.schedules).toContainEqual({
     ...ROSES,
     enabled: true,
+    cycleDays: null,
+    dosageAmount: null,
+    dosageUnit: null,
+    dosagePer: null,
+    plannedOn: null,
     lastFedDate: '2026-03-01',
     nextDueDate: '2026-03-15',
     remindOn: '2026-03-20',
@@ -118,8 +125,8 @@ test('export, delete all and import restore every record', async () => {
         valueOf(
           await phone.act(saveFeeding, { ...(await phone.draft('all', addDays(phone.today, -n), id)), note }),
         );
-        await phone.act(togglePair, { groupId: '0', fertilizerId: id }, n % 2 === 0);
-        await phone.act(remindLater, { groupId: id, fertilizerId: id }, addDays(phone.today, n));
+        await phone.act(switchPairs, [{ groupId: '0', fertilizerId: id }], n % 2 === 0);
+        await phone.putOff({ groupId: id, fertilizerId: id }, addDays(phone.today, n));
         expect(phone.rows('fertilizers').find((row) => row.id === id)).toMatchObject({
           dosageAmount: amount,
           notes: note.trim().normalize(),
@@ -227,11 +234,12 @@ test('on a phone that has not permitted reminders they stay off, and are offered
   valueOf(await other.importFile({ ...file, settings: { remindersEnabled: true } }));
   expect(await other.settings()).toEqual({ ...DEFAULT_SETTINGS, language: 'hi' });
   expect(other.reminders.permission).toBe('unasked');
-  expect((await other.overview()).offer).toBe('remindersEnabled');
+  expect((await other.notice())?.offer ?? null).toBe('remindersEnabled');
 });
 
 test("the confirmation gives both sides' counts and latest feeding", async () => {
-  const describe = (totals) => describeTotals(TRANSLATIONS.en.t, 'en', totals);
+  const { t } = TRANSLATIONS.en;
+  const describe = (totals) => describeTotals(t, createDateFormats(t, 'en', false, phone.today), totals);
   const expected = '2 groups, 1 fertilizer, 1 feeding, the latest on 1 March 2026';
   expect(describe(totalsOf(file))).toBe(expected);
   expect(describe(await phone.garden.read(readTotals))).toBe(expected);
@@ -243,11 +251,21 @@ test('cancelling the file picker does nothing', async () => {
   expect(await phone.act(pickBackup, () => {})).toBeNull();
 });
 
-test('export refuses to write a file that import would refuse', async () => {
+test('a photo added since the export stays, and the confirmation counts the ones that go', async () => {
+  const [kept, lost] = [valueOf(await phone.garden.photos.add()), valueOf(await phone.garden.photos.add())];
+  await phone.addFertilizer('Liquid feed', 14, { photoUri: kept });
+  await phone.addFertilizer('Compost', 30, { photoUri: lost });
+  expect(await phone.act(countPhotosLost, file)).toBe(1);
+  valueOf(await phone.importFile(file));
+  expect(phone.rows('fertilizers')).toMatchObject([{ photoUri: kept }]);
+  expect([...phone.photoFiles]).toEqual([kept]);
+});
+
+test('export writes a file that is over the import limit, and says so', async () => {
   phone.connection.sqlite.prepare('UPDATE fertilizers SET notes = ?').run('क'.repeat(23_000_000));
   phone.exported = null;
-  expect(await phone.act(exportBackup, () => {})).toEqual({ ok: false, refusal: 'tooLarge' });
-  expect(phone.exported).toBeNull();
+  expect(await phone.act(exportBackup, () => {})).toEqual({ overImportLimit: true });
+  expect(phone.exported.content.length).toBeGreaterThan(64 * 2 ** 20);
 });
 
 test('"Delete all data" leaves no record, photo, export or notification, and keeps the language', async () => {

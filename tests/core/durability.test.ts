@@ -5,9 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import * as fc from 'fast-check';
 
-import { openDatabase } from '@/lib/db/open';
-
-import { NodeConnection } from '../support/node-sqlite';
+import { Phone } from '../support/phone';
 import { scratchFolder } from '../support/scratch';
 
 const KILLS = Number(process.env.KILLS ?? 12);
@@ -39,8 +37,7 @@ test(
       writer.kill('SIGKILL');
       expect(await closed).toEqual([null, 'SIGKILL']);
 
-      const connection = new NodeConnection(file);
-      await openDatabase(connection, 'en');
+      const { connection } = await Phone.start({ file });
       expect(connection.sqlite.pragma('integrity_check', { simple: true })).toBe('ok');
       expect(states.slice(-2)).toContain(connection.fingerprint());
       connection.sqlite.close();

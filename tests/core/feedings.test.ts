@@ -2,10 +2,9 @@ import { saveFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
 import { addDays } from '@/lib/dates';
-import { listFertilizers } from '@/lib/db/fertilizers';
-import { countFeedingsByDay, NEWEST, readGroupHistory } from '@/lib/db/history';
 import { readDeletionImpact } from '@/lib/db/groups-and-fertilizers';
-import { withFertilizer } from '@/lib/feeding-draft';
+import { countFeedingsByDay, NEWEST, readGroupHistory } from '@/lib/db/history';
+import { portionsOf } from '@/lib/feeding-draft';
 import { createZone } from '@/lib/zone';
 
 import { Phone } from '../support/phone';
@@ -15,12 +14,13 @@ beforeEach(async () => {
   phone = await Phone.planted();
 });
 
+const doseIn = async (draft) => portionsOf(draft, await phone.garden.state())[0].dose;
 const todaysFeeding = async () => (await phone.feedingsOn(phone.today))[0];
 
 test('"All groups" expands at save into one feeding, and an edit shows the explicit groups', async () => {
   const draft = await phone.draft('all');
   await phone.addGroup('Tulsi');
-  expect(await phone.act(saveFeeding, draft)).toEqual({ ok: true, value: 3 });
+  expect(await phone.act(saveFeeding, draft)).toMatchObject({ ok: true, value: { groupCount: 3 } });
   expect(await phone.garden.read((sql) => countFeedingsByDay(sql, '2026-03-01'))).toEqual({
     '2026-03-10': 1,
   });
@@ -56,25 +56,36 @@ test('a feeding that travel west has put in the future keeps its date, and can b
 
 test('the dose is prefilled, but opening an edit never refills it', async () => {
   const draft = await phone.draft(['Roses']);
-  expect(draft).toMatchObject({ fertilizerId: 'Liquid feed', amount: '10', unit: 'ml' });
+  expect(await doseIn(draft)).toEqual({ amount: 10, unit: 'ml', per: null });
   await phone.act(saveFeeding, { ...draft, amount: '' });
   expect(await todaysFeeding()).toMatchObject({ amount: null, unit: null });
   expect((await phone.openEdit(draft.id)).amount).toBe('');
 });
 
-test('an amount typed before a fertilizer is chosen is kept', async () => {
-  await phone.addFertilizer('Compost', 30, { dosageAmount: '2', dosageUnit: 'kg' });
-  const [compost] = await phone.garden.read(listFertilizers);
-  const undecided = await phone.draft(['Roses'], phone.today, null);
-  expect(withFertilizer({ ...undecided, amount: '7' }, compost).amount).toBe('7');
-  expect(withFertilizer(await phone.draft(['Roses']), compost)).toMatchObject({ amount: '2', unit: 'kg' });
+test('choosing a fertilizer fills in only what the grower has not set', async () => {
+  await phone.addFertilizer('Compost', 30, { dosageAmount: '200', dosageUnit: 'g' });
+  const chosen = await phone.draft(['Roses'], phone.today, 'Compost');
+  expect(await doseIn(chosen)).toMatchObject({ amount: 200, unit: 'g' });
+  expect(await doseIn({ ...chosen, amount: '150' })).toMatchObject({ amount: 150, unit: 'g' });
+  expect(await doseIn({ ...chosen, measure: { unit: 'cup', per: 'plant' } })).toEqual({
+    amount: 200,
+    unit: 'cup',
+    per: 'plant',
+  });
+
+  const recorded = { ...(await phone.draft(['Roses'])), amount: '25' };
+  await phone.act(saveFeeding, recorded);
+  expect(await doseIn({ ...(await phone.openEdit(recorded.id)), fertilizerId: 'Compost' })).toMatchObject({
+    amount: 25,
+    unit: 'ml',
+  });
 });
 
 test('a deleted group and fertilizer stay selected in an edit, count as valid and make no schedule', async () => {
   const id = await phone.feed(['Roses']);
   await phone.act(deleteGroup, 'Roses');
   await phone.act(deleteFertilizer, 'Liquid feed');
-  expect(await phone.edit(id, { note: 'Still here' })).toEqual({ ok: true, value: 1 });
+  expect(await phone.edit(id, { note: 'Still here' })).toMatchObject({ ok: true, value: { groupCount: 1 } });
   expect(await todaysFeeding()).toMatchObject({
     fertilizerId: null,
     fertilizerName: 'Liquid feed',

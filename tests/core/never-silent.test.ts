@@ -1,7 +1,7 @@
-import { remindLater } from '@/lib/actions/reminders';
+import { bringBack, pauseUntil } from '@/lib/actions/put-off';
 import { changeSettings } from '@/lib/actions/settings';
 import { addDays } from '@/lib/dates';
-import { laterChoices } from '@/lib/reminders/days';
+import { possibleDelays } from '@/lib/reminders/later';
 
 import { Phone, ROSES } from '../support/phone';
 
@@ -11,9 +11,9 @@ beforeEach(async () => {
 });
 
 describe('remind me later', () => {
-  const choices = (nextDueDate) =>
+  const choices = (nextDueDate, cycleDays = 14) =>
     Object.fromEntries(
-      laterChoices({ nextDueDate, cycleDays: 14 }, '2026-03-10').map(({ kind, date }) => [kind, date]),
+      possibleDelays([{ nextDueDate, cycleDays }], '2026-03-10').map(({ delay, dates }) => [delay, dates[0]]),
     );
 
   test('offers only the days that would move the reminder', () => {
@@ -26,6 +26,37 @@ describe('remind me later', () => {
     expect(choices('2026-03-15')).toEqual({ skipRound: '2026-03-29' });
   });
 
+  test('a plan with no cycle has no round to skip', () => {
+    expect(Object.keys(choices('2026-03-10', null))).toEqual(['tomorrow', 'inThreeDays']);
+  });
+
+  test('goes at most a year after today, or after the due date if that is later', async () => {
+    await phone.feed(['Roses'], '2026-02-01');
+    for (const date of ['9999-12-31', '2027-03-11']) {
+      expect((await phone.putOff(ROSES, date)).refusal).toEqual({ date: 'tooLate' });
+      expect((await phone.act(pauseUntil, date)).refusal).toBe('tooLate');
+    }
+    expect((await phone.putOff(ROSES, '2026-03-10')).refusal).toEqual({ date: 'tooEarly' });
+    expect((await phone.act(pauseUntil, '2027-03-10')).ok).toBe(true);
+    await phone.feed(['Roses']);
+    expect((await phone.putOff(ROSES, '2027-03-25')).refusal).toEqual({ date: 'tooLate' });
+    await phone.putOff(ROSES, '2027-03-24');
+    expect(phone.pendingDates).toEqual(['2027-03-24']);
+  });
+
+  test('rests a whole group, and brings it back', async () => {
+    await phone.addFertilizer('Compost', 30);
+    await phone.feed('all');
+    await phone.feed(['Roses'], phone.today, 'Compost');
+    await phone.putOff({ groupId: 'Roses' }, '2026-09-01');
+    expect(phone.reminders.pending).toMatchObject([
+      { date: '2026-03-24', title: 'Feeding due: Herbs – Liquid feed' },
+      { date: '2026-09-01', title: 'Feeding due: Roses – Liquid feed, +1 more' },
+    ]);
+    await phone.act(bringBack, [ROSES, { ...ROSES, fertilizerId: 'Compost' }]);
+    expect(phone.pendingDates).toEqual(['2026-03-24', '2026-04-09']);
+  });
+
   test('skipping a round lands on the first round after today', () => {
     expect(choices('2026-02-24').skipRound).toBe('2026-03-24');
     expect(choices('2026-01-19').skipRound).toBe('2026-03-16');
@@ -33,11 +64,9 @@ describe('remind me later', () => {
 
   test('moves the reminder and not the due date, until the last fed date changes', async () => {
     await phone.feed(['Roses'], '2026-03-01');
-    await phone.act(remindLater, ROSES, '2026-03-29');
+    await phone.putOff(ROSES, '2026-03-29');
     expect(phone.pendingDates).toEqual(['2026-03-29']);
-    expect((await phone.overview()).dueSoon).toMatchObject([
-      { nextDueDate: '2026-03-15', remindOn: '2026-03-29' },
-    ]);
+    expect(await phone.dueSoon()).toMatchObject([{ nextDueDate: '2026-03-15', remindOn: '2026-03-29' }]);
     await phone.feed(['Roses'], '2026-02-01');
     await phone.addFertilizer('Liquid feed', 10);
     expect(phone.schedule().remindOn).toBe('2026-03-29');

@@ -1,8 +1,11 @@
 // One table of every kind of write, and what must hold for each.
-import { deleteFeeding, saveFeeding } from '@/lib/actions/feedings';
+import { deleteFeeding, logRound, saveFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
-import { declineOffer, remindLater, togglePair, turnRemindersOn } from '@/lib/actions/reminders';
+import { pressNotificationButton } from '@/lib/actions/notification-buttons';
+import { bringBack, pauseUntil } from '@/lib/actions/put-off';
+import { declineOffers, turnRemindersOn } from '@/lib/actions/reminders';
+import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
 
 import { buildGarden } from '../../bench/gardens';
@@ -19,21 +22,36 @@ const WRITES = Object.entries({
   'add a fertilizer': (phone) => phone.addFertilizer('Compost', 30),
   'change a cycle': (phone) => phone.addFertilizer('Liquid feed', 7),
   'delete a fertilizer': (phone) => phone.act(deleteFertilizer, 'Liquid feed'),
-  'log a feeding': (phone) => phone.feed('all'),
+  'log a feeding over two doses': (phone) => phone.feed('all'),
   'edit a feeding': (phone, id) => phone.edit(id, { groupIds: ['Herbs'] }),
   'delete a feeding': (phone, id) => phone.act(deleteFeeding, id),
-  'toggle a pair': (phone) => phone.act(togglePair, ROSES, false),
-  'remind later': (phone) => phone.act(remindLater, ROSES, '2026-04-01'),
-  'turn reminders on': (phone) => phone.act(turnRemindersOn),
+  'toggle a pair': (phone) => phone.act(switchPairs, [ROSES], false),
+  'remind later': (phone) => phone.putOff(ROSES, '2026-04-01'),
+  'bring a pair back': (phone) => phone.act(bringBack, [ROSES]),
+  'put off a whole group': (phone) => phone.putOff({ groupId: 'Roses' }, '2026-04-01'),
+  "set a pair's own cycle and dose": (phone) =>
+    phone.editSchedule('Roses', { cycleDays: '7', dosageAmount: '2' }),
+  'plan a feeding': (phone) => phone.plan('all', '2026-04-01'),
+  'log a round': async (phone) => phone.act(logRound, (await phone.rounds())[0]),
+  "press a notification's Done": (phone) =>
+    phone.act(pressNotificationButton, { ...phone.reminders.pending[0], button: 'done' }),
+  "press a notification's Tomorrow": (phone) =>
+    phone.act(pressNotificationButton, { ...phone.reminders.pending[0], button: 'tomorrow' }),
+  undo: (phone) => phone.act((garden) => garden.undo(phone.latestWrite)),
+  pause: (phone) => phone.act(pauseUntil, '2026-04-01'),
+  'accept the offer': (phone) => phone.act(turnRemindersOn, true),
   'change a setting': (phone) => phone.act(changeSettings, { followUps: true }),
-  'decline an offer': (phone) => phone.act(declineOffer, 'followUps'),
+  'decline an offer': (phone) => phone.act(declineOffers, 'followUps'),
   'import a backup': (phone) => phone.importFile(sampleGarden(phone.today)),
   'delete all data': (phone) => phone.act(deleteAllData),
 });
 
 async function fedPhone(options?) {
   const phone = await Phone.planted(options);
-  return { phone, feedingId: await phone.feed(['Roses'], '2026-03-01') };
+  const feedingId = await phone.feed(['Roses'], '2026-02-28');
+  await phone.editSchedule('Herbs', { dosageAmount: '5', plannedOn: phone.today });
+  phone.latestWrite = (await phone.putOff(ROSES, '2026-03-15')).value.replaced;
+  return { phone, feedingId };
 }
 
 /** Fails the transaction's nth statement, counting from its BEGIN. */
@@ -48,9 +66,12 @@ function failStatement(phone, position, fail) {
 describe.each(WRITES)('%s', (_name, write) => {
   test('rebuilds the reminders', async () => {
     const { phone, feedingId } = await fedPhone();
-    const schedule = jest.spyOn(phone.reminders, 'schedule');
+    phone.report = null;
     await write(phone, feedingId);
-    expect(schedule).toHaveBeenCalledTimes(1);
+    expect(phone.report).toMatchObject({ failed: false });
+    const pending = phone.reminders.pending;
+    await phone.launch();
+    expect(phone.reminders.pending).toEqual(pending);
   });
 
   test('leaves the indexes in place', async () => {

@@ -1,9 +1,12 @@
 // The photo and backup-file wrappers, on expo-file-system's in-memory file system.
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
+import { pickBackup } from '@/lib/actions/backup';
 import { recoverFromLastRun } from '@/lib/actions/photos';
 import { backupFiles } from '@/utils/backup-files';
 import { photos } from '@/utils/photos';
@@ -11,6 +14,7 @@ import { photos } from '@/utils/photos';
 import { Phone } from '../support/phone';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -31,14 +35,23 @@ async function picked(name) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  ImageManipulator.manipulate.mockImplementation((uri, { maxWidth, maxHeight }) => ({
+    release() {},
+    async renderAsync() {
+      const copy = new File(Paths.cache, 'small.jpg');
+      await copy.write(`${await new File(uri).text()} within ${maxWidth} by ${maxHeight}`);
+      return { release() {}, saveAsync: async () => ({ uri: copy.uri }) };
+    },
+  }));
   for (const folder of [Paths.cache, Paths.document]) folder.list().forEach((entry) => entry.delete());
 });
 
-test('a photo is copied into app storage under a bare new name, with its extension', async () => {
+test('a photo is scaled down as it is decoded, and kept in app storage under a bare new name', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(await picked('IMG_1.heic'));
   const { value: name } = await photos.add('library', form);
-  expect(name).toMatch(/^[\w-]{36}\.heic$/);
-  expect(await new File(await photos.locate(name)).text()).toBe('content');
+  expect(name).toMatch(/^[\w-]{36}\.jpg$/);
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ quality: 1 }));
+  expect(await new File(await photos.locate(name)).text()).toBe('content within 1600 by 1600');
   expect(cacheFiles()).toEqual([]);
   expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   await photos.remove(name);
@@ -82,11 +95,30 @@ test('an export is shared as a file, and stays until the next one', async () => 
   expect(cacheFiles()).toEqual([]);
 });
 
-test("import takes a file of any type, and deletes the picker's copy", async () => {
+test('a photo that is set aside is kept out of sight until that folder is cleared', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(await picked('bag.jpg'));
+  const { value: name } = await photos.add('library', form);
+  await photos.setAside(name);
+  const kept = new File(Paths.document, 'photos-set-aside', name);
+  expect([await photos.list(), kept.exists]).toEqual([[], true]);
+  await photos.clearSetAside();
+  expect(kept.exists).toBe(false);
+});
+
+test('a 2 GB video is refused by its size, with no copy asked for and nothing read', async () => {
+  const [{ uri }] = (await picked('video.mp4')).assets;
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, size: 2e9 }] });
+  const read = jest.spyOn(File.prototype, 'bytes');
+  expect((await pickBackup({ backupFiles }, () => {})).refusal).toEqual({ reason: 'tooLarge' });
+  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ copyToCacheDirectory: false }));
+  expect(read).not.toHaveBeenCalled();
+});
+
+test("import takes a file of any type, and deletes iOS's copy but never the grower's own file on Android", async () => {
   getDocumentAsync.mockResolvedValue(await picked('backup.bin'));
   const file = await backupFiles.pick();
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
   expect([file.size, Buffer.from(await file.read()).toString()]).toEqual([7, 'content']);
   file.release();
-  expect(cacheFiles()).toEqual([]);
+  expect(cacheFiles()).toEqual(Platform.OS === 'ios' ? [] : ['backup.bin']);
 });

@@ -3,36 +3,57 @@
 import { Platform } from 'react-native';
 
 const android = Platform.OS === 'android';
+const MOST_KEPT = 64;
 
+/** Nothing fires until a test calls `deliver`, so any alarm can run late. */
 export const os = {
-  requests: new Map(),
-  channels: new Map(),
-  presented: [],
-  permission: {},
-  answer: {},
-  prompts: 0,
-  lastResponse: null,
-  tapListeners: new Set(),
+  responseListeners: new Set(),
 
   reset() {
     Object.assign(this, {
       requests: new Map(),
       channels: new Map(),
+      categories: new Map(),
       presented: [],
+      /** The id of each notification that was ever shown. */
+      alerts: [],
+      /** Each call that schedules or cancels. */
+      changes: [],
+      /** May throw in a call's place, or hold it up. */
+      beforeCall() {},
       prompts: 0,
       lastResponse: null,
+      permission: { status: 'granted', granted: true, canAskAgain: true },
     });
-    this.permission = { status: 'granted', granted: true, canAskAgain: true };
   },
 
-  tap(identifier, date) {
+  deliver(id) {
+    const notification = present(this.requests.get(id));
+    this.requests.delete(id);
+    return notification;
+  },
+
+  buttonsOf({ request }) {
+    return this.categories.get(request.content.categoryIdentifier);
+  },
+
+  respond(notification, actionIdentifier = 'default') {
     this.lastResponse = {
-      actionIdentifier: 'default',
-      notification: { date, request: { identifier, content: {} } },
+      actionIdentifier,
+      notification: { ...notification, request: asReadBack(notification.request) },
     };
-    this.tapListeners.forEach((listener) => listener(this.lastResponse));
+    this.responseListeners.forEach((listener) => listener(this.lastResponse));
   },
 };
+
+function present(request) {
+  const notification = { date: os.alerts.push(request.identifier), request };
+  os.presented = [
+    ...os.presented.filter((shown) => shown.request.identifier !== request.identifier),
+    notification,
+  ];
+  return notification;
+}
 
 function asReadBack({ identifier, content: { data, ...content }, trigger }) {
   if (android) {
@@ -42,49 +63,67 @@ function asReadBack({ identifier, content: { data, ...content }, trigger }) {
       trigger: { type: 'date', value: trigger.timestamp },
     };
   }
-  const { type, repeats, ...dateComponents } = trigger;
+  const { type, repeats, ...dateComponents } = trigger ?? {};
   return { identifier, content: { ...content, data }, trigger: { type, repeats, dateComponents } };
 }
 
-export const scheduler = {
-  async scheduleNotificationAsync(identifier, content, trigger) {
-    if (android && trigger?.type === 'calendar') throw new Error('Trigger of type calendar is not supported');
-    if (trigger === null || trigger.type === 'channel')
-      os.presented.push({ request: { identifier, content, trigger } });
-    else os.requests.set(identifier, { identifier, content, trigger });
-    return identifier;
-  },
-  getAllScheduledNotificationsAsync: async () => [...os.requests.values()].reverse().map(asReadBack),
-  cancelAllScheduledNotificationsAsync: async () => os.requests.clear(),
-};
+function fallible(calls) {
+  const guard =
+    (name, call) =>
+    async (...args) => {
+      await os.beforeCall(name, ...args);
+      return call(...args);
+    };
+  return Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, guard(name, call)]));
+}
 
-export const permissions = {
-  getPermissionsAsync: async () => os.permission,
-  async requestPermissionsAsync() {
+export const scheduler = fallible({
+  scheduleNotificationAsync(identifier, content, trigger) {
+    if (android && trigger?.type === 'calendar') throw new Error('Trigger of type calendar is not supported');
+    os.changes.push(`schedule ${identifier}`);
+    const request = { identifier, content, trigger };
+    if (os.requests.size === MOST_KEPT && !os.requests.has(identifier)) return;
+    if (trigger !== null && trigger.type !== 'channel') return os.requests.set(identifier, request);
+    // Showing one at once replaces its request on iOS, and leaves it armed on Android.
+    if (!android) os.requests.delete(identifier);
+    return present(request);
+  },
+  getAllScheduledNotificationsAsync: () => [...os.requests.values()].reverse().map(asReadBack),
+  cancelScheduledNotificationAsync: (id) => os.changes.push(`cancel ${id}`) && os.requests.delete(id),
+  cancelAllScheduledNotificationsAsync: () => os.changes.push('cancel all') && os.requests.clear(),
+});
+
+export const permissions = fallible({
+  getPermissionsAsync: () => os.permission,
+  requestPermissionsAsync() {
     os.prompts++;
     return (os.permission = os.answer);
   },
-};
+});
 
-export const channels = {
-  getNotificationChannelAsync: async (id) => os.channels.get(id) ?? null,
-  async setNotificationChannelAsync(id, channel) {
-    // Android keeps the importance that the channel already has.
-    os.channels.set(id, { ...channel, importance: os.channels.get(id)?.importance ?? channel.importance });
-  },
-};
+export const channels = fallible({
+  getNotificationChannelAsync: (id) => os.channels.get(id) ?? null,
+  deleteNotificationChannelAsync: (id) => os.channels.delete(id),
+  // Of a channel that exists, Android changes only the name and the description.
+  setNotificationChannelAsync: (id, { name, description, ...fixed }) =>
+    os.channels.set(id, { ...(os.channels.get(id) ?? fixed), name, description }),
+});
 
-export const presenter = {
-  getPresentedNotificationsAsync: async () => os.presented,
-  async dismissNotificationAsync(id) {
+export const categories = fallible({
+  setNotificationCategoryAsync: (id, actions) => os.categories.set(id, actions),
+});
+
+export const presenter = fallible({
+  getPresentedNotificationsAsync: () => os.presented,
+  dismissNotificationAsync(id) {
     os.presented = os.presented.filter(({ request }) => request.identifier !== id);
   },
-};
+});
 
 export const emitter = {
   addListener(_event, listener) {
-    os.tapListeners.add(listener);
-    return { remove: () => os.tapListeners.delete(listener) };
+    os.responseListeners.add(listener);
+    return { remove: () => os.responseListeners.delete(listener) };
   },
   getLastNotificationResponse: () => os.lastResponse,
   clearLastNotificationResponse: () => (os.lastResponse = null),

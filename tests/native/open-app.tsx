@@ -2,10 +2,13 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { AppState, BackHandler } from 'react-native';
 
 import { App } from '@/app/app';
+import { createRuntime } from '@/app/runtime';
 import { useConfirmStore } from '@/hooks/stores/confirm';
-import { useDraftStore } from '@/hooks/stores/feeding-draft';
+import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { useReminderStore } from '@/hooks/stores/reminders';
+import { usePermissionFlow } from '@/hooks/stores/permission';
+import { useReminderReport } from '@/hooks/stores/reminder-report';
+import { useSheetStore } from '@/hooks/stores/sheet';
 import { useToastStore } from '@/hooks/stores/toast';
 
 jest.mock(
@@ -33,13 +36,24 @@ function captureListeners(module) {
 }
 
 /** Renders the whole app as native components, on the phone's database and faked OS. */
-export async function openApp(phone, openServices = async () => phone.services) {
-  for (const store of [useConfirmStore, useDraftStore, useGalleryFilter, useReminderStore, useToastStore]) {
-    store.setState(store.getInitialState());
-  }
+export async function openApp(phone) {
+  const stores = [
+    useConfirmStore,
+    useDueSoonRequest,
+    useGalleryFilter,
+    usePermissionFlow,
+    useReminderReport,
+    useSheetStore,
+    useToastStore,
+  ];
+  for (const store of stores) store.setState(store.getInitialState(), true);
   const backListeners = captureListeners(BackHandler);
   const stateListeners = captureListeners(AppState);
-  await render(<App openServices={openServices} />);
+  const runtime = createRuntime(phone.services);
+  // Its timers would keep Jest alive.
+  runtime.queryClient.setQueryDefaults([], { gcTime: Infinity });
+  await runtime.start();
+  await render(<App runtime={runtime} />);
   return {
     pressBack: () => act(() => backListeners.findLast((listener) => listener())),
     foreground: () => act(() => stateListeners.forEach((listener) => listener('active'))),

@@ -30,19 +30,19 @@ test('permission revoked in the background shows as blocked, and a trip to syste
   expect(phone.reminders.openSystemSettings).toHaveBeenCalledTimes(1);
   phone.reminders.permission = 'granted';
   await foreground();
-  await expectStatus(/Next reminder: 15 March 2026/);
+  await expectStatus(/Next reminder: Sun 15 Mar/);
 });
 
 test('a scheduling failure shows in the status line and never as a failed save', async () => {
   const phone = await Phone.planted();
   await openApp(phone);
   await tap('log-feeding', 'all-groups');
-  jest.spyOn(phone.reminders, 'scheduleOne').mockRejectedValueOnce(new Error('alarm limit'));
+  jest.spyOn(phone.reminders, 'schedule').mockRejectedValueOnce(new Error('alarm limit'));
   await tap('save');
   await screen.findByText('Logged for 2 groups');
   await expectStatus(/couldn't be scheduled/);
   await tap('mend-reminders');
-  await expectStatus(/Next reminder: 24 March 2026/);
+  await expectStatus(/Next reminder: Tue 24 Mar/);
   expect(phone.rows('feedingEvents')).toHaveLength(1);
 });
 
@@ -53,8 +53,21 @@ test('a return to the app picks up a new day and a new time zone', async () => {
   phone.zone = createZone('America/New_York');
   await phone.waitUntil('2026-03-15', '07:00');
   await foreground();
-  await screen.findByText('Due today');
+  await screen.findByTestId('today-card');
   expect(phone.reminders.pending).toMatchObject([{ fireAt: Date.parse('2026-03-15T08:00-04:00') }]);
+});
+
+test('with the app in front, "today" and the reminders follow a new time zone within a minute', async () => {
+  const phone = await phoneWithRosesDueOn15March();
+  const timers = jest.spyOn(global, 'setTimeout');
+  await openApp(phone);
+  await expectStatus(/Next reminder/);
+  phone.zone = createZone('America/New_York');
+  const [nextMinute] = timers.mock.calls.findLast(([, delay]) => delay === 60_000);
+  await act(nextMinute);
+  await screen.findByLabelText('9 March 2026, Today');
+  expect(phone.reminders.pending).toMatchObject([{ fireAt: Date.parse('2026-03-15T08:00-04:00') }]);
+  timers.mock.results.forEach(({ value }) => clearTimeout(value));
 });
 
 test('a tap opens the Calendar and keeps the draft in the sheet', async () => {
@@ -66,7 +79,7 @@ test('a tap opens the Calendar and keeps the draft in the sheet', async () => {
   await screen.findByText('Due soon');
 
   await tap('due-row');
-  await screen.findByText('Discard the unfinished feeding?');
+  await screen.findByText('Discard the unfinished entry?');
   await tap('cancel');
   expect(await screen.findByTestId('field-note')).toHaveDisplayValue('Half typed');
 });
@@ -85,8 +98,8 @@ test('a tap keeps an open editor under the Calendar', async () => {
 
 test('a tap that launched the app is taken up once the screens are ready', async () => {
   const phone = await phoneWithRosesDueOn15March();
-  const onTap = jest.spyOn(phone.reminders, 'onTap').mockImplementation((listener) => {
-    listener();
+  const onTap = jest.spyOn(phone.reminders, 'onResponse').mockImplementation((listener) => {
+    listener({ id: 'test', button: null });
     return () => {};
   });
   await openApp(phone);

@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 /** Uses the web build as a grower would. Browser tests, the benchmark and the screenshots share it. */
 export class Grower {
+  private lastTap = { y: 0, time: 0 };
+
   constructor(readonly page: Page) {}
 
   /** Screens that lie under the current one stay in the page, hidden from the grower. */
@@ -12,8 +14,28 @@ export class Grower {
       .filter({ visible: true });
   }
 
+  /** Waits where the tap could pass for the second half of a double tap. */
+  async press(control: Locator): Promise<void> {
+    await control.hover();
+    const box = await control.boundingBox();
+    const y = box ? box.y + box.height / 2 : 0;
+    const wait = this.lastTap.time + 400 - Date.now();
+    if (wait > 0 && Math.abs(y - this.lastTap.y) < 100)
+      await new Promise((resolve) => setTimeout(resolve, wait));
+    await control.click();
+    this.lastTap = { y, time: Date.now() };
+  }
+
   async tap(...testIds: string[]): Promise<void> {
-    for (const testId of testIds) await this.find(testId).first().click();
+    for (const testId of testIds) await this.press(this.find(testId).first());
+  }
+
+  /** Taps the chips that have these names. */
+  async choose(...names: string[]): Promise<void> {
+    for (const name of names) {
+      const chip = (role: 'radio' | 'checkbox'): Locator => this.page.getByRole(role, { name, exact: true });
+      await this.press(chip('radio').or(chip('checkbox')));
+    }
   }
 
   async addGroup(name: string): Promise<void> {

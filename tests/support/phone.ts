@@ -4,21 +4,23 @@ import { exportBackup, importBackup, pickBackup } from '@/lib/actions/backup';
 import { saveFeeding } from '@/lib/actions/feedings';
 import { saveFertilizer } from '@/lib/actions/fertilizers';
 import { saveGroup } from '@/lib/actions/groups';
+import { putOff } from '@/lib/actions/put-off';
 import { turnRemindersOn } from '@/lib/actions/reminders';
+import { planFeeding, saveSchedule } from '@/lib/actions/schedules';
 import { momentAt } from '@/lib/clock';
-import { listFertilizers } from '@/lib/db/fertilizers';
 import { listFeedingsOn } from '@/lib/db/history';
-import { openDatabase } from '@/lib/db/open';
-import { readSettings } from '@/lib/db/settings';
-import { readDueOverview } from '@/lib/due';
+import { createStorage } from '@/lib/db/storage';
 import { draftForEdit, draftForNewFeeding } from '@/lib/feeding-draft';
+import { toScheduleForm } from '@/lib/forms';
 import { createGarden } from '@/lib/garden';
+import { schedulesFor } from '@/lib/garden-state';
 import { MemoryReminders } from '@/lib/reminders/in-memory';
-import { reminderStatus } from '@/lib/reminders/status';
+import { noticeFor, reminderStatus } from '@/lib/reminders/status';
 import { accept } from '@/lib/result';
+import { dueSoon, gatherRounds } from '@/lib/rounds';
 import { createZone } from '@/lib/zone';
 
-import { NodeConnection } from './node-sqlite';
+import { NodeFiles } from './node-sqlite';
 
 const noProgress = () => {};
 
@@ -34,29 +36,35 @@ export function valueOf(result) {
 export class Phone {
   zone;
   now;
-  connection;
+  files;
   services;
   garden;
   report;
   reminders = new MemoryReminders();
   photoFiles = new Set<string>();
+  photosSetAside = new Set<string>();
+  /** The tables of each write that screens were told of. */
+  changes: string[][] = [];
   exported: { name: string; content: Uint8Array } | null = null;
   fileToPick: Uint8Array | null = null;
   errors: unknown[] = [];
 
-  static async start({
+  /** A phone on which the app has not been opened yet. */
+  constructor({
     zone = 'Asia/Kolkata',
     date = '2026-03-10',
     time = '09:00',
     file = ':memory:',
-    language = 'en',
     permission = 'unasked',
   } = {}) {
-    const phone = new Phone();
-    phone.zone = createZone(zone);
-    phone.now = phone.zone.instantOf(date, time);
-    phone.connection = new NodeConnection(file);
-    phone.reminders.permission = permission;
+    this.zone = createZone(zone);
+    this.now = this.zone.instantOf(date, time);
+    this.files = new NodeFiles(file);
+    this.reminders.permission = permission;
+  }
+
+  static async start({ language = 'en', ...options } = {}) {
+    const phone = new Phone(options);
     await phone.launch(language);
     return phone;
   }
@@ -74,7 +82,7 @@ export class Phone {
   /** A new process on the same database and the same OS. */
   async launch(language = 'en') {
     this.services = {
-      database: await openDatabase(this.connection, language),
+      storage: createStorage(this.files, language),
       reminders: this.reminders,
       clock: () => momentAt(this.now, this.zone),
       newId: randomUUID,
@@ -87,6 +95,8 @@ export class Phone {
         },
         list: async () => [...this.photoFiles],
         remove: async (name) => void this.photoFiles.delete(name),
+        setAside: async (name) => void (this.photoFiles.delete(name) && this.photosSetAside.add(name)),
+        clearSetAside: async () => this.photosSetAside.clear(),
         locate: async (name) => `file:///photos/${name}`,
       },
       backupFiles: {
@@ -100,11 +110,16 @@ export class Phone {
         clearExports: () => (this.exported = null),
       },
     };
-    this.garden = createGarden(this.services, {
-      onChange() {},
+    this.garden = createGarden(this.services, await this.services.storage.open(), {
+      onChange: (tables) => this.changes.push([...tables]),
+      onDamage() {},
       onReport: (report) => (this.report = report),
     });
     await this.garden.rebuildReminders();
+  }
+
+  get connection() {
+    return this.files.connection;
   }
 
   get today() {
@@ -133,18 +148,36 @@ export class Phone {
   }
 
   addFertilizer(name, cycleDays, changes = {}) {
-    const dose = { type: 'liquid', dosageAmount: '10', dosageUnit: 'ml' };
+    const dose = { type: 'liquid', dosageAmount: '10', dosageUnit: 'ml', dosagePer: null };
     const form = { id: name, name, ...dose, cycleDays: String(cycleDays ?? ''), photoUri: null, notes: '' };
     return this.act(saveFertilizer, { ...form, ...changes });
   }
 
   async draft(groupIds, date = this.today, fertilizerId = 'Liquid feed') {
-    const fertilizers = await this.garden.read(listFertilizers);
-    return draftForNewFeeding(randomUUID(), this.garden.clock(), fertilizers, {
+    return draftForNewFeeding(randomUUID(), this.garden.clock(), await this.garden.state(), {
       fertilizerId,
       groupIds,
       date,
     });
+  }
+
+  /** Saves the pair's editor with these fields changed. */
+  async editSchedule(groupId, changes, fertilizerId = 'Liquid feed') {
+    const stored = schedulesFor((await this.garden.state()).schedules, fertilizerId)(groupId);
+    return this.act(saveSchedule, { ...toScheduleForm(stored), ...changes });
+  }
+
+  plan(groupIds, plannedOn, fertilizerId = 'Liquid feed') {
+    return this.act(planFeeding, { groupIds, plannedOn, fertilizerId });
+  }
+
+  /** `when` is a date or a delay. With no fertilizer, the whole group is put off. */
+  async putOff({ groupId, fertilizerId }, when) {
+    const pairs = (await this.garden.state()).duePairs.filter(
+      (pair) => !fertilizerId || pair.fertilizerId === fertilizerId,
+    );
+    const [date, delay] = /^\d/.test(when) ? [when, undefined] : [null, when];
+    return this.act(putOff, { pairs, groupIds: [groupId], date }, delay);
   }
 
   /** Gives the feeding's id. */
@@ -164,7 +197,7 @@ export class Phone {
   }
 
   async exportFile() {
-    valueOf(await this.act(exportBackup, noProgress));
+    await this.act(exportBackup, noProgress);
     return new TextDecoder().decode(this.exported.content);
   }
 
@@ -189,20 +222,28 @@ export class Phone {
     return this.garden.read((sql) => listFeedingsOn(sql, date));
   }
 
-  settings() {
-    return this.garden.read(readSettings);
+  async settings() {
+    return (await this.garden.state()).settings;
   }
 
-  overview() {
-    return this.garden.read((sql) => readDueOverview(sql, this.today));
+  async dueSoon() {
+    return dueSoon((await this.garden.state()).duePairs, this.today);
+  }
+
+  async rounds() {
+    return gatherRounds(await this.dueSoon(), this.today);
+  }
+
+  async notice() {
+    return noticeFor(await this.garden.state(), (await this.status()).state, this.today);
   }
 
   get pendingDates() {
     return this.reminders.pending.map(({ date }) => date);
   }
 
-  get status() {
-    return reminderStatus(this.report, this.garden.clock());
+  async status() {
+    return reminderStatus(this.report, await this.garden.state(), this.garden.clock());
   }
 }
 

@@ -9,17 +9,20 @@ interface SampleFertilizer {
   type?: string;
   dosageAmount?: number;
   dosageUnit?: string;
+  dosagePer?: string;
+  notes?: string;
 }
 
 interface Sample {
   groups: string[];
   fertilizers: SampleFertilizer[];
   feedings: { fertilizer: string; groups: string[]; date: string; note?: string }[];
+  schedules?: object[];
   settings?: object;
 }
 
 /** A valid backup from a short description. Each group's and fertilizer's id is its name. */
-export function backupOf({ groups, fertilizers, feedings, settings = {} }: Sample) {
+export function backupOf({ groups, fertilizers, feedings, schedules = [], settings = {} }: Sample) {
   const colors = Object.values(GROUP_COLORS);
   const rows = fertilizers.map((item) => ({
     id: item.name,
@@ -30,7 +33,7 @@ export function backupOf({ groups, fertilizers, feedings, settings = {} }: Sampl
     ...STAMPS,
   }));
   return {
-    schemaVersion: 1,
+    schemaVersion: 2,
     groups: groups.map((name, index) => ({
       id: name,
       name,
@@ -45,6 +48,7 @@ export function backupOf({ groups, fertilizers, feedings, settings = {} }: Sampl
       fertilizerName: fertilizer,
       amount: rows.find(({ id }) => id === fertilizer)?.dosageAmount,
       unit: rows.find(({ id }) => id === fertilizer)?.dosageUnit,
+      per: rows.find(({ id }) => id === fertilizer)?.dosagePer,
       date,
       time: `07:${10 + (index % 50)}`,
       note,
@@ -53,7 +57,7 @@ export function backupOf({ groups, fertilizers, feedings, settings = {} }: Sampl
     eventGroups: feedings.flatMap((feeding, index) =>
       feeding.groups.map((name) => ({ eventId: `feeding-${index}`, groupId: name, groupName: name })),
     ),
-    schedules: [] as object[],
+    schedules,
     settings,
   };
 }
@@ -68,8 +72,19 @@ const NAMES = {
     'Vermicompost',
     'Bone meal',
     'Watered first',
+    'Shake well. Water the soil first.',
   ],
-  hi: ['गुलाब', 'तुलसी', 'बालकनी के गमले', 'गुड़हल', 'समुद्री शैवाल', 'केंचुआ खाद', 'बोन मील', 'पहले पानी दिया'],
+  hi: [
+    'गुलाब',
+    'तुलसी',
+    'बालकनी के गमले',
+    'गुड़हल',
+    'समुद्री शैवाल',
+    'केंचुआ खाद',
+    'बोन मील',
+    'पहले पानी दिया',
+    'अच्छी तरह हिलाएँ।',
+  ],
   longHindi: [
     'छत के उत्तरी कोने वाले देसी गुलाब के गमले'.slice(0, 40),
     'श्यामातुलसीरामातुलसीकपूरतुलसीवनतुलसीपौधे'.slice(0, 40),
@@ -79,17 +94,18 @@ const NAMES = {
     'केंचुआ खाद',
     'बोन मील',
     'पहले पानी दिया',
+    'अच्छी तरह हिलाएँ।',
   ],
 } as const;
 
 /** A small garden with something overdue, due and upcoming on `today`. */
 export function sampleGarden(today: string, names: keyof typeof NAMES = 'en', settings: object = {}) {
-  const [roses, tulsi, herbs, fourth, liquid, compost, bone, note] = NAMES[names];
+  const [roses, tulsi, herbs, fourth, liquid, compost, bone, note, advice] = NAMES[names];
   const ago = (days: number) => addDays(today, -days);
   return backupOf({
     groups: [roses, tulsi, herbs, fourth],
     fertilizers: [
-      { name: liquid, cycleDays: 14 },
+      { name: liquid, cycleDays: 14, dosageAmount: 5, dosagePer: 'litre', notes: advice },
       { name: compost, cycleDays: 30, type: 'vermicompost', dosageAmount: 2, dosageUnit: 'handful' },
       { name: bone, cycleDays: null, type: 'bone_meal', dosageAmount: 1, dosageUnit: 'tbsp' },
     ],

@@ -28,8 +28,7 @@ export async function tour(
   await grower.importBackup(garden);
   await grower.page.reload();
   await visit('offer', [], 'offer');
-  await visit('second-offer', ['accept-offer'], 'offer');
-  await grower.tap('decline-offer');
+  await grower.tap('accept-once');
   await grower.find('offer').waitFor({ state: 'hidden' });
   await grower.find('calendar').evaluate((list) => (list.scrollTop = 0));
   await look('calendar');
@@ -37,10 +36,16 @@ export async function tour(
   await look('due-soon');
   await visit('remind-later', ['remind-later'], 'stop-reminding');
   await visit('log-feeding', ['close-sheet', 'log-round'], 'save');
-  await visit('day-detail', ['close-sheet', `day-${addDays(today, -2)}`], 'edit-feeding');
+  await visit('unit-menu', ['field-unit'], 'close-menu');
+  await visit('choosing', ['close-menu', 'close-sheet', 'log-feeding'], 'all-groups');
+  await visit('undo', ['close-sheet', 'round-done'], 'undo');
+  await visit('day-ahead', [`day-${addDays(today, 3)}`], 'plan-feeding');
+  await visit('plan', ['plan-feeding'], 'field-plan');
+  await visit('day-detail', ['close-sheet', 'back', `day-${addDays(today, -2)}`], 'edit-feeding');
   await visit('groups', ['back', 'tab-groups'], 'group-row');
   await visit('group-detail', ['group-row'], 'log-for-group');
-  await visit('delete-group', ['delete-group'], 'confirm');
+  await visit('pair-editor', ['edit-schedule'], 'save');
+  await visit('delete-group', ['close-sheet', 'delete-group'], 'confirm');
   await visit('fertilizers', ['cancel', 'back', 'tab-fertilizers'], 'search');
   await visit('fertilizer-editor', ['fertilizer-card'], 'save');
   await visit('photo-field', [], 'choose-photo');
@@ -72,7 +77,7 @@ export interface View {
   largeText?: boolean;
 }
 
-const PHONE = { width: 360, height: 740 };
+const PHONE = { width: 360, height: 640 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
 /** The combinations in which every screen is checked. */

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
+import { useStack } from '@/hooks/routes';
+import { useToday } from '@/hooks/stores/now';
+import { useReminderStatus } from '@/hooks/use-reminder-controls';
+import type { LocalDate } from '@/lib/model';
+import { noticeFor } from '@/lib/reminders/status';
+
+import { OfferCard } from '../reminders/offer-card';
+import { StatusLine } from '../reminders/status-line';
+import { Card } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Column, Row } from '../ui/layout';
+import { Text } from '../ui/text';
+
+/** The one warning or offer that matters most now. */
+export function Notice(): ReactElement | null {
+  const notice = noticeFor(useGardenState(), useReminderStatus()?.state, useToday());
+  if (notice === null) return null;
+  if (notice.kind === 'status') return <StatusLine />;
+  return notice.kind === 'offer' ? <OfferCard offer={notice.offer} /> : <FutureFeeding date={notice.date} />;
+}
+
+function FutureFeeding({ date }: { date: LocalDate }): ReactElement {
+  const { t, dates } = useLocale();
+  const stack = useStack();
+  return (
+    <Card variant="row" onPress={() => stack.navigate('dayDetail', { date })} testID="future-feeding">
+      <Row>
+        <Icon name="clock-alert-outline" tone="danger" />
+        <Column fill gap="none">
+          <Text variant="detail">{t('calendar.futureFeeding', { date: dates.full(date) })}</Text>
+          <Text variant="label" tone="brand">
+            {t('calendar.correctIt')}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useLocale } from '@/contexts/locale';
+import { useStack } from '@/hooks/routes';
+import type { Form } from '@/hooks/use-form';
+
+import { ActionBar } from '../ui/action-bar';
+import { Button } from '../ui/button';
+import { FormScroll } from '../ui/form-scroll';
+import { Screen } from '../ui/screen';
+import { TextField } from '../ui/text-field';
+
+interface Props {
+  /** The fields between the name and the notes. */
+  children: ReactNode;
+  title: string;
+  form: Form<{ name: string; notes: string }>;
+  focusName: boolean;
+  actions?: ReactNode;
+}
+
+/** What the group and fertilizer editors share. Save stays above the keyboard. */
+export function EditorScreen({ children, title, form, focusName, actions }: Props): ReactElement {
+  const { t } = useLocale();
+  const stack = useStack();
+  const { values, change, problem } = form;
+  return (
+    <Screen title={title} onBack={stack.goBack} actions={actions}>
+      <FormScroll refusals={form.refusals}>
+        <TextField
+          label={t('common.name')}
+          value={values.name}
+          onChangeText={(name) => change({ name })}
+          problem={problem('name')}
+          autoFocus={focusName}
+          testID="field-name"
+        />
+        {children}
+        <TextField
+          multiline
+          label={t('common.notes')}
+          value={values.notes}
+          onChangeText={(notes) => change({ notes })}
+          problem={problem('notes')}
+          testID="field-notes"
+        />
+      </FormScroll>
+      <ActionBar>
+        <Button label={t('common.save')} onPress={form.submit} testID="save" />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { Form } from '@/hooks/use-form';
+import type { Measure } from '@/lib/dose';
+import type { FertilizerForm } from '@/lib/forms';
+
+import { CycleField } from './cycle-field';
+import { DoseField } from './dose-field';
+
+type Typed = Pick<FertilizerForm, 'cycleDays' | 'dosageAmount'>;
+
+interface Props {
+  form: Pick<Form<Typed>, 'values' | 'problem'> & {
+    change: (changes: Partial<Typed & Pick<FertilizerForm, 'dosageUnit' | 'dosagePer'>>) => void;
+  };
+  measure: Measure;
+  doseLabel: string;
+  cycleHint: string;
+  doseHint?: string;
+}
+
+/** The cycle and the dose, as a fertilizer and a pair both have them. */
+export function NeedsFields({
+  form: { values, problem, change },
+  measure,
+  doseLabel,
+  cycleHint,
+  doseHint,
+}: Props): ReactElement {
+  return (
+    <>
+      <CycleField
+        value={values.cycleDays}
+        hint={cycleHint}
+        problem={problem('cycleDays')}
+        onChange={change}
+      />
+      <DoseField
+        label={doseLabel}
+        amount={values.dosageAmount}
+        measure={measure}
+        hint={doseHint}
+        problem={problem('dosageAmount')}
+        onAmount={(dosageAmount) => change({ dosageAmount })}
+        onMeasure={({ unit, per }) => change({ dosageUnit: unit, dosagePer: per })}
+      />
+    </>
+  );
+}

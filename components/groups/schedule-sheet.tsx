@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+
+import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
+import type { Draft } from '@/hooks/stores/form';
+import { useToday } from '@/hooks/stores/now';
+import { closeSheet } from '@/hooks/stores/sheet';
+import { useForm } from '@/hooks/use-form';
+import { useResultToasts } from '@/hooks/use-result-toasts';
+import { checkScheduleForm, earliestPlanDate, saveSchedule } from '@/lib/actions/schedules';
+import { chosenFertilizer } from '@/lib/feeding-draft';
+import { formatCycle, formatDose } from '@/lib/format';
+import type { ScheduleForm } from '@/lib/forms';
+import { schedulesFor } from '@/lib/garden-state';
+import { needsOf, reviseSchedule } from '@/lib/schedule';
+
+import { FormSheet } from '../forms/form-sheet';
+import { FutureDateField } from '../forms/future-date-field';
+import { NeedsFields } from '../forms/needs-fields';
+import { Button } from '../ui/button';
+import { Text } from '../ui/text';
+
+/** A pair's own cycle, dose and plan. */
+export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactElement | null {
+  const toasts = useResultToasts();
+  const { t, dates } = useLocale();
+  const form = useForm(draft, saveSchedule, (replaced) => {
+    closeSheet();
+    toasts.undoable(t('schedule.saved'), replaced);
+  });
+  const { values, change } = form;
+  const state = useGardenState();
+  const today = useToday();
+  const fertilizer = chosenFertilizer(values, state);
+  const group = state.groups.find(({ id }) => id === values.groupId);
+  if (!fertilizer || !group) return null;
+
+  const stored = schedulesFor(state.schedules, fertilizer.id)(group.id);
+  const usual = needsOf(fertilizer);
+  const follow = (value: string): string => t('schedule.follow', { fertilizer: fertilizer.name, value });
+  const changes = checkScheduleForm(values, stored, fertilizer, today);
+  const dueDate = changes.ok && reviseSchedule(stored, changes.value, fertilizer).nextDueDate;
+  const preview = dueDate ? t('feeding.nextDue', { date: dates.withWeekday(dueDate) }) : t('schedule.notDue');
+
+  return (
+    <FormSheet
+      verbatim
+      title={t('schedule.title', { fertilizer: fertilizer.name, group: group.name })}
+      draft={draft}
+      foot={
+        <Text variant="strongDetail" testID="next-due">
+          {changes.ok ? preview : ' '}
+        </Text>
+      }
+      onSave={form.submit}
+    >
+      <NeedsFields
+        form={form}
+        measure={values.dosageUnit ? { unit: values.dosageUnit, per: values.dosagePer } : usual.measure}
+        doseLabel={t('schedule.dose')}
+        cycleHint={follow(formatCycle(t, usual.cycleDays))}
+        doseHint={follow(formatDose(t, usual.dose) || t('schedule.noDose'))}
+      />
+      <FutureDateField
+        label={t('plan.date')}
+        blank={t('plan.none')}
+        value={values.plannedOn}
+        min={earliestPlanDate([stored], today)}
+        problem={form.problems.plannedOn}
+        onChange={(plannedOn) => change({ plannedOn })}
+        testID="field-plan"
+      />
+      {values.plannedOn !== null && (
+        <Button
+          variant="link"
+          label={t('plan.remove')}
+          onPress={() => change({ plannedOn: null })}
+          testID="remove-plan"
+        />
+      )}
+    </FormSheet>
+  );
+}

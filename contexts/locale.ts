@@ -1,0 +1,14 @@
+import type { Conventions, DateFormats } from '@/lib/format-dates';
+import type { Translate } from '@/lib/i18n';
+import type { Language } from '@/lib/model';
+
+import { createRequiredContext } from './required-context';
+
+/** Strings and dates in the app's language, with the phone's week and clock. */
+interface Locale extends Conventions {
+  language: Language;
+  t: Translate;
+  dates: DateFormats;
+}
+
+export const [LocaleContext, useLocale] = createRequiredContext<Locale>('LocaleContext');

@@ -1,0 +1,54 @@
+import { create } from 'zustand';
+
+import type { LaterForm } from '@/lib/actions/put-off';
+import type { PlanForm } from '@/lib/actions/schedules';
+import type { FeedingDraft } from '@/lib/feeding-draft';
+import type { ScheduleForm } from '@/lib/forms';
+
+import type { Draft } from './form';
+
+export type OpenSheet =
+  | { kind: 'feeding'; draft: Draft<FeedingDraft> }
+  | { kind: 'plan'; draft: Draft<PlanForm> }
+  | { kind: 'schedule'; draft: Draft<ScheduleForm> }
+  | { kind: 'later'; draft: Draft<LaterForm> };
+
+interface SheetState {
+  open: OpenSheet | null;
+  /** Set aside while the grower is in an editor, or has followed a notification. */
+  parked: OpenSheet | null;
+}
+
+export const useSheetStore = create<SheetState>(() => ({ open: null, parked: null }));
+
+export function closeSheet(): void {
+  useSheetStore.setState({ open: null });
+}
+
+export function parkSheet(): void {
+  useSheetStore.setState(({ open, parked }) => ({ open: null, parked: open ?? parked }));
+}
+
+/** Clears the screen for a notification, and keeps a draft that the grower has worked on. */
+export function putSheetAway(): void {
+  const { open } = useSheetStore.getState();
+  if (open?.draft.isChanged() && open.kind !== 'later') parkSheet();
+  else closeSheet();
+}
+
+export function resumeSheet(): void {
+  useSheetStore.setState(({ open, parked }) => ({ open: parked ?? open, parked: null }));
+}
+
+export function dropSheets(): void {
+  useSheetStore.setState(useSheetStore.getInitialState());
+}
+
+/** A record that was added from the sheet comes back chosen. */
+export function chooseInParkedSheet(record: 'group' | 'fertilizer', id: string): void {
+  const { parked } = useSheetStore.getState();
+  if (parked?.kind !== 'feeding' && parked?.kind !== 'plan') return;
+  const { groupIds } = parked.draft.store.getState().values;
+  if (record === 'fertilizer') parked.draft.change({ fertilizerId: id });
+  else if (groupIds !== 'all') parked.draft.change({ groupIds: [...groupIds, id] });
+}

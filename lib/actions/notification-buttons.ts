@@ -1,0 +1,34 @@
+import { addDays, latest } from '../dates';
+import type { Garden } from '../garden';
+import { pairsRemindedOn } from '../reminders/days';
+import { digestOf } from '../reminders/digest';
+import { dateOfReminder, type ReminderResponse } from '../reminders/reminders';
+import { accept, refuse, type Result } from '../result';
+import { gatherRounds } from '../rounds';
+import { writeRound, type Logged } from './feedings';
+import { writePutOff, type PutOff } from './put-off';
+
+/**
+ * "Done" or "Tomorrow". It acts only if the notification's date still has the pairs and doses that it counted.
+ * Either button takes them off that date, so a response that arrives twice acts once.
+ */
+export function pressNotificationButton(
+  garden: Garden,
+  { id, digest, button }: ReminderResponse,
+): Promise<Result<Logged | PutOff, 'outdated'>> {
+  return garden.write<Result<Logged | PutOff, 'outdated'>>(async (transaction) => {
+    const { state, moment } = transaction;
+    const date = dateOfReminder(id) ?? moment.today;
+    const pairs = pairsRemindedOn(state.duePairs, state.settings, date);
+    const [round, ...others] = gatherRounds(pairs, date);
+    if (!round || digestOf(pairs) !== digest) return refuse('outdated');
+    if (button === 'tomorrow') {
+      // After travel west, the notification's date may still be to come.
+      const tomorrow = addDays(latest(moment.today, date), 1);
+      return accept(await writePutOff(transaction, pairs, () => tomorrow));
+    }
+    return others.length === 0
+      ? accept(await writeRound(transaction, garden.newId(), round))
+      : refuse('outdated');
+  });
+}

@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+
+import type { Row, TableName } from '../db/tables';
+import { byId } from '../lists';
+import { nameKey } from '../names';
+import { pairKey } from '../schedule';
+import { ROW_SCHEMAS, settingsSchema, type Backup, type ListName } from './format';
+import { countListRows } from './progress';
+
+export interface Salvage {
+  backup: Backup;
+  /** Whether every row that was read made sense. */
+  sound: boolean;
+}
+
+function unique<Item>(items: Item[], keyOf: (item: Item) => unknown): Item[] {
+  return [...new Map(items.map((item) => [keyOf(item), item])).values()];
+}
+
+function uniquelyNamed<Item extends { id: string; name: string }>(items: Item[]): Map<string, Item> {
+  return byId(unique(items, ({ name }) => nameKey(name)));
+}
+
+/** Makes a backup that imports out of the rows of a damaged file. A lost group or fertilizer counts as deleted. */
+export function salvage(remnants: Record<TableName, unknown[]>): Salvage {
+  function validRows<Name extends ListName>(table: Name): Row<Name>[] {
+    return remnants[table].flatMap((row) => {
+      const checked = v.safeParse<v.GenericSchema<unknown, Row<Name>>>(ROW_SCHEMAS[table], row);
+      return checked.success ? [checked.output] : [];
+    });
+  }
+
+  const groups = uniquelyNamed(validRows('groups'));
+  const fertilizers = uniquelyNamed(validRows('fertilizers'));
+  const feedings = byId(validRows('feedingEvents'));
+  const ifKept = (id: string | null, kept: Map<string, unknown>): string | null =>
+    id !== null && kept.has(id) ? id : null;
+
+  const eventGroups = validRows('eventGroups')
+    .filter(({ eventId }) => feedings.has(eventId))
+    .map((row) => ({ ...row, groupId: ifKept(row.groupId, groups) }));
+  const schedules = validRows('schedules').filter(
+    (row) => groups.has(row.groupId) && fertilizers.has(row.fertilizerId),
+  );
+  const settings = v.safeParse(settingsSchema, remnants.settings[0]);
+
+  const backup: Backup = {
+    groups: [...groups.values()],
+    fertilizers: [...fertilizers.values()],
+    feedingEvents: [...feedings.values()].map((row) => ({
+      ...row,
+      fertilizerId: ifKept(row.fertilizerId, fertilizers),
+    })),
+    eventGroups: unique(eventGroups, (row) =>
+      row.groupId === null ? row : `${row.eventId}\0${row.groupId}`,
+    ),
+    schedules: unique(schedules, pairKey),
+    settings: settings.success ? settings.output : v.parse(settingsSchema, {}),
+  };
+  return { backup, sound: settings.success && countListRows(backup) === countListRows(remnants) };
+}

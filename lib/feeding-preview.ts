@@ -1,0 +1,48 @@
+import { latest } from './dates';
+import type { OtherFeedings } from './db/history';
+import { endsPlans, type FeedingDraft } from './feeding-draft';
+import { schedulesFor, type GardenState } from './garden-state';
+import type { Fertilizer, Group, LocalDate } from './model';
+import { reviseSchedule } from './schedule';
+import { chosenGroups } from './targets';
+
+/** What saving the sheet would do to the chosen groups. */
+export interface FeedingPreview {
+  /** Each once, the earliest first. */
+  dueDates: LocalDate[];
+  stopped: Group[];
+  alreadyFed: Group[];
+  plansEndedEarly: Group[];
+}
+
+/** Until `others` has been read, the schedules stand in for it. They are right for a new feeding of today. */
+export function previewFeeding(
+  draft: FeedingDraft,
+  fertilizer: Fertilizer,
+  state: GardenState,
+  today: LocalDate,
+  others?: OtherFeedings[],
+): FeedingPreview {
+  const scheduleOf = schedulesFor(state.schedules, fertilizer.id);
+  const othersOf = new Map(others?.map((other) => [other.groupId, other]));
+  const dueDates = new Set<LocalDate>();
+  const preview: Omit<FeedingPreview, 'dueDates'> = { stopped: [], alreadyFed: [], plansEndedEarly: [] };
+
+  for (const group of chosenGroups(draft.groupIds, state.groups)) {
+    const before = scheduleOf(group.id);
+    const other = othersOf.get(group.id);
+    const lastFedDate = latest(draft.date, (other ?? before).lastFedDate);
+    const plannedOn = endsPlans(draft, today) ? null : before.plannedOn;
+    const after = reviseSchedule(before, { lastFedDate, plannedOn }, fertilizer);
+    const fedThatDay = other
+      ? other.countOnDate > 0
+      : draft.savedDate === null && before.lastFedDate === draft.date;
+
+    if (after.nextDueDate !== null) dueDates.add(after.nextDueDate);
+    if (!after.enabled) preview.stopped.push(group);
+    if (fedThatDay) preview.alreadyFed.push(group);
+    if (after.plannedOn === null && (before.plannedOn ?? '') > draft.date)
+      preview.plansEndedEarly.push(group);
+  }
+  return { ...preview, dueDates: [...dueDates].sort() };
+}

@@ -1,0 +1,54 @@
+import { daysBetween } from '../dates';
+import { formatMix, joinFacts, nameFirst } from '../format';
+import { TRANSLATIONS } from '../i18n';
+import type { DuePair, LocalDate, Settings } from '../model';
+import type { Round } from '../rounds';
+import { reminderDay } from './days';
+import type { Message } from './reminders';
+
+const ROUNDS_NAMED = 4;
+const WAITING_NAMED = 2;
+
+export interface ReminderContent {
+  date: LocalDate;
+  /** The pairs that the title counts, and the rounds that they make. */
+  pairs: DuePair[];
+  rounds: Round[];
+  /** Unfed pairs whose own reminder came earlier. */
+  stillWaiting: DuePair[];
+}
+
+export function wordReminder(
+  { date, pairs, rounds, stillWaiting }: ReminderContent,
+  { language, pausedUntil }: Settings,
+): Omit<Message, 'id'> {
+  const { t } = TRANSLATIONS[language];
+  const namePair = (pair: DuePair): string =>
+    t('common.pair', { group: pair.groupName, fertilizer: pair.fertilizerName });
+
+  /** "Seaweed 5 ml per litre: Roses, Tulsi (3 days late)" */
+  function sayWhatToMix(round: Round): string {
+    const line = formatMix(t, round.fertilizerName, round.dose, round.pairs);
+    const followedUp = round.pairs.find((pair) => reminderDay(pair, pausedUntil) < date);
+    return followedUp
+      ? `${line} (${t('due.late', { count: daysBetween(followedUp.nextDueDate, date) })})`
+      : line;
+  }
+
+  const unnamed = rounds.length - ROUNDS_NAMED;
+  const lines = [
+    joinFacts(
+      ...rounds.slice(0, ROUNDS_NAMED).map(sayWhatToMix),
+      unnamed > 0 && t('common.andMore', { rest: unnamed }),
+    ),
+  ];
+  if (stillWaiting.length > 0) {
+    lines.push(
+      t('notification.stillWaiting', { pairs: nameFirst(t, stillWaiting, namePair, WAITING_NAMED) }),
+    );
+  }
+  return {
+    title: t('notification.title', { pairs: nameFirst(t, pairs, namePair, 1) }),
+    body: lines.join('\n'),
+  };
+}

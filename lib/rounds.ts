@@ -1,0 +1,67 @@
+// Growers mix one can and walk the beds, so screens and notifications speak of rounds.
+import { addDays, compareDates, latest } from './dates';
+import { groupBy } from './lists';
+import type { Dose, DuePair, LocalDate } from './model';
+import { compareNames } from './names';
+
+const DUE_SOON_DAYS = 7;
+
+export type PairDates = Pick<DuePair, 'nextDueDate' | 'remindOn'>;
+
+/** The pairs that share a fertilizer, a dose and a work day. */
+export interface Round {
+  key: string;
+  workDay: LocalDate;
+  /** The earliest of its pairs'. */
+  dueDate: LocalDate;
+  fertilizerId: string;
+  fertilizerName: string;
+  dose: Dose;
+  pairs: DuePair[];
+}
+
+export function dueStatus(dueDate: LocalDate, today: LocalDate): 'overdue' | 'due' | 'upcoming' {
+  if (dueDate < today) return 'overdue';
+  return dueDate === today ? 'due' : 'upcoming';
+}
+
+function workDay({ nextDueDate, remindOn }: PairDates, today: LocalDate): LocalDate {
+  return latest(today, nextDueDate, remindOn);
+}
+
+/** The day to which the pair is put off, while that is still to come. */
+export function putOffTo(pair: PairDates, today: LocalDate): LocalDate | null {
+  return workDay(pair, today) > latest(today, pair.nextDueDate) ? pair.remindOn : null;
+}
+
+export function dueSoon(pairs: DuePair[], today: LocalDate): DuePair[] {
+  const last = addDays(today, DUE_SOON_DAYS);
+  return pairs.filter(({ nextDueDate }) => nextDueDate <= last);
+}
+
+function compareRounds(first: Round, second: Round): number {
+  return (
+    compareDates(first.workDay, second.workDay) ||
+    compareDates(first.dueDate, second.dueDate) ||
+    compareNames(first.fertilizerName, second.fertilizerName) ||
+    (first.dose.amount ?? 0) - (second.dose.amount ?? 0)
+  );
+}
+
+/** Each pair's next round. The pairs come in due order, and keep it within a round. */
+export function gatherRounds(duePairs: DuePair[], today: LocalDate): Round[] {
+  return [...groupBy(duePairs, (pair) => `${workDay(pair, today)} ${pair.mix}`)]
+    .map(([key, pairs]) => {
+      const { fertilizerId, fertilizerName, dose, nextDueDate } = pairs[0];
+      return {
+        key,
+        workDay: workDay(pairs[0], today),
+        dueDate: nextDueDate,
+        fertilizerId,
+        fertilizerName,
+        dose,
+        pairs,
+      };
+    })
+    .sort(compareRounds);
+}

@@ -1,0 +1,135 @@
+// A group's own cycle, dose and plan.
+import { deleteFeeding, saveFeeding } from '@/lib/actions/feedings';
+import { switchPairs } from '@/lib/actions/schedules';
+
+import { Phone, ROSES, valueOf } from '../support/phone';
+
+let phone;
+beforeEach(async () => {
+  phone = await Phone.planted();
+});
+
+const dueDates = () => ['Roses', 'Herbs'].map((group) => phone.schedule(group).nextDueDate);
+const fedToday = async () =>
+  (await phone.feedingsOn(phone.today)).map(({ amount, unit, per, groups }) => [
+    amount,
+    unit,
+    per,
+    groups.map(({ groupName }) => groupName).join(),
+  ]);
+
+test("an own cycle holds when the fertilizer's changes, and empty follows it again", async () => {
+  await phone.feed('all');
+  await phone.editSchedule('Herbs', { cycleDays: '28' });
+  expect(dueDates()).toEqual(['2026-03-24', '2026-04-07']);
+  await phone.addFertilizer('Liquid feed', 10);
+  expect(dueDates()).toEqual(['2026-03-20', '2026-04-07']);
+  await phone.editSchedule('Herbs', { cycleDays: '' });
+  expect(dueDates()).toEqual(['2026-03-20', '2026-03-20']);
+});
+
+test('an own cycle and dose outlive the last feeding, and a new unit on the fertilizer', async () => {
+  const id = await phone.feed(['Roses']);
+  await phone.editSchedule('Roses', { cycleDays: '28', dosageAmount: '2' });
+  await phone.act(deleteFeeding, id);
+  await phone.addFertilizer('Liquid feed', 14, { dosageUnit: 'kg' });
+  await phone.feed(['Roses']);
+  expect([phone.schedule().nextDueDate, await fedToday()]).toEqual([
+    '2026-04-07',
+    [[2, 'ml', null, 'Roses']],
+  ]);
+});
+
+describe('with two doses', () => {
+  beforeEach(() => phone.editSchedule('Herbs', { dosageAmount: '½', dosageUnit: 'tsp', dosagePer: 'litre' }));
+
+  test('"All groups" writes one feeding for each, and two taps on Save write them once', async () => {
+    const draft = await phone.draft('all');
+    const [first] = await Promise.all([phone.act(saveFeeding, draft), phone.act(saveFeeding, draft)]);
+    expect(first.value.groupCount).toBe(2);
+    expect(await fedToday()).toEqual([
+      [10, 'ml', null, 'Roses'],
+      [0.5, 'tsp', 'litre', 'Herbs'],
+    ]);
+  });
+
+  test('a typed amount goes to all', async () => {
+    await phone.act(saveFeeding, { ...(await phone.draft('all')), amount: '7' });
+    expect(await fedToday()).toEqual([[7, 'ml', null, 'Herbs,Roses']]);
+  });
+
+  test('an edit never splits a feeding', async () => {
+    await phone.edit(await phone.feed(['Roses']), { groupIds: 'all' });
+    expect(await fedToday()).toEqual([[10, 'ml', null, 'Herbs,Roses']]);
+  });
+});
+
+describe('a plan', () => {
+  test('works for a pair never fed and without a cycle, and can be removed', async () => {
+    await phone.addFertilizer('Liquid feed', null);
+    valueOf(await phone.plan(['Roses'], '2026-03-15'));
+    expect([phone.pendingDates, phone.rows('feedingEvents')]).toEqual([['2026-03-15'], []]);
+    await phone.editSchedule('Roses', { plannedOn: null });
+    expect(phone.pendingDates).toEqual([]);
+  });
+
+  test('is today or later, and after the last feeding', async () => {
+    expect((await phone.plan(['Roses'], '2026-03-09')).refusal).toEqual({ plannedOn: 'tooEarly' });
+    expect((await phone.plan([], null)).refusal).toEqual({
+      plannedOn: 'dateMissing',
+      groupIds: 'groupMissing',
+    });
+    expect((await phone.plan(['Roses'], '2026-03-10')).ok).toBe(true);
+    await phone.feed(['Herbs']);
+    expect((await phone.plan('all', '2026-03-10')).refusal).toEqual({ plannedOn: 'tooEarly' });
+    expect((await phone.editSchedule('Herbs', { plannedOn: '2026-03-10' })).refusal).toEqual({
+      plannedOn: 'tooEarly',
+    });
+  });
+
+  test('that is overdue does not stand in the way of another change', async () => {
+    await phone.plan(['Roses'], '2026-03-11');
+    await phone.waitUntil('2026-03-15');
+    valueOf(await phone.editSchedule('Roses', { cycleDays: '7' }));
+    expect(phone.schedule().nextDueDate).toBe('2026-03-11');
+  });
+
+  test.each([
+    ['planning', () => phone.plan(['Roses'], '2026-04-01')],
+    ["the pair's editor", () => phone.editSchedule('Roses', { plannedOn: '2026-04-01' })],
+  ])('from %s switches a stopped pair on', async (_name, plan) => {
+    await phone.feed(['Roses']);
+    await phone.act(switchPairs, [ROSES], false);
+    await plan();
+    expect(phone.pendingDates).toEqual(['2026-04-01']);
+  });
+
+  test('outlives backdating, edits and deletions, and ends with a new feeding dated today', async () => {
+    const id = await phone.feed(['Roses'], '2026-03-01');
+    await phone.plan(['Roses'], '2026-10-01');
+    await phone.feed(['Roses'], '2026-03-09');
+    await phone.edit(id, { date: '2026-03-10' });
+    await phone.act(deleteFeeding, id);
+    expect(phone.pendingDates).toEqual(['2026-10-01']);
+    await phone.feed(['Roses']);
+    expect(phone.schedule()).toMatchObject({ plannedOn: null, nextDueDate: '2026-03-24' });
+  });
+
+  test('ends with any feeding dated on or after it', async () => {
+    await phone.plan(['Roses'], '2026-03-12');
+    await phone.waitUntil('2026-03-15');
+    await phone.feed(['Roses'], '2026-03-12');
+    expect(phone.schedule()).toMatchObject({ plannedOn: null, nextDueDate: '2026-03-26' });
+  });
+});
+
+test.each([
+  [{ cycleDays: '20' }, null],
+  [{ plannedOn: '2026-03-20' }, null],
+  [{ dosageAmount: '3' }, '2026-05-01'],
+])("changing a pair's %j leaves remindOn %j", async (changes, remindOn) => {
+  await phone.feed(['Roses']);
+  await phone.putOff(ROSES, '2026-05-01');
+  await phone.editSchedule('Roses', changes);
+  expect(phone.schedule().remindOn).toBe(remindOn);
+});

@@ -1,0 +1,103 @@
+// A model of due dates and reminders that shares no code with the app. It counts days as whole numbers and
+// asks, day by day, which pairs that day reminds of.
+export const HOUR = 3_600_000;
+export const DAY = 24 * HOUR;
+export const dateOf = (day) => (day === null ? null : new Date(day * DAY).toISOString().slice(0, 10));
+
+/** Hours ahead of UTC. None of them changes its clocks. */
+export const ZONES = { 'Asia/Kolkata': 5.5, 'Asia/Tokyo': 9, 'Africa/Lagos': 1 };
+
+export class Model {
+  now = Date.parse('2026-03-10T09:00+05:30');
+  zone = 'Asia/Kolkata';
+  reminderHour = 8;
+  on = true;
+  followUps = false;
+  pausedUntil = null;
+  groups = new Map();
+  fertilizers = new Map();
+  feedings = new Map();
+  pairs = new Map();
+  serial = 0;
+
+  get today() {
+    return Math.floor((this.now + ZONES[this.zone] * HOUR) / DAY);
+  }
+
+  instant(day, hour) {
+    return day * DAY + (hour - ZONES[this.zone]) * HOUR;
+  }
+
+  /** Makes the pair if it is new. */
+  pair(groupId, fertilizerId) {
+    const key = `${groupId} ${fertilizerId}`;
+    const blank = { groupId, fertilizerId, enabled: true, cycle: null, amount: null, plan: null };
+    return this.pairs.get(key) ?? this.pairs.set(key, blank).get(key);
+  }
+
+  /** The pairs with their dates, worked out afresh from the feedings. */
+  schedules() {
+    for (const [groupId, group] of this.groups) {
+      for (const [fertilizerId, fertilizer] of this.fertilizers) {
+        const days = [...this.feedings.values()]
+          .filter((feeding) => feeding.fertilizerId === fertilizerId && feeding.groupIds.includes(groupId))
+          .map(({ day }) => day);
+        if (days.length === 0 && !this.pairs.has(`${groupId} ${fertilizerId}`)) continue;
+        const pair = this.pair(groupId, fertilizerId);
+        const last = days.length > 0 ? Math.max(...days) : null;
+        if (days.some((day) => day >= pair.plan)) pair.plan = null;
+        const basis = [last, pair.cycle, pair.plan].join();
+        if (basis !== pair.basis) pair.remindOn = null;
+        const cycle = pair.cycle ?? fertilizer.cycle;
+        Object.assign(pair, {
+          last,
+          basis,
+          due: pair.plan ?? (last && cycle && last + cycle),
+          group,
+          name: fertilizer.name,
+        });
+      }
+    }
+    return [...this.pairs.values()].filter(
+      (pair) => this.groups.has(pair.groupId) && this.fertilizers.has(pair.fertilizerId),
+    );
+  }
+
+  daysSinceReminder(pair, day) {
+    return day - Math.max(pair.due, pair.remindOn ?? 0, this.pausedUntil ?? 0);
+  }
+
+  remindsOn(pair, day) {
+    const after = this.daysSinceReminder(pair, day);
+    const monthly = after > 7 && day <= this.today + 365 && new Date(day * DAY).getUTCDate() === 1;
+    return after === 0 || (this.followUps && ([1, 3, 7].includes(after) || monthly));
+  }
+
+  /** From today on, whether or not today's time has passed. */
+  reminders() {
+    const order = (pair) => `${pair.due}|${pair.group.padEnd(20)}|${pair.name}`.toLowerCase();
+    const live = this.schedules().filter((pair) => this.on && pair.enabled && pair.due);
+    live.sort((a, b) => (order(a) < order(b) ? -1 : 1));
+    const reminders = [];
+    for (let day = this.today; day < this.today + 450; day++) {
+      const pairs = live.filter((pair) => this.remindsOn(pair, day));
+      if (pairs.length === 0) continue;
+      const more = pairs.length > 1 ? `, +${pairs.length - 1} more` : '';
+      reminders.push({
+        id: `due-${dateOf(day)}`,
+        fireAt: this.instant(day, this.reminderHour),
+        title: `Feeding due: ${pairs[0].group} – ${pairs[0].name}${more}`,
+        hasDone: new Set(pairs.map((pair) => `${pair.name} ${pair.amount ?? 10}`)).size === 1,
+        hasWaiting: live.some((pair) => !pairs.includes(pair) && this.daysSinceReminder(pair, day) > 0),
+        pairs,
+      });
+    }
+    return reminders;
+  }
+
+  pending() {
+    return this.reminders()
+      .filter(({ fireAt }) => fireAt > this.now)
+      .slice(0, 50);
+  }
+}
