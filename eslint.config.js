@@ -19,7 +19,7 @@ function importsRunOneWay(layer) {
 const KIT_MAY_USE = [
   'constants/',
   'contexts/(theme|locale)$',
-  'hooks/(themed-styles|use-slide-in|stores/(confirm|now|overlays|toast))$',
+  'hooks/(themed-styles|stores/(confirm|now|overlays|toast))$',
   'utils/(back-button|log|screen-reader)$',
   'lib/dates$',
 ];

@@ -7,6 +7,7 @@ import { TabBar } from '@/components/tab-bar';
 import { Column } from '@/components/ui/layout';
 import { ToastSlot } from '@/components/ui/toast';
 import type { ScreenProps, StackRoutes, TabRoutes } from '@/hooks/routes';
+import { useAfterFirstFrame } from '@/hooks/use-after-first-frame';
 
 import { DayDetailScreen } from './day-detail-screen';
 import { FertilizerEditorScreen } from './fertilizer-editor-screen';
@@ -21,10 +22,12 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function TabScreens(): ReactElement {
+  // Groups is the usual next stop, so it is made ready while the grower reads the Calendar.
+  const lazy = !useAfterFirstFrame();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="calendar" component={CalendarScreen} />
-      <Tabs.Screen name="groups" component={GroupsScreen} />
+      <Tabs.Screen name="groups" component={GroupsScreen} options={{ lazy }} />
       <Tabs.Screen name="fertilizers" component={FertilizersScreen} />
       <Tabs.Screen name="settings" component={SettingsScreen} />
     </Tabs.Navigator>

@@ -1,7 +1,7 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
-import { monthQuery, refreshQueries, stateQuery } from '@/hooks/queries';
+import { createQueryClient, monthQuery, refreshQueries, stateQuery } from '@/hooks/queries';
 import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useNow } from '@/hooks/stores/now';
 import { useReminderReport } from '@/hooks/stores/reminder-report';
@@ -13,6 +13,7 @@ import { createGarden, type Garden } from '@/lib/garden';
 import type { GardenState } from '@/lib/garden-state';
 import type { Settings } from '@/lib/model';
 import type { Services } from '@/lib/services';
+import { afterNextFrame } from '@/utils/next-frame';
 
 import { loadFonts } from './fonts';
 
@@ -34,24 +35,9 @@ export interface Runtime {
   crash: (error: unknown) => void;
 }
 
-// The default waits for a timer, which costs every screen a frame.
-notifyManager.setScheduler(queueMicrotask);
-
 export function createRuntime(services: Services): Runtime {
   const stage = createStore<Stage>(() => ({ name: 'starting' }));
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      // `always`, or it would pause whenever it believes that it is offline. Only a write makes data stale.
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        staleTime: Infinity,
-        structuralSharing: false,
-        throwOnError: true,
-      },
-      mutations: { networkMode: 'always', retry: false, gcTime: 0 },
-    },
-  });
+  const queryClient = createQueryClient();
 
   async function fail(error: unknown, otherwise: Failure, settings?: Settings): Promise<Stage> {
     const failure = (await diagnose(services, error)) ?? otherwise;
@@ -71,10 +57,11 @@ export function createRuntime(services: Services): Runtime {
   async function openGarden(): Promise<Stage> {
     const garden = createGarden(services, await services.storage.open(), {
       onDamage: crash,
+      whenDrawn: afterNextFrame,
       onChange(tables) {
         hideToast('undoable');
         useDueSoonRequest.setState({ outdated: false });
-        refreshQueries(queryClient, tables);
+        return refreshQueries(queryClient, tables);
       },
       onReport: (report) => useReminderReport.setState(report, true),
     });

@@ -1,9 +1,10 @@
 // Every read that a screen makes. Each names its tables, and runs again only after a write to one of them.
 import {
+  notifyManager,
+  QueryClient,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -16,6 +17,8 @@ import {
   listOtherFeedings,
   NEWEST,
   readGroupHistory,
+  type HistoryCursor,
+  type HistoryPage,
   type OtherFeedings,
 } from '@/lib/db/history';
 import { TABLE_NAMES, type TableName } from '@/lib/db/tables';
@@ -40,12 +43,33 @@ interface Query<Value> {
 
 const HISTORY: ReadsFrom = { tables: ['feedingEvents', 'eventGroups', 'groups', 'fertilizers'] };
 
-export function refreshQueries(client: QueryClient, changed: ReadonlySet<TableName>): void {
+let refreshing = Promise.resolve();
+
+// Screens hear of a write's queries all at once, and so draw once. The default waits for a timer after each.
+notifyManager.setScheduler((notify) => void refreshing.then(notify));
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // `always`, or it would pause whenever it believes that it is offline. Only a write makes data stale.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        structuralSharing: false,
+        throwOnError: true,
+      },
+      mutations: { networkMode: 'always', retry: false, gcTime: 0 },
+    },
+  });
+}
+
+export function refreshQueries(client: QueryClient, changed: ReadonlySet<TableName>): Promise<void> {
   const predicate = ({ meta }: { meta?: ReadsFrom }): boolean =>
     meta?.tables.some((table) => changed.has(table)) ?? false;
   // What no screen shows is dropped, so that none opens on old rows.
   client.removeQueries({ predicate, type: 'inactive' });
-  void client.invalidateQueries({ predicate });
+  return (refreshing = client.invalidateQueries({ predicate }));
 }
 
 export function stateQuery(garden: Garden): Query<GardenState> {
@@ -72,13 +96,16 @@ export function useFeedingCounts(month: LocalDate): Record<LocalDate, number> | 
   return data;
 }
 
-export function useFeedingsOn(date: LocalDate): FeedingWithGroups[] | undefined {
-  const garden = useGarden();
-  return useQuery({
+export function dayQuery(garden: Garden, date: LocalDate): Query<FeedingWithGroups[]> {
+  return {
     queryKey: ['day', date],
     queryFn: () => garden.read((reader) => listFeedingsOn(reader, date)),
     meta: HISTORY,
-  }).data;
+  };
+}
+
+export function useFeedingsOn(date: LocalDate): FeedingWithGroups[] | undefined {
+  return useQuery(dayQuery(useGarden(), date)).data;
 }
 
 export function useOtherFeedings({ id, fertilizerId, date }: FeedingDraft): OtherFeedings[] | undefined {
@@ -90,15 +117,24 @@ export function useOtherFeedings({ id, fertilizerId, date }: FeedingDraft): Othe
   }).data;
 }
 
-export function useGroupHistory(id: string): { feedings: Feeding[]; loadMore: () => void } {
-  const garden = useGarden();
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+interface HistoryQuery extends Omit<Query<HistoryPage>, 'queryFn'> {
+  queryFn: (context: { pageParam: HistoryCursor }) => Promise<HistoryPage>;
+  initialPageParam: HistoryCursor;
+  getNextPageParam: (page: HistoryPage) => HistoryCursor | null;
+}
+
+export function groupHistoryQuery(garden: Garden, id: string): HistoryQuery {
+  return {
     queryKey: ['groupHistory', id],
     queryFn: ({ pageParam }) => garden.read((reader) => readGroupHistory(reader, id, pageParam)),
     initialPageParam: NEWEST,
     getNextPageParam: (page) => page.next,
     meta: HISTORY,
-  });
+  };
+}
+
+export function useGroupHistory(id: string): { feedings: Feeding[]; loadMore: () => void } {
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery(groupHistoryQuery(useGarden(), id));
   return {
     feedings: data?.pages.flatMap((page) => page.feedings) ?? [],
     loadMore() {

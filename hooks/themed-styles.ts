@@ -1,10 +1,12 @@
-import { PALETTES, type Palette } from '@/constants/tokens';
+import type { Palette, Scheme } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 
-/** Builds a style sheet once for each theme, and gives the hook that picks the one in use. */
+/** Gives the hook for a style sheet in the theme in use. Each theme's is built once, when it is first needed. */
 export function themedStyles<Styles>(build: (palette: Palette) => Styles): () => Styles {
-  const sheets = { light: build(PALETTES.light), dark: build(PALETTES.dark) };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetFor = ({ scheme, palette }: ReturnType<typeof useTheme>): Styles =>
+    (sheets[scheme] ??= build(palette));
   return function useStyles(): Styles {
-    return sheets[useTheme().scheme];
+    return sheetFor(useTheme());
   };
 }

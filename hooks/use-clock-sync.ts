@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useGarden } from '@/contexts/garden';
 import { turnRemindersOn } from '@/lib/actions/reminders';
 import type { Garden } from '@/lib/garden';
+import { afterNextFrame } from '@/utils/next-frame';
 
 import { useNow } from './stores/now';
 import { usePermissionFlow } from './stores/permission';
@@ -14,6 +15,7 @@ async function catchUp(garden: Garden): Promise<void> {
   useNow.setState(garden.clock());
   const { awaitingPermission } = usePermissionFlow.getState();
   usePermissionFlow.setState({ awaitingPermission: false });
+  await afterNextFrame();
   await garden.rebuildReminders();
   if (awaitingPermission && (await garden.reminders.getPermission()) === 'granted')
     await turnRemindersOn(garden);

@@ -1,4 +1,3 @@
-import { useGardenState } from '@/contexts/garden';
 import { turnRemindersOn } from '@/lib/actions/reminders';
 import type { Garden } from '@/lib/garden';
 import { reminderStatus, type ReminderStatus } from '@/lib/reminders/status';
@@ -11,10 +10,9 @@ import { useAction } from './use-action';
 /** Null until the first rebuild has finished. */
 export function useReminderStatus(): ReminderStatus | null {
   const report = useReminderReport();
-  const state = useGardenState();
   const justRefused = usePermissionFlow((flow) => flow.justRefused);
   const moment = useNow();
-  return report && reminderStatus(report, state, moment, justRefused);
+  return report && reminderStatus(report, moment, justRefused);
 }
 
 function noteAnswer(granted: boolean): void {

@@ -32,7 +32,10 @@ export interface Garden extends Device, Pick<Storage, 'eraseTraces'> {
 }
 
 export interface GardenListeners {
-  onChange(tables: ReadonlySet<TableName>): void;
+  /** Resolves once the screens have the new rows, so that a result is shown together with its cause. */
+  onChange(tables: ReadonlySet<TableName>): Promise<void>;
+  /** The rebuild after a write waits for this, so that the screen is drawn first. */
+  whenDrawn(): Promise<void>;
   onReport(report: ReminderReport): void;
   onDamage(error: unknown): void;
 }
@@ -72,9 +75,9 @@ export function createGarden(
       .catch(reportDamage);
     if (writer.changedTables.size > 0) {
       latestWrite = writer.replaced;
-      listeners.onChange(writer.changedTables);
-      // Not awaited: the write has succeeded whatever becomes of the reminders.
-      void rebuild('changes');
+      // The write has succeeded, whatever becomes of the screens and the reminders.
+      await listeners.onChange(writer.changedTables).catch(device.logError);
+      void listeners.whenDrawn().then(() => rebuild('changes'));
     }
     return value;
   };

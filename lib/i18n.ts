@@ -13,6 +13,19 @@ declare module 'i18next' {
 
 export type Translate = TFunction;
 
+const MOST_REMEMBERED = 2000;
+
+/** i18next takes longer to look a string up than React takes to draw it, and most are asked for many times. */
+function remembering(translate: Translate): Translate {
+  const known = new Map<string, unknown>();
+  return ((...args: Parameters<Translate>) => {
+    const question = JSON.stringify(args);
+    if (known.size === MOST_REMEMBERED) known.clear();
+    if (!known.has(question)) known.set(question, translate(...args));
+    return known.get(question);
+  }) as Translate;
+}
+
 export function createTranslations(language: Language): ReturnType<typeof createInstance> {
   const translations = createInstance({
     lng: language,
@@ -24,6 +37,7 @@ export function createTranslations(language: Language): ReturnType<typeof create
   });
   // With the strings at hand, this finishes before it returns.
   void translations.init();
+  translations.t = remembering(translations.t);
   return translations;
 }
 

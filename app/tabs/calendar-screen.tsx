@@ -14,9 +14,9 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/tokens';
 import { useGardenState } from '@/contexts/garden';
-import { useStack } from '@/hooks/routes';
 import { markDueSoonRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
+import { useOpenDetail } from '@/hooks/use-open-detail';
 import { useRoundActions } from '@/hooks/use-round-actions';
 import { isPaused } from '@/lib/reminders/days';
 import { dueSoon, gatherRounds, type Round } from '@/lib/rounds';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function CalendarScreen({ onBack }: Props): ReactElement {
-  const stack = useStack();
+  const open = useOpenDetail();
   const actions = useRoundActions();
   const today = useToday();
   const { duePairs, latestFeedingDate, settings } = useGardenState();
@@ -56,10 +56,7 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
               {!started && <FirstSteps />}
               {first && <TodayCard round={first} others={others.length} actions={actions} />}
               <Notice />
-              <MonthGrid
-                rounds={gatherRounds(duePairs, today)}
-                onOpenDay={(date) => stack.navigate('dayDetail', { date })}
-              />
+              <MonthGrid rounds={gatherRounds(duePairs, today)} onOpenDay={open.day} />
             </AboveDueSoon>
             {started && <DueSoonHeading empty={rounds.length === 0} />}
           </>

@@ -12,6 +12,7 @@ import { SPACE } from '@/constants/tokens';
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
+import { useOpenDetail } from '@/hooks/use-open-detail';
 import { summarizeGroups } from '@/lib/garden-state';
 import { searchByName } from '@/lib/names';
 
@@ -22,7 +23,7 @@ export function GroupsScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const searchable = groups.length > LONG_LIST;
   const search = searchable ? typed : '';
-  const open = (id: string): void => stack.navigate('groupDetail', { id });
+  const open = useOpenDetail().group;
 
   function add(): void {
     // A search left on would hide the new group.

@@ -39,7 +39,8 @@ export function List<Item>({
       data={rows}
       tabIndex={0}
       initialNumToRender={6}
-      windowSize={5}
+      windowSize={3}
+      maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={SEPARATORS[spacing]}

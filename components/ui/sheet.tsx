@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { MOTION_MS, RADIUS, SPACE, STROKE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useSlideIn } from '@/hooks/use-slide-in';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Overlay } from './overlay';
 import { OverlayTitle } from './overlay-title';
+import { SlideIn } from './slide-in';
 
 interface Props {
   children: ReactNode;
@@ -20,26 +19,19 @@ interface Props {
   onClose: () => void;
 }
 
-export function Sheet(props: Props): ReactElement {
-  return (
-    <Overlay label={props.title} placement="bottom" onDismiss={props.onClose}>
-      <Panel {...props} />
-    </Overlay>
-  );
-}
-
-function Panel({ children, title, verbatim, onClose }: Props): ReactElement {
+export function Sheet({ children, title, verbatim, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useLocale();
-  const entrance = useSlideIn(2 * SPACE.roomy, MOTION_MS.steady);
   return (
-    <Animated.View style={[styles.panel, entrance]}>
-      <Row style={styles.head}>
-        <OverlayTitle verbatim={verbatim}>{title}</OverlayTitle>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="close-sheet" />
-      </Row>
-      {children}
-    </Animated.View>
+    <Overlay label={title} placement="bottom" onDismiss={onClose}>
+      <SlideIn distance={2 * SPACE.roomy} duration={MOTION_MS.steady} style={styles.panel}>
+        <Row style={styles.head}>
+          <OverlayTitle verbatim={verbatim}>{title}</OverlayTitle>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="close-sheet" />
+        </Row>
+        {children}
+      </SlideIn>
+    </Overlay>
   );
 }
 

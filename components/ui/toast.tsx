@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { MOTION_MS, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { createPile } from '@/hooks/stores/overlays';
 import { useToastStore, type Toast } from '@/hooks/stores/toast';
 import { themedStyles } from '@/hooks/themed-styles';
-import { useSlideIn } from '@/hooks/use-slide-in';
 
+import { SlideIn } from './slide-in';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -36,9 +35,8 @@ export function ToastSlot(): ReactElement {
 function Banner({ message, tone, onUndo }: Toast): ReactElement {
   const styles = useStyles();
   const { t } = useLocale();
-  const entrance = useSlideIn(SPACE.snug, MOTION_MS.quick);
   return (
-    <Animated.View style={[styles.banner, styles[tone], entrance]}>
+    <SlideIn distance={SPACE.snug} duration={MOTION_MS.quick} style={[styles.banner, styles[tone]]}>
       <Text
         role="alert"
         testID="toast"
@@ -55,7 +53,7 @@ function Banner({ message, tone, onUndo }: Toast): ReactElement {
           </Text>
         </Touchable>
       )}
-    </Animated.View>
+    </SlideIn>
   );
 }
 

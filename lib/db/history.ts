@@ -13,13 +13,13 @@ const FEEDING_COLUMNS = storedColumns('feedingEvents')
 
 const HISTORY_PAGE_SIZE = 20;
 
-interface HistoryCursor {
+export interface HistoryCursor {
   date: LocalDate;
   time: LocalTime;
   position: number;
 }
 
-interface HistoryPage {
+export interface HistoryPage {
   feedings: Feeding[];
   next: HistoryCursor | null;
 }

@@ -36,7 +36,7 @@ export function createRebuild(context: Context): (scope: Scope) => Promise<void>
   async function runWaiting(): Promise<void> {
     const scope = waitingScope;
     [waiting, waitingScope] = [null, 'changes'];
-    let report: ReminderReport = { failed: true, permission: null, pending: [] };
+    let report: ReminderReport = { failed: true, pending: [] };
     try {
       const state = await context.state();
       if (state.settings.language !== labelledIn) await label(state.settings.language).catch(logError);
@@ -91,7 +91,7 @@ async function rebuild(context: Context, state: GardenState, scope: Scope): Prom
   // The reminders are set by now, so a fault in this bookkeeping is no reason to say that they are not.
   await context.storeIds(nextIds(plan, pending)).catch(logError);
   await clearTray(reminders, delivered, state).catch(logError);
-  return { failed, permission, pending };
+  return { failed, permission, pending, state };
 }
 
 async function readPending(reminders: Reminders): Promise<Reminder[]> {

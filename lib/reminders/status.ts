@@ -8,13 +8,13 @@ import type { Permission, Reminder } from './reminders';
 /** Travel west can put a feeding this far ahead. Only a wrong clock puts it further. */
 const TRAVEL_DAYS = 2;
 
-/** What a rebuild found. */
-export interface ReminderReport {
-  failed: boolean;
-  permission: Permission | null;
-  /** Read back from the system, nearest first. */
-  pending: Reminder[];
-}
+/**
+ * What a rebuild found. `pending` is read back from the system, nearest first. The status goes by the state that
+ * it was built from, or for a moment after each write it would miss a reminder that is about to be set.
+ */
+export type ReminderReport = { pending: Reminder[] } & (
+  { failed: true } | { failed: false; permission: Permission; state: GardenState }
+);
 
 export type ReminderStatus =
   /** `waiting`: a feeding is due and no reminder is coming. `stopped`: every pair with a due date is off. */
@@ -41,11 +41,11 @@ function pairsRemindedBy({ duePairs, settings }: GardenState, date: LocalDate): 
 /** `justRefused` covers Android, which after one refusal still reports that it may ask again. */
 export function reminderStatus(
   report: ReminderReport,
-  state: GardenState,
   { now, today }: Pick<Moment, 'now' | 'today'>,
   justRefused = false,
 ): ReminderStatus {
   if (report.failed) return { state: 'failed' };
+  const { state } = report;
   const { settings, answeredOffers, schedules, duePairs } = state;
   const blocked = report.permission === 'denied' || (report.permission === 'unasked' && justRefused);
   if (blocked && !answeredOffers.includes('unblock')) return { state: 'blocked' };

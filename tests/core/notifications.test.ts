@@ -88,7 +88,7 @@ describe('permission', () => {
   test('is never asked for at launch', async () => {
     phone = await Phone.start();
     expect(phone.reminders.permission).toBe('unasked');
-    expect(await phone.status()).toEqual({ state: 'off', pausedUntil: null });
+    expectphone.status.toEqual({ state: 'off', pausedUntil: null });
   });
 
   test('denied leaves reminders off', async () => {
@@ -97,7 +97,7 @@ describe('permission', () => {
     expect(await phone.act(turnRemindersOn)).toBe(false);
     expect(await phone.act(sendTestReminder)).toBe(false);
     expect((await phone.settings()).remindersEnabled).toBe(false);
-    expect(await phone.status()).toEqual({ state: 'blocked' });
+    expectphone.status.toEqual({ state: 'blocked' });
   });
 
   test('the warning can be put away, and comes back when reminders are asked for again', async () => {
@@ -106,9 +106,9 @@ describe('permission', () => {
     expect(await phone.notice()).toEqual({ kind: 'status' });
     await phone.act(declineOffers, 'unblock');
     await phone.launch();
-    expect([(await phone.status()).state, await phone.notice()]).toEqual(['off', null]);
+    expect([phone.status.state, await phone.notice()]).toEqual(['off', null]);
     await phone.act(turnRemindersOn);
-    expect(await phone.status()).toEqual({ state: 'blocked' });
+    expectphone.status.toEqual({ state: 'blocked' });
   });
 
   test('revoked later turns the switch off at the next launch', async () => {
@@ -117,41 +117,41 @@ describe('permission', () => {
     await phone.launch();
     expect((await phone.settings()).remindersEnabled).toBe(false);
     expect(phone.pendingDates).toEqual([]);
-    expect(await phone.status()).toEqual({ state: 'blocked' });
+    expectphone.status.toEqual({ state: 'blocked' });
   });
 });
 
 test('the status follows a reminder from logging to overdue', async () => {
-  expect(await phone.status()).toEqual({ state: 'idle' });
+  expectphone.status.toEqual({ state: 'idle' });
   await phone.feed(['Roses']);
-  expect(await phone.status()).toMatchObject({
+  expectphone.status.toMatchObject({
     state: 'next',
     reminder: { date: '2026-03-24', time: '08:00' },
   });
   await phone.waitUntil('2026-03-24');
-  expect(await phone.status()).toEqual({ state: 'waiting' });
+  expectphone.status.toEqual({ state: 'waiting' });
   await phone.act(changeSettings, { pausedUntil: '2026-04-01' });
-  expect(await phone.status()).toMatchObject({ state: 'paused', until: '2026-04-01' });
+  expectphone.status.toMatchObject({ state: 'paused', until: '2026-04-01' });
 });
 
 test('the status counts late feedings that have no reminder of their own', async () => {
   await phone.feed(['Roses'], '2026-02-20');
   await phone.feed(['Herbs'], '2026-03-03');
-  expect(await phone.status()).toMatchObject({ reminder: { date: '2026-03-17' }, unreminded: 1 });
+  expectphone.status.toMatchObject({ reminder: { date: '2026-03-17' }, unreminded: 1 });
   await phone.putOff(ROSES, '2026-03-20');
-  expect(await phone.status()).toMatchObject({ unreminded: 0 });
+  expectphone.status.toMatchObject({ unreminded: 0 });
 });
 
 test('the status says so when the only pair is stopped', async () => {
   await phone.feed(['Roses']);
   await phone.act(switchPairs, [ROSES], false);
-  expect(await phone.status()).toEqual({ state: 'stopped' });
+  expectphone.status.toEqual({ state: 'stopped' });
 });
 
 test('a pause that ends before anything is due names the reminder that really comes', async () => {
   await phone.feed(['Roses']);
   await phone.act(changeSettings, { pausedUntil: '2026-03-15' });
-  expect(await phone.status()).toMatchObject({ state: 'paused', reminder: { date: '2026-03-24' } });
+  expectphone.status.toMatchObject({ state: 'paused', reminder: { date: '2026-03-24' } });
 });
 
 test('a feeding more than two days ahead gets a notice until it is corrected', async () => {

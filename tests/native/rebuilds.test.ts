@@ -99,9 +99,9 @@ test('when one item fails, its old request stays, the rest are scheduled, and th
   os.beforeCall = (_name, id) => id === 'due-2026-03-15' && Promise.reject(new Error('alarm limit'));
   await phone.act(changeSettings, { reminderTime: '18:00' });
   const times = () => phone.report.pending.map(({ time }) => time);
-  expect([times(), await phone.status()]).toEqual([['08:00', '18:00'], { state: 'failed' }]);
+  expect([times(), phone.status]).toEqual([['08:00', '18:00'], { state: 'failed' }]);
   await restart(phone);
-  expect([times(), (await phone.status()).state]).toEqual([['18:00', '18:00'], 'next']);
+  expect([times(), phone.status.state]).toEqual([['18:00', '18:00'], 'next']);
 });
 
 test('50 reminders replaced by 50 others all get through a system that keeps 64', async () => {

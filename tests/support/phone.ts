@@ -111,8 +111,9 @@ export class Phone {
       },
     };
     this.garden = createGarden(this.services, await this.services.storage.open(), {
-      onChange: (tables) => this.changes.push([...tables]),
+      onChange: async (tables) => this.changes.push([...tables]),
       onDamage() {},
+      async whenDrawn() {},
       onReport: (report) => (this.report = report),
     });
     await this.garden.rebuildReminders();
@@ -235,15 +236,15 @@ export class Phone {
   }
 
   async notice() {
-    return noticeFor(await this.garden.state(), (await this.status()).state, this.today);
+    return noticeFor(await this.garden.state(), this.status.state, this.today);
   }
 
   get pendingDates() {
     return this.reminders.pending.map(({ date }) => date);
   }
 
-  async status() {
-    return reminderStatus(this.report, await this.garden.state(), this.garden.clock());
+  get status() {
+    return reminderStatus(this.report, this.garden.clock());
   }
 }
 
