@@ -9,7 +9,7 @@ import type { Result } from '@/lib/result';
 import type { Draft, FormState } from './stores/form';
 import { useAction } from './use-action';
 
-export type Save<Values, Saved, Args extends unknown[] = []> = (
+type Save<Values, Saved, Args extends unknown[] = []> = (
   garden: Garden,
   values: Values,
   ...args: Args

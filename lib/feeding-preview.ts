@@ -7,7 +7,7 @@ import { reviseSchedule } from './schedule';
 import { chosenGroups } from './targets';
 
 /** What saving the sheet would do to the chosen groups. */
-export interface FeedingPreview {
+interface FeedingPreview {
   /** Each once, the earliest first. */
   dueDates: LocalDate[];
   stopped: Group[];

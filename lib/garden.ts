@@ -31,7 +31,7 @@ export interface Garden extends Device, Pick<Storage, 'eraseTraces'> {
   rebuildReminders(): Promise<void>;
 }
 
-export interface GardenListeners {
+interface GardenListeners {
   /** Resolves once the screens have the new rows, so that a result is shown together with its cause. */
   onChange(tables: ReadonlySet<TableName>): Promise<void>;
   /** The rebuild after a write waits for this, so that the screen is drawn first. */

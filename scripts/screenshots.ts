@@ -12,7 +12,7 @@ import { serveFolder } from './static-server';
 
 const TODAY = '2026-03-20';
 const FOLDER = 'test-results/screens';
-const IN_README = ['en-light/calendar', 'en-light/log-feeding', 'hi-dark/due-soon', 'hi-dark/settings'];
+const IN_README = ['en-light/calendar', 'en-light/log-feeding', 'hi-dark/due-soon', 'hi-dark/pair-editor'];
 
 async function photograph(browser: Browser, url: string, name: string, view: View): Promise<void> {
   const { names, largeText, ...device } = view;

@@ -15,9 +15,8 @@ import { formatPastName } from '@/lib/format';
 import { formatNumber } from '@/lib/numbers';
 
 import { DoseField } from '../forms/dose-field';
-import { FertilizerPicker } from '../forms/fertilizer-picker';
 import { FormSheet } from '../forms/form-sheet';
-import { GroupPicker } from '../forms/group-picker';
+import { TargetFields } from '../forms/target-fields';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
 import { PickerField } from '../ui/picker-field';
@@ -34,10 +33,11 @@ export function FeedingSheet({ draft }: Props): ReactElement {
   const today = useToday();
   const toasts = useResultToasts();
   const editing = draft.store.getState().original.savedDate !== null;
-  const { values, original, change, problem, submit } = useForm(draft, saveFeeding, (logged) => {
+  const form = useForm(draft, saveFeeding, (logged) => {
     closeSheet();
     toasts.logged(logged, editing ? t('feeding.updated') : undefined);
   });
+  const { values, original, change, problem, submit } = form;
   const { date, deletedGroups } = values;
   const portions = portionsOf(values, state);
 
@@ -48,19 +48,7 @@ export function FeedingSheet({ draft }: Props): ReactElement {
       foot={<FeedingOutcome draft={values} original={original} portions={portions} />}
       onSave={submit}
     >
-      <FertilizerPicker
-        value={values.fertilizerId}
-        deletedName={values.deletedFertilizerName}
-        problem={problem('fertilizerId')}
-        onChange={change}
-      />
-      <GroupPicker
-        groups={state.groups}
-        value={values.groupIds}
-        original={original.groupIds}
-        problem={problem('groupIds')}
-        onChange={change}
-      >
+      <TargetFields form={form} deletedFertilizerName={values.deletedFertilizerName}>
         {deletedGroups.map((group, index) => (
           <Chip
             key={index}
@@ -76,7 +64,7 @@ export function FeedingSheet({ draft }: Props): ReactElement {
             }
           />
         ))}
-      </GroupPicker>
+      </TargetFields>
       <DoseField
         label={t('feeding.amount')}
         amount={values.amount ?? formatNumber(portions[0].dose.amount)}

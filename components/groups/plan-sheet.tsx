@@ -11,10 +11,9 @@ import { earliestPlanDate, planFeeding, plannedSchedules, type PlanForm } from '
 import { chosenFertilizer } from '@/lib/feeding-draft';
 import { joinFacts } from '@/lib/format';
 
-import { FertilizerPicker } from '../forms/fertilizer-picker';
 import { FormSheet } from '../forms/form-sheet';
 import { FutureDateField } from '../forms/future-date-field';
-import { GroupPicker } from '../forms/group-picker';
+import { TargetFields } from '../forms/target-fields';
 import { Text } from '../ui/text';
 
 export function PlanSheet({ draft }: { draft: Draft<PlanForm> }): ReactElement {
@@ -22,14 +21,11 @@ export function PlanSheet({ draft }: { draft: Draft<PlanForm> }): ReactElement {
   const state = useGardenState();
   const today = useToday();
   const toasts = useResultToasts();
-  const { values, original, problems, change, problem, submit } = useForm(
-    draft,
-    planFeeding,
-    (replaced, { plannedOn }) => {
-      closeSheet();
-      toasts.undoable(t('plan.saved', { date: dates.short(plannedOn ?? today) }), replaced);
-    },
-  );
+  const form = useForm(draft, planFeeding, (replaced, { plannedOn }) => {
+    closeSheet();
+    toasts.undoable(t('plan.saved', { date: dates.short(plannedOn ?? today) }), replaced);
+  });
+  const { values, problems, change, submit } = form;
   const schedules = plannedSchedules(values, state);
   const summary = joinFacts(
     chosenFertilizer(values, state)?.name ?? null,
@@ -44,14 +40,7 @@ export function PlanSheet({ draft }: { draft: Draft<PlanForm> }): ReactElement {
       foot={<Text variant="strongDetail">{summary}</Text>}
       onSave={submit}
     >
-      <FertilizerPicker value={values.fertilizerId} problem={problem('fertilizerId')} onChange={change} />
-      <GroupPicker
-        groups={state.groups}
-        value={values.groupIds}
-        original={original.groupIds}
-        problem={problem('groupIds')}
-        onChange={change}
-      />
+      <TargetFields form={form} />
       <FutureDateField
         label={t('plan.date')}
         value={values.plannedOn}

@@ -14,7 +14,7 @@ export type Step =
   | { kind: 'cancelAll' };
 
 /** What the system holds. */
-export interface Held {
+interface Held {
   /** Nearest first. */
   pending: Reminder[];
   delivered: string[];

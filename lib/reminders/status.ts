@@ -25,7 +25,7 @@ export type ReminderStatus =
   | { state: 'next'; reminder: Reminder; unreminded: number };
 
 /** What the Calendar shows above its grid, one at a time. */
-export type Notice =
+type Notice =
   | { kind: 'status' }
   | { kind: 'futureFeeding'; date: LocalDate }
   | { kind: 'offer'; offer: 'remindersEnabled' | 'followUps' };

@@ -9,7 +9,7 @@ import type { Message } from './reminders';
 const ROUNDS_NAMED = 4;
 const WAITING_NAMED = 2;
 
-export interface ReminderContent {
+interface ReminderContent {
   date: LocalDate;
   /** The pairs that the title counts, and the rounds that they make. */
   pairs: DuePair[];

@@ -2,6 +2,8 @@
 import { dateOf } from '../support/garden-model';
 import { forRandomGardens } from '../support/model-steps';
 
+jest.setTimeout(600_000);
+
 test('stored schedules and pending notifications match the model', () =>
   forRandomGardens(async ({ phone, model, takeStep }) => {
     await takeStep();

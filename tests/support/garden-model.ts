@@ -1,7 +1,7 @@
 // A model of due dates and reminders that shares no code with the app. It counts days as whole numbers and
 // asks, day by day, which pairs that day reminds of.
-export const HOUR = 3_600_000;
-export const DAY = 24 * HOUR;
+const HOUR = 3_600_000;
+const DAY = 24 * HOUR;
 export const dateOf = (day) => (day === null ? null : new Date(day * DAY).toISOString().slice(0, 10));
 
 /** Hours ahead of UTC. None of them changes its clocks. */

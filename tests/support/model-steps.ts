@@ -121,7 +121,7 @@ const UNDOABLE_STEPS = {
   },
 };
 
-export const STEPS = {
+const STEPS = {
   ...UNDOABLE_STEPS,
   rename: (phone, model, { a, b }) => saveGroup(phone, model, pick([...model.groups.keys()], b), a),
   changeCycle: (phone, model, { a, b }) =>
