@@ -76,6 +76,7 @@ export function createRuntime(services: Services): Runtime {
 
   async function start(): Promise<void> {
     stage.setState({ name: 'starting' }, true);
+    hideToast('plain');
     const opening = openGarden().catch((error: unknown) => fail(error, 'cannotOpen'));
     await loadFonts();
     stage.setState(await opening, true);

@@ -32,8 +32,10 @@ export function RecoveryChoices({ services, onRecovered }: Props): ReactElement 
     const exported = await steps.withProgress('exporting', (onProgress) =>
       exportWhatIsLeft(services, onProgress),
     );
-    setRescued(exported ? contentsOf(exported.backup) : t('recovery.nothingLeft'));
-    if (exported?.overImportLimit) showToast(t('backup.exportTooLarge'), 'danger');
+    if (!exported) return setRescued(t('recovery.nothingLeft'));
+    const parts = exported.incomplete.map((table) => t(`recovery.part.${table}`)).join('; ');
+    setRescued(contentsOf(exported.backup) + (parts && `\n${t('recovery.incomplete', { parts })}`));
+    if (exported.overImportLimit) showToast(t('backup.exportTooLarge'), 'danger');
   }
 
   async function confirmAndReplace(_services: Services, backup: Backup | null): Promise<void> {

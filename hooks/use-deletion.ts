@@ -5,6 +5,7 @@ import { readDeletionImpact, type NamedTable } from '@/lib/db/groups-and-fertili
 import type { Garden } from '@/lib/garden';
 
 import { ask } from './stores/confirm';
+import { noteDeletionInParkedSheet } from './stores/sheet';
 import { useAction } from './use-action';
 
 const DELETE = { groups: deleteGroup, fertilizers: deleteFertilizer };
@@ -28,8 +29,10 @@ export function useDeletion(table: NamedTable, onDeleted: () => void): (record: 
       }),
       yes: t('common.delete'),
     });
-    if (confirmed) await DELETE[table](garden, id);
-    return confirmed;
+    if (!confirmed) return false;
+    await DELETE[table](garden, id);
+    noteDeletionInParkedSheet(table, { id, name });
+    return true;
   }
 
   return useAction(confirmAndDelete, { oneAtATime: true, onDone: (deleted) => deleted && onDeleted() });

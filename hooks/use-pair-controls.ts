@@ -8,7 +8,7 @@ import type { Pair } from '@/lib/model';
 import { useAction } from './use-action';
 import { useResultToasts } from './use-result-toasts';
 
-export type PairControls = Record<'start' | 'stop' | 'bringBack', (pairs: Pair[]) => void>;
+export type PairControls = Record<'switchOn' | 'switchOff' | 'stop' | 'bringBack', (pairs: Pair[]) => void>;
 
 /** Starts and stops reminding, and takes back a putting off, each with Undo. */
 export function usePairControls(onDone?: () => void): PairControls {
@@ -19,7 +19,9 @@ export function usePairControls(onDone?: () => void): PairControls {
     onDone?.();
   });
   return {
-    start: (pairs) => run((garden) => switchPairs(garden, pairs, true), t('later.started')),
+    switchOff: (pairs) => run((garden) => switchPairs(garden, pairs, false), t('later.switchedOff')),
+    switchOn: (pairs) => run((garden) => switchPairs(garden, pairs, true), t('later.started')),
+    // Away from the switch, the toast says where to find it.
     stop: (pairs) => run((garden) => switchPairs(garden, pairs, false), t('later.stopped')),
     bringBack: (pairs) => run((garden) => bringBack(garden, pairs), t('later.undone')),
   };

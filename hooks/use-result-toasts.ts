@@ -6,7 +6,7 @@ import type { Logged } from '@/lib/actions/feedings';
 import type { PutOff } from '@/lib/actions/put-off';
 import type { Replaced } from '@/lib/db/writer';
 
-import { showToast, showUndoToast } from './stores/toast';
+import { hideToast, showToast, showUndoToast } from './stores/toast';
 import { useAction } from './use-action';
 
 interface ResultToasts {
@@ -22,6 +22,8 @@ export function useResultToasts(): ResultToasts {
   const undo = useAction((garden, replaced: Replaced) => garden.undo(replaced), { oneAtATime: true });
 
   function undoable(message: string, replaced: Replaced): void {
+    // Beside this message, an earlier Undo would seem to belong to it.
+    hideToast('undoable');
     if (replaced.length === 0) showToast(message);
     else showUndoToast(message, () => undo(replaced));
   }

@@ -15,3 +15,7 @@ export function doseOf(amount: number | null, { unit, per }: Measure): Dose {
 export function doseKey({ amount, unit, per }: Dose): string {
   return `${amount} ${unit} ${per}`;
 }
+
+export function isSameMeasure(first: Measure, second: Measure): boolean {
+  return first.unit === second.unit && first.per === second.per;
+}

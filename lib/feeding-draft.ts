@@ -1,5 +1,6 @@
 import type { Moment } from './clock';
-import { DEFAULT_MEASURE, doseKey, doseOf, type Measure } from './dose';
+import type { NamedTable } from './db/groups-and-fertilizers';
+import { DEFAULT_MEASURE, doseKey, doseOf, isSameMeasure, type Measure } from './dose';
 import type { FeedingForm } from './forms';
 import { schedulesFor, type GardenState } from './garden-state';
 import { groupBy } from './lists';
@@ -71,6 +72,19 @@ export function draftForEdit(feeding: FeedingWithGroups): FeedingDraft {
   };
 }
 
+/** The changes that keep a record in an edit, as "(deleted)", if it is deleted while the edit is set aside. */
+export function keepingDeleted(
+  draft: FeedingDraft,
+  table: NamedTable,
+  { id, name }: { id: string; name: string },
+): Partial<FeedingDraft> {
+  if (draft.savedDate === null) return {};
+  if (table === 'fertilizers')
+    return draft.fertilizerId === id ? { fertilizerId: null, deletedFertilizerName: name } : {};
+  const chosen = draft.groupIds !== 'all' && draft.groupIds.includes(id);
+  return chosen ? { deletedGroups: [...draft.deletedGroups, { name, selected: true }] } : {};
+}
+
 export function chosenFertilizer(
   { fertilizerId }: Pick<Targets, 'fertilizerId'>,
   { fertilizers }: GardenState,
@@ -91,8 +105,8 @@ function mergeByDose(portions: Portion[]): Portion[] {
 }
 
 /**
- * What Save writes, the largest portion first. While the amount is untouched each group gets its pair's dose.
- * A typed amount goes to all. With no group chosen there is one empty portion, which fills the dose field.
+ * What Save writes, the largest portion first. While the dose is untouched each group gets its pair's.
+ * A changed one goes to all. With no group chosen there is one empty portion, which fills the dose field.
  */
 export function portionsOf(draft: FeedingDraft, state: GardenState): [Portion, ...Portion[]] {
   const fertilizer = chosenFertilizer(draft, state);
@@ -100,7 +114,7 @@ export function portionsOf(draft: FeedingDraft, state: GardenState): [Portion, .
 
   function usualPortion(groups: FedGroup[], groupId?: string): Portion {
     const needs = fertilizer && needsOf(fertilizer, groupId === undefined ? undefined : scheduleOf(groupId));
-    const measure = draft.measure ?? needs?.measure ?? DEFAULT_MEASURE;
+    const measure = needs?.measure ?? DEFAULT_MEASURE;
     return { dose: doseOf(needs?.dose.amount ?? null, measure), measure, groups };
   }
 
@@ -112,8 +126,9 @@ export function portionsOf(draft: FeedingDraft, state: GardenState): [Portion, .
       usualPortion([{ groupId: id, groupName: name }], id),
     ),
   ]);
-  if (draft.amount === null) return [lead, ...others];
-  const typed = parseTypedNumber(draft.amount);
+  const measure = draft.measure ?? lead.measure;
+  if (draft.amount === null && isSameMeasure(measure, lead.measure)) return [lead, ...others];
+  const typed = parseTypedNumber(draft.amount ?? formatNumber(lead.dose.amount));
   const groups = [lead, ...others].flatMap((portion) => portion.groups);
-  return [{ dose: doseOf(typed.ok ? typed.value : null, lead.measure), measure: lead.measure, groups }];
+  return [{ dose: doseOf(typed.ok ? typed.value : null, measure), measure, groups }];
 }

@@ -1,6 +1,6 @@
 import type { Moment } from './clock';
 import type { Database, Reader } from './db/database';
-import { faultOf } from './db/faults';
+import { faultOf, StorageError } from './db/faults';
 import { storeNotificationIds } from './db/schedules';
 import { writeSettings } from './db/settings';
 import { readState } from './db/state';
@@ -27,6 +27,7 @@ export interface Garden extends Device, Pick<Storage, 'eraseTraces'> {
   write<Value>(change: (transaction: Transaction) => Promise<Value>): Promise<Value>;
   /** Puts back what the grower's latest write replaced. Says false for any earlier write. */
   undo(replaced: Replaced): Promise<boolean>;
+  reportDamage(): void;
   /** Schedules every reminder again, since Android's list does not prove that an alarm is armed. */
   rebuildReminders(): Promise<void>;
 }
@@ -56,12 +57,12 @@ export function createGarden(
     return known;
   }
 
-  function reportDamage(error: unknown): never {
+  function noticeDamage(error: unknown): never {
     if (faultOf(error) === 'damaged') listeners.onDamage(error);
     throw error;
   }
 
-  const read: Garden['read'] = (job) => database.read(job).catch(reportDamage);
+  const read: Garden['read'] = (job) => database.read(job).catch(noticeDamage);
   const state: Garden['state'] = () => read(freshState);
 
   const write: Garden['write'] = async (change) => {
@@ -72,7 +73,7 @@ export function createGarden(
         for (const table of writer.changedTables) outdated.add(table);
         return { value, writer };
       })
-      .catch(reportDamage);
+      .catch(noticeDamage);
     if (writer.changedTables.size > 0) {
       latestWrite = writer.replaced;
       // The write has succeeded, whatever becomes of the screens and the reminders.
@@ -96,6 +97,7 @@ export function createGarden(
     state,
     read,
     write,
+    reportDamage: () => listeners.onDamage(new StorageError('damaged')),
     rebuildReminders: () => rebuild('all'),
     undo: (replaced) =>
       write(async ({ writer }) => {

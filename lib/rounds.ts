@@ -25,7 +25,7 @@ export function dueStatus(dueDate: LocalDate, today: LocalDate): 'overdue' | 'du
   return dueDate === today ? 'due' : 'upcoming';
 }
 
-function workDay({ nextDueDate, remindOn }: PairDates, today: LocalDate): LocalDate {
+export function workDay({ nextDueDate, remindOn }: PairDates, today: LocalDate): LocalDate {
   return latest(today, nextDueDate, remindOn);
 }
 

@@ -13,7 +13,7 @@ export interface Photos {
   recover?(): Promise<FertilizerForm | null>;
   list(): Promise<string[]>;
   remove(name: string): Promise<void>;
-  /** Moves a photo of a damaged database out of the way, where only `clearSetAside` deletes it. */
+  /** Copies a photo of a damaged database to where only `clearSetAside` deletes it. */
   setAside(name: string): Promise<void>;
   clearSetAside(): Promise<void>;
   /** An address that an image view can show. */

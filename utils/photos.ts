@@ -62,7 +62,7 @@ export const photos: Photos = {
   locate: async (name) => new File(folder(), name).uri,
   async setAside(name) {
     setAsideFolder().create({ idempotent: true });
-    await new File(folder(), name).move(new File(setAsideFolder(), name));
+    await new File(folder(), name).copy(new File(setAsideFolder(), name), { overwrite: true });
   },
   async clearSetAside() {
     if (setAsideFolder().exists) setAsideFolder().delete();

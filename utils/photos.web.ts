@@ -54,7 +54,6 @@ export const photos: Photos = {
 
   async setAside(name) {
     await write(SET_ASIDE, name, await read(name));
-    await remove(name);
   },
 
   async clearSetAside() {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
 import { ask } from '@/hooks/stores/confirm';
+import { dropParkedEditOf } from '@/hooks/stores/sheet';
 import { useAction } from '@/hooks/use-action';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { deleteFeeding } from '@/lib/actions/feedings';
@@ -22,7 +23,10 @@ export function FeedingCard({ feeding, onEdit }: Props): ReactElement {
   const { t, dates } = useLocale();
   const toasts = useResultToasts();
   const remove = useAction(deleteFeeding, {
-    onDone: (replaced) => toasts.undoable(t('feeding.deleted'), replaced),
+    onDone(replaced) {
+      dropParkedEditOf(feeding.id);
+      toasts.undoable(t('feeding.deleted'), replaced);
+    },
   });
   const which = { fertilizer: feeding.fertilizerName, time: dates.time(feeding.time) };
 

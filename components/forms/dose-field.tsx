@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type KeyboardTypeOptions } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
@@ -19,6 +19,13 @@ import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { Touchable } from '../ui/touchable';
 
+/** A phone's decimal pad has no slash for 1/2. */
+const KEYPAD = Platform.select<KeyboardTypeOptions>({
+  ios: 'numbers-and-punctuation',
+  android: 'phone-pad',
+  default: 'decimal-pad',
+});
+
 interface MeasureProps {
   measure: Measure;
   onMeasure: (measure: Measure) => void;
@@ -36,7 +43,7 @@ export function DoseField({ amount, onAmount, measure, onMeasure, ...field }: Pr
   const [open, setOpen] = useState(false);
   const shown = formatMeasure(t, measure);
   return (
-    <TextField {...field} value={amount} onChangeText={onAmount} inputMode="decimal" testID="field-amount">
+    <TextField {...field} value={amount} onChangeText={onAmount} keyboardType={KEYPAD} testID="field-amount">
       <Touchable
         aria-label={t('dose.menu', { measure: shown })}
         aria-expanded={open}

@@ -45,6 +45,8 @@ export function GroupPicker({
   const toggle = (...tapped: Group[]): void => onChange({ groupIds: toggleGroups(value, tapped, groups) });
 
   function allChip(matches: Group[] | null): ReactNode {
+    // Where groups can be added, a lone chosen one is not yet "all", so that tapping the chip keeps it.
+    const all = value === 'all' || (closed && chosen.size === groups.length);
     const chip = matches
       ? {
           label: t('feeding.allMatching', { total: matches.length }),
@@ -53,8 +55,8 @@ export function GroupPicker({
         }
       : {
           label: t('feeding.allGroups'),
-          selected: value === 'all',
-          onPress: () => onChange({ groupIds: value === 'all' ? [] : 'all' }),
+          selected: all,
+          onPress: () => onChange({ groupIds: all ? [] : 'all' }),
         };
     return matches?.length !== 0 && <Chip {...chip} role="checkbox" testID="all-groups" />;
   }

@@ -10,9 +10,11 @@ import { useResultToasts } from '@/hooks/use-result-toasts';
 import { earliestPlanDate, planFeeding, plannedSchedules, type PlanForm } from '@/lib/actions/schedules';
 import { chosenFertilizer } from '@/lib/feeding-draft';
 import { joinFacts } from '@/lib/format';
+import { chosenGroups } from '@/lib/targets';
 
 import { FormSheet } from '../forms/form-sheet';
 import { FutureDateField } from '../forms/future-date-field';
+import { Remark } from '../forms/remark';
 import { TargetFields } from '../forms/target-fields';
 import { Text } from '../ui/text';
 
@@ -27,6 +29,9 @@ export function PlanSheet({ draft }: { draft: Draft<PlanForm> }): ReactElement {
   });
   const { values, problems, change, submit } = form;
   const schedules = plannedSchedules(values, state);
+  const alreadyDue = schedules.flatMap(({ groupId, nextDueDate }) =>
+    nextDueDate && nextDueDate !== values.plannedOn ? groupId : [],
+  );
   const summary = joinFacts(
     chosenFertilizer(values, state)?.name ?? null,
     t('count.groups', { count: schedules.length }),
@@ -37,7 +42,12 @@ export function PlanSheet({ draft }: { draft: Draft<PlanForm> }): ReactElement {
     <FormSheet
       title={t('plan.title')}
       draft={draft}
-      foot={<Text variant="strongDetail">{summary}</Text>}
+      foot={
+        <>
+          <Remark wording="replacesDueDate" groups={chosenGroups(alreadyDue, state.groups)} />
+          <Text variant="strongDetail">{summary}</Text>
+        </>
+      }
       onSave={submit}
     >
       <TargetFields form={form} />

@@ -55,7 +55,7 @@ export function ScheduleRow({
         spokenLabel={t('group.remindOf', { fertilizer: fertilizer.name })}
         on={enabled}
         idle={!remindersEnabled || nextDueDate === null}
-        onChange={(on) => (on ? controls.start : controls.stop)([schedule])}
+        onChange={(on) => (on ? controls.switchOn : controls.switchOff)([schedule])}
         testID="pair-switch"
       />
     </Card>

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/stores/now';
 import { closeSheet } from '@/hooks/stores/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
-import { checkScheduleForm, earliestPlanDate, saveSchedule } from '@/lib/actions/schedules';
+import { checkScheduleForm, earliestPlanDate, measureIn, saveSchedule } from '@/lib/actions/schedules';
 import { chosenFertilizer } from '@/lib/feeding-draft';
 import { formatCycle, formatDose } from '@/lib/format';
 import type { ScheduleForm } from '@/lib/forms';
@@ -56,7 +56,7 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
     >
       <NeedsFields
         form={form}
-        measure={values.dosageUnit ? { unit: values.dosageUnit, per: values.dosagePer } : usual.measure}
+        measure={measureIn(values, fertilizer)}
         doseLabel={t('schedule.dose')}
         cycleHint={follow(formatCycle(t, usual.cycleDays))}
         doseHint={follow(formatDose(t, usual.dose) || t('schedule.noDose'))}

@@ -10,7 +10,7 @@ import { useForm } from '@/hooks/use-form';
 import { usePairControls } from '@/hooks/use-pair-controls';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { chosenPairs, putOff, type LaterForm } from '@/lib/actions/put-off';
-import { formatRoundTitle, joinFacts } from '@/lib/format';
+import { formatRoundTitle, nameFirst } from '@/lib/format';
 import { isPaused } from '@/lib/reminders/days';
 import { laterRange, possibleDelays } from '@/lib/reminders/later';
 import { putOffTo } from '@/lib/rounds';
@@ -42,24 +42,16 @@ export function LaterSheet({ draft }: { draft: Draft<LaterForm> }): ReactElement
       title={t('later.title')}
       draft={draft}
       foot={
-        <Row wrap>
-          {pairs.some((pair) => putOffTo(pair, today)) && (
-            <Button
-              variant="slim"
-              label={t('later.undo')}
-              onPress={() => controls.bringBack(pairs)}
-              testID="later-undo"
-            />
-          )}
-          <Button
-            variant="slimDestructive"
-            icon="bell-off-outline"
-            label={t('later.stop')}
-            disabled={pairs.length === 0}
-            onPress={() => controls.stop(pairs)}
-            testID="stop-reminding"
-          />
-        </Row>
+        <Text variant="strongDetail">
+          {nameFirst(
+            t,
+            chosenGroups(
+              pairs.map(({ groupId }) => groupId),
+              groups,
+            ),
+            ({ name }) => name,
+          ) || t('problem.groupMissing')}
+        </Text>
       }
       saveLabel={t('later.useDate')}
       onSave={values.date === null ? undefined : submit}
@@ -101,6 +93,25 @@ export function LaterSheet({ draft }: { draft: Draft<LaterForm> }): ReactElement
         onChange={(date) => change({ date })}
         testID="field-later-date"
       />
+      <Row wrap>
+        {pairs.some((pair) => putOffTo(pair, today)) && (
+          <Button
+            variant="link"
+            icon="undo"
+            label={t('later.undo')}
+            onPress={() => controls.bringBack(pairs)}
+            testID="later-undo"
+          />
+        )}
+        <Button
+          variant="link"
+          icon="bell-off-outline"
+          label={t('later.stop')}
+          disabled={pairs.length === 0}
+          onPress={() => controls.stop(pairs)}
+          testID="stop-reminding"
+        />
+      </Row>
     </FormSheet>
   );
 }
@@ -115,9 +126,7 @@ function Subject({ pairs }: Pick<LaterForm, 'pairs'>): ReactElement | null {
   return (
     <Column gap="none">
       <Text variant="strong">
-        {oneRound
-          ? joinFacts(pairs.length === 1 && first.groupName, formatRoundTitle(t, first))
-          : t('later.wholeGroup', { group: first.groupName })}
+        {oneRound ? formatRoundTitle(t, first) : t('later.wholeGroup', { group: first.groupName })}
       </Text>
       <Text variant="detail" tone="inkMuted">
         {t('later.explanation')}

@@ -43,6 +43,7 @@ export function Overlay({ children, label, placement, onDismiss }: Props): React
         <View
           role="dialog"
           aria-modal
+          collapsable={false}
           aria-label={label}
           onAccessibilityEscape={onDismiss}
           style={styles.content}

@@ -9,7 +9,10 @@ import { Row } from './layout';
 interface Props
   extends
     FieldProps,
-    Pick<TextInputProps, 'inputMode' | 'multiline' | 'autoCapitalize' | 'autoFocus' | 'testID'> {
+    Pick<
+      TextInputProps,
+      'inputMode' | 'keyboardType' | 'multiline' | 'autoCapitalize' | 'autoFocus' | 'testID'
+    > {
   value: string;
   onChangeText: (text: string) => void;
   /** Controls that stand beside the input. */

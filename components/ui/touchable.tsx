@@ -20,7 +20,9 @@ export function Touchable({ onPress, repeats, style, pressedStyle, ...props }: P
     <Pressable
       role="button"
       {...props}
-      onPress={(event) => acceptTap(event, repeats ? id : undefined) && onPress()}
+      onPress={(event) => {
+        if (acceptTap(event, repeats ? id : undefined)) onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

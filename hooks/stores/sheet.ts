@@ -2,7 +2,8 @@ import { create } from 'zustand';
 
 import type { LaterForm } from '@/lib/actions/put-off';
 import type { PlanForm } from '@/lib/actions/schedules';
-import type { FeedingDraft } from '@/lib/feeding-draft';
+import type { NamedTable } from '@/lib/db/groups-and-fertilizers';
+import { keepingDeleted, type FeedingDraft } from '@/lib/feeding-draft';
 import type { ScheduleForm } from '@/lib/forms';
 
 import type { Draft } from './form';
@@ -51,4 +52,20 @@ export function chooseInParkedSheet(record: 'group' | 'fertilizer', id: string):
   const { groupIds } = parked.draft.store.getState().values;
   if (record === 'fertilizer') parked.draft.change({ fertilizerId: id });
   else if (groupIds !== 'all') parked.draft.change({ groupIds: [...groupIds, id] });
+}
+
+/** Saving it would bring the deleted feeding back. */
+export function dropParkedEditOf(feedingId: string): void {
+  const { parked } = useSheetStore.getState();
+  if (parked?.kind === 'feeding' && parked.draft.store.getState().values.id === feedingId) dropSheets();
+}
+
+export function noteDeletionInParkedSheet(table: NamedTable, record: { id: string; name: string }): void {
+  const { parked } = useSheetStore.getState();
+  if (parked?.kind === 'schedule') {
+    const { groupId, fertilizerId } = parked.draft.store.getState().values;
+    if (record.id === (table === 'groups' ? groupId : fertilizerId)) dropSheets();
+  }
+  if (parked?.kind !== 'feeding') return;
+  parked.draft.change(keepingDeleted(parked.draft.store.getState().values, table, record));
 }

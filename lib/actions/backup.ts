@@ -32,9 +32,16 @@ export async function exportBackup(garden: Garden, onProgress: OnProgress): Prom
       rowCount: await countRows(reader, LIST_NAMES),
       readList: (table, take) => readInBatches(reader, table, BATCH_SIZE, take),
     };
-    return serializeBackup(source, timestamp(garden.clock()), onProgress);
+    return serializeBackup(source, timestamp(garden.clock()), (done) => onProgress(done / 2));
   });
-  return shareBackup(garden, content);
+  // SQLite does not notice a garbled value. The grower must learn of it now, and not when the file is needed.
+  const readBack = await parseBackup({ size: content.length, read: async () => content }, (done) =>
+    onProgress((1 + done) / 2),
+  );
+  onProgress(1);
+  const exported = await shareBackup(garden, content);
+  if (!readBack.ok && !exported.overImportLimit) garden.reportDamage();
+  return exported;
 }
 
 /** Null if the grower picked no file. */

@@ -8,6 +8,7 @@ import type { Garden, Transaction } from '../garden';
 import type { DuePair, LocalDate, Pair } from '../model';
 import { dateAfter, laterRange, type Delay } from '../reminders/later';
 import { accept, refuse, type Result } from '../result';
+import { workDay } from '../rounds';
 import { pairKey } from '../schedule';
 import type { GroupChoice } from '../targets';
 
@@ -34,11 +35,17 @@ export async function writePutOff(
   pairs: DuePair[],
   dateOf: (pair: DuePair) => LocalDate | null,
 ): Promise<PutOff> {
-  const dates = new Map(pairs.map((pair) => [pairKey(pair), dateOf(pair)]));
-  await revisePairs(transaction, pairs, (pair) => ({ remindOn: dates.get(pairKey(pair)) ?? pair.remindOn }));
-  const [until = transaction.moment.today] = pairs
-    .map((pair) => latest(pair.nextDueDate, dates.get(pairKey(pair))))
-    .sort();
+  const { today } = transaction.moment;
+  const [firstDay = today] = pairs.map((pair) => workDay(pair, today)).sort();
+  // Within a group, a fertilizer that was put off further than the rest is not brought forward.
+  const remindOn = (pair: DuePair): LocalDate | null => {
+    const date = dateOf(pair);
+    if (date === null) return pair.remindOn;
+    return workDay(pair, today) > firstDay ? latest(date, pair.remindOn) : date;
+  };
+  const moved = new Map(pairs.map((pair) => [pairKey(pair), { ...pair, remindOn: remindOn(pair) }]));
+  await revisePairs(transaction, pairs, (pair) => ({ remindOn: moved.get(pairKey(pair))?.remindOn ?? null }));
+  const [until = today] = [...moved.values()].map((pair) => workDay(pair, today)).sort();
   return { until, replaced: transaction.writer.replaced };
 }
 

@@ -21,7 +21,7 @@ export async function diagnose(services: Services, error: unknown): Promise<Stor
   if (named) return named;
   try {
     const intact = await passesIntegrityCheck(await services.storage.openUnchecked());
-    return intact && (await readWhatIsLeft(services)).sound ? null : 'damaged';
+    return intact && (await readWhatIsLeft(services)).incomplete.length === 0 ? null : 'damaged';
   } catch (second) {
     services.logError(second);
     return faultOf(second);
@@ -32,9 +32,9 @@ export async function diagnose(services: Services, error: unknown): Promise<Stor
 export async function exportWhatIsLeft(
   services: Services,
   onProgress: OnProgress,
-): Promise<(Exported & { backup: Backup }) | null> {
+): Promise<(Exported & Salvage) | null> {
   onProgress(0);
-  const { backup } = await readWhatIsLeft(services);
+  const { backup, incomplete } = await readWhatIsLeft(services);
   const source: BackupSource = {
     settings: backup.settings,
     rowCount: countListRows(backup),
@@ -43,7 +43,7 @@ export async function exportWhatIsLeft(
   if (source.rowCount === 0) return null;
   const content = await serializeBackup(source, timestamp(services.clock()), onProgress);
   // Its own name, so that it cannot overwrite a whole backup of the same day.
-  return { ...(await shareBackup(services, content, '-rescued')), backup };
+  return { ...(await shareBackup(services, content, '-rescued')), backup, incomplete };
 }
 
 /** Moves to a new file that holds `backup`, or with null, nothing. The damaged one is kept. */
@@ -62,7 +62,7 @@ export async function replaceDamaged(
 
   await storage.replace(async (writer) => {
     await restoreBackup(writer, fitted, onProgress);
-    // Before the new file takes over, whose first start would delete them as strays.
+    // Before the new file takes over, whose first start deletes the originals as strays.
     for (const name of await photos.list()) if (!inUse.has(name)) await photos.setAside(name);
   });
 }

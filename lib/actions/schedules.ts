@@ -2,6 +2,7 @@
 import { addDays, latest } from '../dates';
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
+import { isSameMeasure, type Measure } from '../dose';
 import { chosenFertilizer } from '../feeding-draft';
 import { checkDate, checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
 import type { Garden } from '../garden';
@@ -40,6 +41,10 @@ export function planFeeding(garden: Garden, form: PlanForm): Promise<Result<Repl
   });
 }
 
+export function measureIn({ dosageUnit, dosagePer }: ScheduleForm, fertilizer: Fertilizer): Measure {
+  return dosageUnit ? { unit: dosageUnit, per: dosagePer } : needsOf(fertilizer).measure;
+}
+
 /** What the pair's editor changes, for its preview and for Save. */
 export function checkScheduleForm(
   form: ScheduleForm,
@@ -56,8 +61,14 @@ export function checkScheduleForm(
   const date = checkDate(plannedOn, { min: earliestPlanDate([stored], today) });
   if (newPlan && !date.ok) return refuse({ plannedOn: date.refusal });
 
+  const measure = measureIn(form, fertilizer);
+  const untouched = [stored, undefined].some((own) =>
+    isSameMeasure(measure, needsOf(fertilizer, own).measure),
+  );
+  if (dosageAmount === null && !untouched) return refuse({ dosageAmount: 'amountMissing' });
+
   // An own dose is stored whole, so that a new unit on the fertilizer cannot turn 2 ml into 2 kg.
-  const own = dosageAmount === null ? null : needsOf(fertilizer, { ...stored, ...checked.value }).measure;
+  const own = dosageAmount === null ? null : measure;
   const dose = { dosageAmount, dosageUnit: own?.unit ?? null, dosagePer: own?.per ?? null };
   return accept({ ...dose, cycleDays, plannedOn, enabled: stored.enabled || newPlan });
 }

@@ -1,17 +1,19 @@
 import * as v from 'valibot';
 
+import type { Remnants } from '../db/damaged-tables';
 import type { Row, TableName } from '../db/tables';
 import { byId } from '../lists';
 import { nameKey } from '../names';
 import { pairKey } from '../schedule';
-import { ROW_SCHEMAS, settingsSchema, type Backup, type ListName } from './format';
-import { countListRows } from './progress';
+import { LIST_NAMES, ROW_SCHEMAS, settingsSchema, type Backup, type ListName } from './format';
 
 export interface Salvage {
   backup: Backup;
-  /** Whether every row that was read made sense. */
-  sound: boolean;
+  /** The tables of which some row was lost. */
+  incomplete: (ListName | 'settings')[];
 }
+
+const UNKNOWN_TIMES = { createdAt: new Date(0).toISOString(), updatedAt: new Date(0).toISOString() };
 
 function unique<Item>(items: Item[], keyOf: (item: Item) => unknown): Item[] {
   return [...new Map(items.map((item) => [keyOf(item), item])).values()];
@@ -22,11 +24,14 @@ function uniquelyNamed<Item extends { id: string; name: string }>(items: Item[])
 }
 
 /** Makes a backup that imports out of the rows of a damaged file. A lost group or fertilizer counts as deleted. */
-export function salvage(remnants: Record<TableName, unknown[]>): Salvage {
+export function salvage(remnants: Record<TableName, Remnants>): Salvage {
   function validRows<Name extends ListName>(table: Name): Row<Name>[] {
-    return remnants[table].flatMap((row) => {
-      const checked = v.safeParse<v.GenericSchema<unknown, Row<Name>>>(ROW_SCHEMAS[table], row);
-      return checked.success ? [checked.output] : [];
+    const schema: v.GenericSchema<unknown, Row<Name>> = ROW_SCHEMAS[table];
+    return remnants[table].rows.flatMap((row) => {
+      const checked = v.safeParse(schema, row);
+      // A garbled timestamp is no reason to lose a record.
+      const mended = checked.success ? checked : v.safeParse(schema, { ...row, ...UNKNOWN_TIMES });
+      return mended.success ? [mended.output] : [];
     });
   }
 
@@ -42,7 +47,7 @@ export function salvage(remnants: Record<TableName, unknown[]>): Salvage {
   const schedules = validRows('schedules').filter(
     (row) => groups.has(row.groupId) && fertilizers.has(row.fertilizerId),
   );
-  const settings = v.safeParse(settingsSchema, remnants.settings[0]);
+  const settings = v.safeParse(settingsSchema, remnants.settings.rows[0]);
 
   const backup: Backup = {
     groups: [...groups.values()],
@@ -57,5 +62,8 @@ export function salvage(remnants: Record<TableName, unknown[]>): Salvage {
     schedules: unique(schedules, pairKey),
     settings: settings.success ? settings.output : v.parse(settingsSchema, {}),
   };
-  return { backup, sound: settings.success && countListRows(backup) === countListRows(remnants) };
+  const lists = LIST_NAMES.filter(
+    (table) => !remnants[table].whole || backup[table].length < remnants[table].rows.length,
+  );
+  return { backup, incomplete: settings.success ? lists : [...lists, 'settings'] };
 }

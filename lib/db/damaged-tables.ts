@@ -6,6 +6,12 @@ import { columnsFollowing, TABLE_NAMES, type TableName } from './tables';
 
 type Remnant = Record<string, SqlValue | boolean> & { position: number };
 
+/** The rows of a table that still read, unchecked, and whether those are all. */
+export interface Remnants {
+  rows: object[];
+  whole: boolean;
+}
+
 const BATCH_SIZE = 1024;
 const LAST_POSITION = 2 ** 31;
 
@@ -18,18 +24,20 @@ async function attempt<Row>(
   try {
     return await connection.all<Row>(source, values);
   } catch (error) {
-    if (faultOf(error) === 'damaged' || String(error).includes('no such table')) return null;
+    if (faultOf(error) === 'damaged') return null;
     throw error;
   }
 }
 
 /** Reads up to each damaged page, then strides on, further each time, until a row reads again. */
-async function readTable(connection: Connection, table: TableName): Promise<Remnant[]> {
+async function readTable(connection: Connection, table: TableName): Promise<Remnants> {
   const source = `SELECT rowid AS position, * FROM ${table} WHERE rowid >= ? ORDER BY rowid LIMIT ?`;
   const rows: Remnant[] = [];
   let [passed, stride, limit] = [0, 1, BATCH_SIZE];
+  let whole = true;
   while (passed < LAST_POSITION) {
     const batch = await attempt<Remnant>(connection, source, [passed + stride, limit]);
+    whole &&= batch !== null;
     if (batch === null && limit > 1) limit /= 2;
     else if (batch === null) [passed, stride] = [passed + stride, 2 * stride];
     // A long stride may have passed good rows too, so it starts again from the last failure.
@@ -43,11 +51,10 @@ async function readTable(connection: Connection, table: TableName): Promise<Remn
   for (const flag of columnsFollowing(table, fields.flag)) {
     for (const row of rows) row[flag] = Boolean(row[flag]);
   }
-  return rows;
+  return { rows, whole };
 }
 
-/** The rows that still read, unchecked. */
-export function readRemnants(database: Database): Promise<Record<TableName, unknown[]>> {
+export function readRemnants(database: Database): Promise<Record<TableName, Remnants>> {
   return database.maintain(async (connection) => {
     // With this, SQLite reads a file that is shorter than its header says.
     await connection.exec('PRAGMA writable_schema = ON');

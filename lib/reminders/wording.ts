@@ -30,9 +30,10 @@ export function wordReminder(
   function sayWhatToMix(round: Round): string {
     const line = formatMix(t, round.fertilizerName, round.dose, round.pairs);
     const followedUp = round.pairs.find((pair) => reminderDay(pair, pausedUntil) < date);
-    return followedUp
-      ? `${line} (${t('due.late', { count: daysBetween(followedUp.nextDueDate, date) })})`
-      : line;
+    if (!followedUp) return line;
+    const late = t('due.late', { count: daysBetween(followedUp.nextDueDate, date) });
+    const allAsLate = round.pairs.every((pair) => pair.nextDueDate === followedUp.nextDueDate);
+    return `${line} (${allAsLate ? late : t('notification.someLate', { late })})`;
   }
 
   const unnamed = rounds.length - ROUNDS_NAMED;

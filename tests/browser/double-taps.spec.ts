@@ -1,14 +1,14 @@
 import { sampleGarden } from '../support/sample-backup';
-import { expect, storedRecords, test, TODAY } from './fixtures';
+import { expect, nurseryDue, storedRecords, test, TODAY } from './fixtures';
 
 /** Every control that opens, closes or moves something. */
 const JOURNEY = `
-  accept-offer remind-later close-sheet remind-later later-tomorrow undo round-done undo
+  accept-offer next-month today remind-later close-sheet remind-later later-tomorrow undo round-done undo remind-later later-inThreeDays remind-later later-undo
   log-round field-unit close-menu change-groups change-fertilizer save
   due-row close-sheet remind-later stop-reminding log-feeding all-groups close-sheet cancel close-sheet confirm
   day-2026-03-08 edit-feeding save delete-feeding cancel delete-feeding confirm add-for-day sheet-add-group back
   close-sheet back day-2026-03-20 plan-feeding close-sheet back
-  tab-groups add-group back group-row log-for-group close-sheet edit-schedule cycle-7 save put-off-group
+  tab-groups add-group back group-row history-row back log-for-group close-sheet edit-schedule cycle-7 save put-off-group
   later-skipRound bring-back-group pair-switch edit-group save delete-group cancel delete-group confirm
   tab-fertilizers add-fertilizer back fertilizer-card delete-fertilizer confirm
   tab-settings follow-ups-switch upcoming reminder-help reminders-switch mend-reminders delete-all cancel tab-calendar`
@@ -24,7 +24,27 @@ async function touch(page, { x, y, width, height }, sinceLast) {
   await page.mouse.click(x + width / 2, y + height / 2);
 }
 
+/** Runs in the page. Resolves once SQLite's worker has answered everything and the page has stopped changing. */
+async function settle() {
+  if (!window.activity) {
+    const activity = (window.activity = { asked: new Set(), changes: 0 });
+    const { postMessage } = Worker.prototype;
+    const answered = ({ data }) => activity.asked.delete(data.id);
+    Worker.prototype.postMessage = function (message) {
+      activity.asked.add(message.id);
+      this.addEventListener('message', answered);
+      postMessage.call(this, message);
+    };
+    new MutationObserver(() => activity.changes++).observe(document, { subtree: true, childList: true });
+  }
+  for (let seen; seen !== window.activity.changes || window.activity.asked.size > 0;) {
+    seen = window.activity.changes;
+    await new Promise((resolve) => setTimeout(resolve, 120));
+  }
+}
+
 async function placeOf(grower, testId) {
+  await grower.page.evaluate(settle);
   await grower.find(testId).first().hover();
   return grower.find(testId).first().boundingBox();
 }
@@ -54,4 +74,19 @@ test('quick taps on a month arrow each count', async ({ grower, page }) => {
   const arrow = await placeOf(grower, 'previous-month');
   for (let tap = 0; tap < 3; tap++) await touch(page, arrow, 100);
   await expect(grower.find('month')).toHaveText('December 2025');
+});
+
+test('a double tap on Done logs one round, though the next takes its place, and one on a fold opens it', async ({
+  grower,
+  page,
+}) => {
+  await grower.importBackup(nurseryDue(5, 3));
+  for (const testId of ['round-done', 'more-rounds', 'expand-round']) {
+    const place = await placeOf(grower, testId);
+    await touch(page, place, 400);
+    await expect(grower.find('today-card')).toContainText('Mix 1');
+    await touch(page, place, 150);
+  }
+  await expect(grower.find('due-row')).toHaveCount(5);
+  expect((await storedRecords(grower)).feedingEvents.filter(({ date }) => date === TODAY)).toHaveLength(1);
 });

@@ -107,3 +107,16 @@ test('a folded round opens, and its last button scrolls clear of the toast and t
   }
   expect(edges).toEqual([...edges].sort((a, b) => a - b));
 });
+
+test('a plan says whose due date it replaces', async ({ grower, page }) => {
+  await grower.importBackup(nurseryDue(2, 1));
+  await grower.tap('day-2026-03-25', 'plan-feeding', 'all-groups');
+  await expect(page.getByText('This replaces the due date of Bed 1, Bed 2')).toBeInViewport();
+});
+
+test('saving an unchanged edit leaves no Undo that would delete the feeding', async ({ grower }) => {
+  await grower.importBackup(nurseryDue(2, 1));
+  await grower.tap('round-done', `day-${TODAY}`, 'edit-feeding', 'save');
+  await expect(grower.find('toast')).toHaveText(['Feeding updated']);
+  await expect(grower.find('undo')).toHaveCount(0);
+});

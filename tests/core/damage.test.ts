@@ -1,6 +1,7 @@
 import { copyFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { pickBackup } from '@/lib/actions/backup';
+import { recoverFromLastRun } from '@/lib/actions/photos';
 import { diagnose, exportWhatIsLeft, replaceDamaged } from '@/lib/actions/recovery';
 import { deleteAllData } from '@/lib/actions/settings';
 import { NEWEST, readGroupHistory } from '@/lib/db/history';
@@ -65,6 +66,7 @@ test.each(cases)(
     phone.fileToPick = Buffer.from(goodBackup);
     await replaceDamaged(phone.services, valueOf(await pickBackup(phone.services, noProgress)), noProgress);
     expect(await faultInUse(phone)).toBeUndefined();
+    await phone.act(recoverFromLastRun);
     expect(records(await phone.exportFile())).toEqual(records(goodBackup));
     expect([isUntouched(), [...phone.photoFiles], [...phone.photosSetAside]]).toEqual([
       true,
@@ -89,6 +91,15 @@ test('what still reads is exported: all of it past a damaged index, and all but 
   expect(await rescued('the header')).toBeUndefined();
 });
 
+test.each([
+  ['a page of an index', []],
+  ['a page of feedings', ['feedingEvents', 'eventGroups']],
+  ["the settings' page", ['settings']],
+])('the export after damage to %s names what was lost: %j', async (kind, lost) => {
+  const { phone } = await damagedPhone(kind, 3);
+  expect((await exportWhatIsLeft(phone.services, noProgress)).incomplete).toEqual(lost);
+});
+
 test('starting afresh keeps the damaged file and its photos until "Delete all data"', async () => {
   const { phone, file, isUntouched } = await damagedPhone('the header');
   await replaceDamaged(phone.services, null, noProgress);
@@ -101,9 +112,12 @@ test('starting afresh keeps the damaged file and its photos until "Delete all da
 
 test('a restore that fails leaves the damaged file in use, and can be tried again', async () => {
   const { phone } = await damagedPhone('the header');
-  jest.spyOn(phone.services.photos, 'setAside').mockRejectedValueOnce(new Error('no room'));
+  jest
+    .spyOn(phone.services.photos, 'setAside')
+    .mockResolvedValueOnce()
+    .mockRejectedValueOnce(new Error('no room'));
   await expect(replaceDamaged(phone.services, null, noProgress)).rejects.toThrow('no room');
-  expect(await faultInUse(phone)).toBe('damaged');
+  expect([await faultInUse(phone), phone.photoFiles.size]).toEqual(['damaged', 2]);
   await replaceDamaged(phone.services, null, noProgress);
   expect(await faultInUse(phone)).toBeUndefined();
 });
@@ -137,4 +151,22 @@ test('a fault in the app itself is not blamed on a sound file', async () => {
   const phone = await Phone.planted();
   await phone.feed('all');
   expect(await diagnose(phone.services, new TypeError('undefined is not a function'))).toBeNull();
+});
+
+test('a garbled column name is damage', async () => {
+  const phone = await Phone.planted();
+  await phone.connection.exec('ALTER TABLE groups RENAME plantCount TO plantCouNd');
+  expect(await faultInUse(phone)).toBe('damaged');
+});
+
+test('a garbled value that SQLite does not notice shows at export, and its record is rescued', async () => {
+  const phone = await Phone.planted();
+  await phone.feed('all');
+  await phone.connection.exec("UPDATE feedingEvents SET updatedAt = '2026-0#'");
+  await phone.exportFile();
+  expect(phone.errors).toMatchObject([{ fault: 'damaged' }]);
+  await exportWhatIsLeft(phone.services, noProgress);
+  expect(valueOf(await (await Phone.start()).importFile(phone.exported.content)).feedingEvents).toHaveLength(
+    1,
+  );
 });

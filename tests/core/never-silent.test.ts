@@ -26,6 +26,13 @@ describe('remind me later', () => {
     expect(choices('2026-03-15')).toEqual({ skipRound: '2026-03-29' });
   });
 
+  test('skipping a round that is put off never brings it forward', async () => {
+    await phone.feed(['Roses']);
+    await phone.putOff(ROSES, '2026-06-01');
+    await phone.putOff(ROSES, 'skipRound');
+    expect(phone.pendingDates).toEqual(['2026-06-02']);
+  });
+
   test('a plan with no cycle has no round to skip', () => {
     expect(Object.keys(choices('2026-03-10', null))).toEqual(['tomorrow', 'inThreeDays']);
   });
@@ -44,7 +51,7 @@ describe('remind me later', () => {
     expect(phone.pendingDates).toEqual(['2027-03-24']);
   });
 
-  test('rests a whole group, and brings it back', async () => {
+  test('rests a whole group without bringing forward what was put off further, and brings it back', async () => {
     await phone.addFertilizer('Compost', 30);
     await phone.feed('all');
     await phone.feed(['Roses'], phone.today, 'Compost');
@@ -53,6 +60,9 @@ describe('remind me later', () => {
       { date: '2026-03-24', title: 'Feeding due: Herbs – Liquid feed' },
       { date: '2026-09-01', title: 'Feeding due: Roses – Liquid feed, +1 more' },
     ]);
+    await phone.putOff({ ...ROSES, fertilizerId: 'Compost' }, '2026-10-01');
+    await phone.putOff({ groupId: 'Roses' }, '2026-08-01');
+    expect(phone.pendingDates).toEqual(['2026-03-24', '2026-08-01', '2026-10-01']);
     await phone.act(bringBack, [ROSES, { ...ROSES, fertilizerId: 'Compost' }]);
     expect(phone.pendingDates).toEqual(['2026-03-24', '2026-04-09']);
   });

@@ -45,6 +45,13 @@ describe('the text', () => {
     );
   });
 
+  test("does not give one group's lateness to a whole round", async () => {
+    await phone.act(changeSettings, { followUps: true });
+    await phone.feed(['Roses'], '2026-02-24');
+    await phone.feed(['Herbs'], '2026-02-25');
+    expect(bodies()[0]).toBe('Liquid feed 10 ml: Roses, Herbs (some are 1 day late)');
+  });
+
   test('follows a rename and a change of language', async () => {
     await phone.feed(['Roses']);
     await phone.addGroup('गुलाब', { id: 'Roses' });
@@ -88,7 +95,7 @@ describe('permission', () => {
   test('is never asked for at launch', async () => {
     phone = await Phone.start();
     expect(phone.reminders.permission).toBe('unasked');
-    expectphone.status.toEqual({ state: 'off', pausedUntil: null });
+    expect(phone.status).toEqual({ state: 'off', pausedUntil: null });
   });
 
   test('denied leaves reminders off', async () => {
@@ -97,7 +104,7 @@ describe('permission', () => {
     expect(await phone.act(turnRemindersOn)).toBe(false);
     expect(await phone.act(sendTestReminder)).toBe(false);
     expect((await phone.settings()).remindersEnabled).toBe(false);
-    expectphone.status.toEqual({ state: 'blocked' });
+    expect(phone.status).toEqual({ state: 'blocked' });
   });
 
   test('the warning can be put away, and comes back when reminders are asked for again', async () => {
@@ -108,7 +115,7 @@ describe('permission', () => {
     await phone.launch();
     expect([phone.status.state, await phone.notice()]).toEqual(['off', null]);
     await phone.act(turnRemindersOn);
-    expectphone.status.toEqual({ state: 'blocked' });
+    expect(phone.status).toEqual({ state: 'blocked' });
   });
 
   test('revoked later turns the switch off at the next launch', async () => {
@@ -117,41 +124,41 @@ describe('permission', () => {
     await phone.launch();
     expect((await phone.settings()).remindersEnabled).toBe(false);
     expect(phone.pendingDates).toEqual([]);
-    expectphone.status.toEqual({ state: 'blocked' });
+    expect(phone.status).toEqual({ state: 'blocked' });
   });
 });
 
 test('the status follows a reminder from logging to overdue', async () => {
-  expectphone.status.toEqual({ state: 'idle' });
+  expect(phone.status).toEqual({ state: 'idle' });
   await phone.feed(['Roses']);
-  expectphone.status.toMatchObject({
+  expect(phone.status).toMatchObject({
     state: 'next',
     reminder: { date: '2026-03-24', time: '08:00' },
   });
   await phone.waitUntil('2026-03-24');
-  expectphone.status.toEqual({ state: 'waiting' });
+  expect(phone.status).toEqual({ state: 'waiting' });
   await phone.act(changeSettings, { pausedUntil: '2026-04-01' });
-  expectphone.status.toMatchObject({ state: 'paused', until: '2026-04-01' });
+  expect(phone.status).toMatchObject({ state: 'paused', until: '2026-04-01' });
 });
 
 test('the status counts late feedings that have no reminder of their own', async () => {
   await phone.feed(['Roses'], '2026-02-20');
   await phone.feed(['Herbs'], '2026-03-03');
-  expectphone.status.toMatchObject({ reminder: { date: '2026-03-17' }, unreminded: 1 });
+  expect(phone.status).toMatchObject({ reminder: { date: '2026-03-17' }, unreminded: 1 });
   await phone.putOff(ROSES, '2026-03-20');
-  expectphone.status.toMatchObject({ unreminded: 0 });
+  expect(phone.status).toMatchObject({ unreminded: 0 });
 });
 
 test('the status says so when the only pair is stopped', async () => {
   await phone.feed(['Roses']);
   await phone.act(switchPairs, [ROSES], false);
-  expectphone.status.toEqual({ state: 'stopped' });
+  expect(phone.status).toEqual({ state: 'stopped' });
 });
 
 test('a pause that ends before anything is due names the reminder that really comes', async () => {
   await phone.feed(['Roses']);
   await phone.act(changeSettings, { pausedUntil: '2026-03-15' });
-  expectphone.status.toMatchObject({ state: 'paused', reminder: { date: '2026-03-24' } });
+  expect(phone.status).toMatchObject({ state: 'paused', reminder: { date: '2026-03-24' } });
 });
 
 test('a feeding more than two days ahead gets a notice until it is corrected', async () => {

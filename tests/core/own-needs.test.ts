@@ -58,6 +58,25 @@ describe('with two doses', () => {
     expect(await fedToday()).toEqual([[7, 'ml', null, 'Herbs,Roses']]);
   });
 
+  test("a unit tapped and put back changes no group's dose, and another unit sends the dose shown to all", async () => {
+    const withUnit = async (unit) => ({ ...(await phone.draft('all')), measure: { unit, per: null } });
+    await phone.act(saveFeeding, await withUnit('ml'));
+    await phone.act(saveFeeding, await withUnit('g'));
+    expect(await fedToday()).toEqual([
+      [10, 'ml', null, 'Roses'],
+      [0.5, 'tsp', 'litre', 'Herbs'],
+      [10, 'g', null, 'Herbs,Roses'],
+    ]);
+  });
+
+  test('an own unit needs an amount, and emptying the amount follows the fertilizer again', async () => {
+    expect((await phone.editSchedule('Roses', { dosageUnit: 'ml', dosagePer: 'plant' })).refusal).toEqual({
+      dosageAmount: 'amountMissing',
+    });
+    valueOf(await phone.editSchedule('Herbs', { dosageAmount: '' }));
+    expect(phone.schedule('Herbs')).toMatchObject({ dosageAmount: null, dosageUnit: null, dosagePer: null });
+  });
+
   test('an edit never splits a feeding', async () => {
     await phone.edit(await phone.feed(['Roses']), { groupIds: 'all' });
     expect(await fedToday()).toEqual([[10, 'ml', null, 'Herbs,Roses']]);

@@ -44,7 +44,7 @@ test.each(['getPermission', 'cancel', 'schedule', 'getPending'])(
     await phone.feed(['Roses'], '2026-02-28');
     jest.spyOn(phone.reminders, method).mockRejectedValueOnce(new Error('no service'));
     await phone.feed(['Roses'], '2026-03-01');
-    expectphone.status.toEqual({ state: 'failed' });
+    expect(phone.status).toEqual({ state: 'failed' });
     expect(await phone.dueSoon()).toHaveLength(1);
     await phone.garden.rebuildReminders();
     expect(phone.pendingDates).toEqual(['2026-03-15']);

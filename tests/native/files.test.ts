@@ -99,6 +99,7 @@ test('a photo that is set aside is kept out of sight until that folder is cleare
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(await picked('bag.jpg'));
   const { value: name } = await photos.add('library', form);
   await photos.setAside(name);
+  await photos.remove(name);
   const kept = new File(Paths.document, 'photos-set-aside', name);
   expect([await photos.list(), kept.exists]).toEqual([[], true]);
   await photos.clearSetAside();

@@ -44,7 +44,7 @@ test('a pair due tomorrow is one request with the trigger that this platform nee
 test('the status names the nearest reminder, in whatever order the system lists them', async () => {
   await phone.feed(['Roses'], '2026-02-25');
   await phone.feed(['Herbs']);
-  expectphone.status.toMatchObject({ state: 'next', reminder: { date: '2026-03-11' } });
+  expect(phone.status).toMatchObject({ state: 'next', reminder: { date: '2026-03-11' } });
 });
 
 test('an invalid time never reaches native code, and an all but past one is moved a few seconds on', async () => {
@@ -126,7 +126,7 @@ if (android) {
     os.beforeCall = (name) => name.includes('Channel') && Promise.reject(new Error('no provider'));
     await phone.launch();
     expect(await phone.act(turnRemindersOn)).toBe(true);
-    expectphone.status.toMatchObject({ state: 'next', reminder: { date: '2026-03-24' } });
+    expect(phone.status).toMatchObject({ state: 'next', reminder: { date: '2026-03-24' } });
     expect(logged).toHaveBeenCalledWith(new Error('no provider'));
   });
 
@@ -134,7 +134,7 @@ if (android) {
     os.answer = os.permission;
     os.channels.get(CHANNEL).importance = 2;
     await phone.launch();
-    expectphone.status.toEqual({ state: 'blocked' });
+    expect(phone.status).toEqual({ state: 'blocked' });
     expect((await phone.settings()).remindersEnabled).toBe(false);
     expect(await reminders.requestPermission()).toBe('denied');
   });

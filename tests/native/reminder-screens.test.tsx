@@ -109,3 +109,28 @@ test('a tap that launched the app is taken up once the screens are ready', async
   await screen.findByText('रूप-रंग');
   expect(onTap).toHaveBeenCalledTimes(1);
 });
+
+test('an edit that a tap set aside keeps a group that is deleted meanwhile', async () => {
+  const phone = await Phone.planted();
+  await phone.feed('all');
+  await openApp(phone);
+  await tap('day-2026-03-10', 'edit-feeding');
+  await type('field-note', 'Half typed');
+  await act(() => phone.reminders.tap());
+  await tap('tab-groups', 'group-row', 'delete-group', 'confirm', 'log-feeding', 'save');
+  await screen.findByText('Feeding updated');
+  expect((await phone.feedingsOn(phone.today))[0].groups).toMatchObject([
+    { groupId: 'Roses' },
+    { groupId: null, groupName: 'Herbs' },
+  ]);
+});
+
+test('an edit that a tap set aside goes when its feeding is deleted', async () => {
+  const phone = await phoneWithRosesDueOn15March();
+  await openApp(phone);
+  await tap('day-2026-03-01', 'edit-feeding');
+  await type('field-note', 'Half typed');
+  await act(() => phone.reminders.tap());
+  await tap('day-2026-03-01', 'delete-feeding', 'confirm', 'back');
+  expect(await screen.findByTestId('log-feeding')).toHaveTextContent(/Log feeding/);
+});

@@ -95,7 +95,7 @@ export class Phone {
         },
         list: async () => [...this.photoFiles],
         remove: async (name) => void this.photoFiles.delete(name),
-        setAside: async (name) => void (this.photoFiles.delete(name) && this.photosSetAside.add(name)),
+        setAside: async (name) => void this.photosSetAside.add(name),
         clearSetAside: async () => this.photosSetAside.clear(),
         locate: async (name) => `file:///photos/${name}`,
       },
@@ -112,7 +112,7 @@ export class Phone {
     };
     this.garden = createGarden(this.services, await this.services.storage.open(), {
       onChange: async (tables) => this.changes.push([...tables]),
-      onDamage() {},
+      onDamage: (error) => this.errors.push(error),
       async whenDrawn() {},
       onReport: (report) => (this.report = report),
     });

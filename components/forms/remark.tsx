@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { useLocale } from '@/contexts/locale';
+import { nameFirst } from '@/lib/format';
+import type { Group } from '@/lib/model';
+
+import { Text } from '../ui/text';
+
+interface Props {
+  wording: 'leftOut' | 'alreadyFed' | 'endsPlan' | 'replacesDueDate';
+  groups: Group[];
+}
+
+/** Something to know about some of the groups before saving. */
+export function Remark({ wording, groups }: Props): ReactElement | null {
+  const { t } = useLocale();
+  if (groups.length === 0) return null;
+  return (
+    <Text variant="strongDetail" tone="ring">
+      {t(`feeding.${wording}`, { groups: nameFirst(t, groups, ({ name }) => name) })}
+    </Text>
+  );
+}
