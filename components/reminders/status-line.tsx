@@ -110,8 +110,12 @@ function KnownStatus({ status }: { status: ReminderStatus }): ReactElement {
           {detail ? `${text}\n${detail}` : text}
         </Text>
       </Row>
-      {other && <Button variant={variant} label={other[0]} onPress={other[1]} testID="other-answer" />}
-      {mend && <Button variant={variant} label={mend[0]} onPress={mend[1]} testID="mend-reminders" />}
+      {mend && (
+        <Row wrap style={styles.answers}>
+          {other && <Button variant={variant} label={other[0]} onPress={other[1]} testID="other-answer" />}
+          <Button variant={variant} label={mend[0]} onPress={mend[1]} testID="mend-reminders" />
+        </Row>
+      )}
     </Row>
   );
 }
@@ -126,6 +130,7 @@ const useStyles = themedStyles((palette) =>
       borderColor: palette.ink,
       backgroundColor: palette.due,
     },
+    answers: { justifyContent: 'flex-end', maxWidth: '100%' },
     message: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
   }),
 );

@@ -45,7 +45,9 @@ export function TodayCard({ round, others, actions }: Props): ReactElement {
         <Text role="heading" variant="heading" verbatim>
           {formatRoundTitle(t, round)}
         </Text>
-        <Text variant="detail">{nameGroups(t, round.pairs)}</Text>
+        <Text variant="detail" numberOfLines={2}>
+          {nameGroups(t, round.pairs)}
+        </Text>
         <RoundButtons round={round} actions={actions} />
       </ThemeContext>
     </Card>

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { GROUP_COLORS } from '@/constants/tokens';
+
 import type { Remnants } from '../db/damaged-tables';
 import type { Row, TableName } from '../db/tables';
 import { byId } from '../lists';
@@ -16,14 +18,28 @@ export interface Salvage {
 const UNKNOWN_TIMES = { createdAt: new Date(0).toISOString(), updatedAt: new Date(0).toISOString() };
 
 function unique<Item>(items: Item[], keyOf: (item: Item) => unknown): Item[] {
-  return [...new Map(items.map((item) => [keyOf(item), item])).values()];
+  const latest = new Map(items.map((item) => [keyOf(item), item]));
+  return items.filter((item) => latest.get(keyOf(item)) === item);
 }
 
 function uniquelyNamed<Item extends { id: string; name: string }>(items: Item[]): Map<string, Item> {
-  return byId(unique(items, ({ name }) => nameKey(name)));
+  return byId(
+    unique(
+      unique(items, ({ id }) => id),
+      ({ name }) => nameKey(name),
+    ),
+  );
 }
 
-/** Makes a backup that imports out of the rows of a damaged file. A lost group or fertilizer counts as deleted. */
+/** History knows a lost group's id and name, which is enough to keep its feedings and due dates. */
+function groupsNamedIn(history: Row<'eventGroups'>[]): Row<'groups'>[] {
+  const unknown = { color: GROUP_COLORS.green, plantCount: null, notes: '', ...UNKNOWN_TIMES };
+  return unique(history, ({ groupId }) => groupId).flatMap(({ groupId, groupName }) =>
+    groupId === null ? [] : { id: groupId, name: groupName, ...unknown },
+  );
+}
+
+/** Makes a backup that imports out of the rows of a damaged file. A lost fertilizer counts as deleted. */
 export function salvage(remnants: Record<TableName, Remnants>): Salvage {
   function validRows<Name extends ListName>(table: Name): Row<Name>[] {
     const schema: v.GenericSchema<unknown, Row<Name>> = ROW_SCHEMAS[table];
@@ -35,13 +51,14 @@ export function salvage(remnants: Record<TableName, Remnants>): Salvage {
     });
   }
 
-  const groups = uniquelyNamed(validRows('groups'));
+  const history = validRows('eventGroups');
+  const groups = uniquelyNamed([...groupsNamedIn(history), ...validRows('groups')]);
   const fertilizers = uniquelyNamed(validRows('fertilizers'));
   const feedings = byId(validRows('feedingEvents'));
   const ifKept = (id: string | null, kept: Map<string, unknown>): string | null =>
     id !== null && kept.has(id) ? id : null;
 
-  const eventGroups = validRows('eventGroups')
+  const eventGroups = history
     .filter(({ eventId }) => feedings.has(eventId))
     .map((row) => ({ ...row, groupId: ifKept(row.groupId, groups) }));
   const schedules = validRows('schedules').filter(

@@ -86,7 +86,10 @@ test('what still reads is exported: all of it past a damaged index, and all but 
   expect([lost > 0, lost < 110]).toEqual([true, true]);
 
   const withoutGroups = await rescued("the groups' page");
-  expect(withoutGroups.eventGroups).toEqual(good.eventGroups.map((row) => ({ ...row, groupId: null })));
+  expect(withoutGroups).toMatchObject({ eventGroups: good.eventGroups, schedules: good.schedules });
+  expect(withoutGroups.groups.map(({ name }) => name).sort()).toEqual(
+    good.groups.map(({ name }) => name).sort(),
+  );
   expect((await rescued('its end, cut off', 0)).feedingEvents).toEqual(good.feedingEvents);
   expect(await rescued('the header')).toBeUndefined();
 });
