@@ -145,3 +145,13 @@ test('a second tab gets a clear message, and opens once the first has closed', a
   await second.getByTestId('tab-groups').click();
   await expect(second.getByTestId('group-row')).toContainText('Roses');
 });
+
+test('a slow start is not taken for a second tab', async ({ grower, page }) => {
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (...args) =>
+      new Promise((resolve) => setTimeout(resolve, 1500)).then(() => request(...args));
+  });
+  await page.reload();
+  await expect(grower.find('log-feeding')).toBeVisible();
+});
