@@ -22,7 +22,8 @@ export class Grower {
     const wait = this.lastTap.time + 400 - Date.now();
     if (wait > 0 && Math.abs(y - this.lastTap.y) < 100)
       await new Promise((resolve) => setTimeout(resolve, wait));
-    await control.click();
+    // A retried click would scroll again, and land away from where it was measured.
+    await control.click({ scroll: 'none' });
     this.lastTap = { y, time: Date.now() };
   }
 
