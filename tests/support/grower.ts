@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 /** Uses the web build as a grower would. Browser tests, the benchmark and the screenshots share it. */
 export class Grower {
-  private lastTap = { y: 0, time: 0 };
+  private lastTapTime = 0;
 
   constructor(readonly page: Page) {}
 
@@ -14,17 +14,13 @@ export class Grower {
       .filter({ visible: true });
   }
 
-  /** Waits where the tap could pass for the second half of a double tap. */
+  /** Waits out a double tap. Scrolling can bring any control to where the last one was. */
   async press(control: Locator): Promise<void> {
     await control.hover();
-    const box = await control.boundingBox();
-    const y = box ? box.y + box.height / 2 : 0;
-    const wait = this.lastTap.time + 400 - Date.now();
-    if (wait > 0 && Math.abs(y - this.lastTap.y) < 100)
-      await new Promise((resolve) => setTimeout(resolve, wait));
-    // A retried click would scroll again, and land away from where it was measured.
-    await control.click({ scroll: 'none' });
-    this.lastTap = { y, time: Date.now() };
+    const wait = this.lastTapTime + 400 - Date.now();
+    if (wait > 0) await new Promise((resolve) => setTimeout(resolve, wait));
+    await control.click();
+    this.lastTapTime = Date.now();
   }
 
   async tap(...testIds: string[]): Promise<void> {
