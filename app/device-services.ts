@@ -12,7 +12,7 @@ import { databaseFiles } from '@/utils/sqlite';
 
 export function createDeviceServices(): Services {
   return {
-    storage: createStorage(databaseFiles, deviceLanguage()),
+    storage: createStorage(databaseFiles, deviceLanguage(), deviceClock),
     reminders: createReminders(),
     photos,
     backupFiles,

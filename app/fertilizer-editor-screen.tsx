@@ -26,6 +26,7 @@ const BLANK: Omit<Fertilizer, 'id'> = {
   dosageUnit: 'ml',
   dosagePer: null,
   cycleDays: null,
+  feedingMonths: null,
   photoUri: null,
   notes: '',
 };

@@ -25,7 +25,7 @@ function blankGroup(id: string, groups: Group[]): Group {
     (best, preset) => (uses(preset) < uses(best) ? preset : best),
     GROUP_COLORS.green,
   );
-  return { id, name: '', color, plantCount: null, notes: '' };
+  return { id, name: '', color, plantCount: null, notes: '', feedingMonths: null, pausedUntil: null };
 }
 
 export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactElement {

@@ -5,7 +5,7 @@ import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/contexts/settings';
 import { useToday } from '@/hooks/stores/now';
 import { isPaused } from '@/lib/reminders/days';
-import { dueStatus, putOffTo, type PairDates } from '@/lib/rounds';
+import { dueStatus, type PairDates } from '@/lib/rounds';
 
 import { Row } from './ui/layout';
 import { Tag } from './ui/tag';
@@ -18,28 +18,20 @@ interface Props extends PairDates {
   quiet?: boolean;
 }
 
-/** A due date, tagged once it has come. What is put off, paused or stopped is not urged. */
-export function DueDate({ nextDueDate, remindOn, labelled = false, quiet = false }: Props): ReactElement {
+/** A due date, tagged once it has come. What is paused or stopped is not urged. */
+export function DueDate({ nextDueDate, labelled = false, quiet = false }: Props): ReactElement {
   const { t, dates } = useLocale();
   const today = useToday();
   const paused = isPaused(useSettings().pausedUntil, today);
-  const putOffDate = quiet ? null : putOffTo({ nextDueDate, remindOn }, today);
   const status = dueStatus(nextDueDate, today);
   const upcoming = labelled ? dates.withWeekday : dates.near;
   const date = (status === 'upcoming' ? upcoming : dates.short)(nextDueDate);
   return (
     <Row wrap gap="hair" style={styles.shrinks}>
-      {(labelled || putOffDate === null) && (
-        <Text variant="detail" tone={labelled ? 'ink' : 'inkMuted'}>
-          {labelled ? t('group.nextDue', { date }) : date}
-        </Text>
-      )}
-      {putOffDate !== null && (
-        <Text variant={labelled ? 'strongDetail' : 'detail'} tone="inkMuted">
-          {t('due.putOff', { date: dates.short(putOffDate) })}
-        </Text>
-      )}
-      {status !== 'upcoming' && putOffDate === null && !paused && !quiet && (
+      <Text variant="detail" tone={labelled ? 'ink' : 'inkMuted'}>
+        {labelled ? t('group.nextDue', { date }) : date}
+      </Text>
+      {status !== 'upcoming' && !paused && !quiet && (
         <Tag label={t(`due.${status}`)} variant={status === 'due' ? 'due' : 'danger'} />
       )}
     </Row>

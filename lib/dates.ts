@@ -6,6 +6,7 @@ import { isExists } from 'date-fns/isExists';
 
 import type { LocalDate } from './model';
 
+export const FIRST_DATE = '1900-01-01';
 const DATE_SHAPE = /^(19|[2-9]\d)\d\d-\d\d-\d\d$/;
 
 export function dateParts(date: LocalDate): [year: number, monthIndex: number, day: number] {
@@ -43,6 +44,10 @@ export function yearAfter(date: LocalDate): LocalDate {
 
 export function latest(first: LocalDate, ...others: (LocalDate | null | undefined)[]): LocalDate {
   return others.reduce<LocalDate>((max, date) => (date && date > max ? date : max), first);
+}
+
+export function earliest(first: LocalDate, ...others: (LocalDate | null | undefined)[]): LocalDate {
+  return others.reduce<LocalDate>((min, date) => (date && date < min ? date : min), first);
 }
 
 /** The 1st of the month that holds `date`, or of one some months away. */

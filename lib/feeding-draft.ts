@@ -92,11 +92,6 @@ export function chosenFertilizer(
   return fertilizers.find(({ id }) => id === fertilizerId);
 }
 
-/** A new feeding dated today ends its pairs' plans, however far ahead they lie. */
-export function endsPlans(draft: FeedingDraft, today: LocalDate): boolean {
-  return draft.savedDate === null && draft.date === today;
-}
-
 function mergeByDose(portions: Portion[]): Portion[] {
   return [...groupBy(portions, ({ dose }) => doseKey(dose)).values()]
     .map((same) => ({ ...same[0], groups: same.flatMap(({ groups }) => groups) }))

@@ -1,9 +1,9 @@
 import { latest } from './dates';
 import type { OtherFeedings } from './db/history';
-import { endsPlans, type FeedingDraft } from './feeding-draft';
+import type { FeedingDraft } from './feeding-draft';
 import { schedulesFor, type GardenState } from './garden-state';
 import type { Fertilizer, Group, LocalDate } from './model';
-import { reviseSchedule } from './schedule';
+import { chosenDateOf, withOwnDate } from './schedule';
 import { chosenGroups } from './targets';
 
 /** What saving the sheet would do to the chosen groups. */
@@ -32,8 +32,7 @@ export function previewFeeding(
     const before = scheduleOf(group.id);
     const other = othersOf.get(group.id);
     const lastFedDate = latest(draft.date, (other ?? before).lastFedDate);
-    const plannedOn = endsPlans(draft, today) ? null : before.plannedOn;
-    const after = reviseSchedule(before, { lastFedDate, plannedOn }, fertilizer);
+    const after = withOwnDate({ ...before, lastFedDate }, fertilizer);
     const fedThatDay = other
       ? other.countOnDate > 0
       : draft.savedDate === null && before.lastFedDate === draft.date;
@@ -41,7 +40,7 @@ export function previewFeeding(
     if (after.nextDueDate !== null) dueDates.add(after.nextDueDate);
     if (!after.enabled) preview.stopped.push(group);
     if (fedThatDay) preview.alreadyFed.push(group);
-    if (after.plannedOn === null && (before.plannedOn ?? '') > draft.date)
+    if (chosenDateOf(after) === null && (chosenDateOf(before) ?? '') > today)
       preview.plansEndedEarly.push(group);
   }
   return { ...preview, dueDates: [...dueDates].sort() };

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type en from '@/constants/locales/en.json';
 
 import { isRealDate } from './dates';
-import { FERTILIZER_TYPES, LIMITS, PERS, UNITS } from './model';
+import { FERTILIZER_TYPES, LIMITS, MONTHS, PERS, UNITS } from './model';
 import { isBlankName } from './names';
 
 /** Why a value is refused: a key under `problem` in the translation files. */
@@ -75,6 +75,14 @@ export const amount = v.pipe(
   number,
   v.gtValue(0, problem('amountRange')),
   v.maxValue(LIMITS.maxAmount, problem('amountRange')),
+);
+/** In order and each once. All twelve are null, so that "all year" is stored in one way. */
+export const months = v.pipe(
+  v.array(wholeNumber(1, MONTHS.length, 'notMonths'), problem('notMonths')),
+  v.nonEmpty(problem('monthsMissing')),
+  v.transform((given) =>
+    MONTHS.every((month) => given.includes(month)) ? null : MONTHS.filter((month) => given.includes(month)),
+  ),
 );
 export const unit = oneOf(UNITS);
 export const per = oneOf(PERS);

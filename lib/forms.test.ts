@@ -1,11 +1,19 @@
 import { checkForm, fertilizerForm, groupForm, toGroupForm } from './forms';
 
 const group = (changes) =>
-  checkForm(groupForm, { id: 'g', name: 'Roses', color: '#D9283B', plantCount: '', notes: '', ...changes });
+  checkForm(groupForm, {
+    id: 'g',
+    name: 'Roses',
+    color: '#D9283B',
+    plantCount: '',
+    feedingMonths: null,
+    notes: '',
+    ...changes,
+  });
 const fertilizer = (changes) =>
   checkForm(fertilizerForm, {
     ...{ id: 'f', name: 'Feed', type: 'liquid', dosageAmount: '', dosageUnit: 'ml', dosagePer: null },
-    ...{ cycleDays: '', photoUri: null, notes: '', ...changes },
+    ...{ cycleDays: '', feedingMonths: null, photoUri: null, notes: '', ...changes },
   });
 
 test('lengths count code points after trimming and NFC', () => {

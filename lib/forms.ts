@@ -39,6 +39,7 @@ export const groupForm = v.object({
   name: fields.name,
   color: fields.color,
   plantCount: typedNumber(fields.plantCount, 'whole'),
+  feedingMonths: v.nullable(fields.months),
   notes: fields.note,
 });
 
@@ -50,6 +51,7 @@ export const fertilizerForm = v.object({
   dosageUnit: fields.unit,
   dosagePer: v.nullable(fields.per),
   cycleDays: typedCycle,
+  feedingMonths: v.nullable(fields.months),
   photoUri: v.nullable(fields.id),
   notes: fields.text,
 });
@@ -62,7 +64,6 @@ export const scheduleForm = v.object({
   /** Null follows the fertilizer's measure. */
   dosageUnit: v.nullable(fields.unit),
   dosagePer: v.nullable(fields.per),
-  plannedOn: v.nullable(fields.date),
 });
 
 export const feedingForm = v.object({

@@ -1,13 +1,14 @@
 // All that is stored apart from the history, and what screens derive from it. It does not grow with the years.
 import { compareDates, latest } from './dates';
 import { doseKey } from './dose';
-
+import { groupBy } from './lists';
 import type { DuePair, Fertilizer, Group, LocalDate, Offer, Pair, Schedule, Settings } from './model';
-import { blankSchedule, isInUse, needsOf, type Needs } from './schedule';
+import { blankSchedule, chosenDateOf, isInUse, needsOf, type Needs } from './schedule';
 
 export interface GardenState {
   settings: Settings;
   answeredOffers: Offer[];
+  awaitsPermission: boolean;
   /** In name order, as the fertilizers are. */
   groups: Group[];
   fertilizers: Fertilizer[];
@@ -38,7 +39,7 @@ export function listDuePairs(state: Pick<GardenState, 'groups' | 'fertilizers' |
   const [groups, fertilizers] = [ranked(state.groups), ranked(state.fertilizers)];
   const listed: { pair: DuePair; rank: number }[] = [];
   for (const schedule of state.schedules) {
-    const { groupId, fertilizerId, enabled, nextDueDate, remindOn } = schedule;
+    const { groupId, fertilizerId, enabled, nextDueDate } = schedule;
     const group = groups.get(groupId);
     const fertilizer = fertilizers.get(fertilizerId);
     if (!group || !fertilizer || !enabled || nextDueDate === null) continue;
@@ -53,7 +54,7 @@ export function listDuePairs(state: Pick<GardenState, 'groups' | 'fertilizers' |
       mix: `${doseKey(dose)} ${fertilizerId}`,
       cycleDays,
       nextDueDate,
-      remindOn,
+      chosen: chosenDateOf(schedule) !== null,
     };
     listed.push({ pair, rank: group.rank * fertilizers.size + fertilizer.rank });
   }
@@ -78,16 +79,11 @@ export function summarizeGroups(state: GardenState): GroupSummary[] {
   for (const { groupId, lastFedDate } of state.schedules) {
     if (lastFedDate !== null) lastFed.set(groupId, latest(lastFedDate, lastFed.get(groupId)));
   }
-  const dayOf = (pair: DuePair): LocalDate => latest(pair.nextDueDate, pair.remindOn);
-  const next = new Map<string, DuePair>();
-  for (const pair of state.duePairs) {
-    const rival = next.get(pair.groupId);
-    if (!rival || dayOf(pair) < dayOf(rival)) next.set(pair.groupId, pair);
-  }
+  const next = groupBy(state.duePairs, ({ groupId }) => groupId);
   return state.groups.map((group) => ({
     ...group,
     lastFedDate: lastFed.get(group.id) ?? null,
-    next: next.get(group.id),
+    next: next.get(group.id)?.[0],
   }));
 }
 

@@ -16,6 +16,7 @@ export const FERTILIZER_TYPES = [
 ] as const;
 export const UNITS = ['g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'cup', 'handful'] as const;
 export const PERS = ['litre', 'gallon', 'plant'] as const;
+export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 export const THEMES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['en', 'hi'] as const;
 /** What the Calendar asks until it gets an answer: two settings, and to unblock notifications. */
@@ -66,7 +67,8 @@ export interface DuePair extends Pair {
   mix: string;
   cycleDays: number | null;
   nextDueDate: LocalDate;
-  remindOn: LocalDate | null;
+  /** Whether the grower chose that date. */
+  chosen: boolean;
 }
 
 export const DEFAULT_SETTINGS = {
@@ -74,5 +76,7 @@ export const DEFAULT_SETTINGS = {
   reminderTime: '08:00',
   followUps: false,
   pausedUntil: null,
+  remindingSince: null,
+  suggestExportOn: null,
   theme: 'system',
 } as const;

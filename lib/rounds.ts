@@ -6,7 +6,7 @@ import { compareNames } from './names';
 
 const DUE_SOON_DAYS = 7;
 
-export type PairDates = Pick<DuePair, 'nextDueDate' | 'remindOn'>;
+export type PairDates = Pick<DuePair, 'nextDueDate'>;
 
 /** The pairs that share a fertilizer, a dose and a work day. */
 export interface Round {
@@ -25,13 +25,8 @@ export function dueStatus(dueDate: LocalDate, today: LocalDate): 'overdue' | 'du
   return dueDate === today ? 'due' : 'upcoming';
 }
 
-export function workDay({ nextDueDate, remindOn }: PairDates, today: LocalDate): LocalDate {
-  return latest(today, nextDueDate, remindOn);
-}
-
-/** The day to which the pair is put off, while that is still to come. */
-export function putOffTo(pair: PairDates, today: LocalDate): LocalDate | null {
-  return workDay(pair, today) > latest(today, pair.nextDueDate) ? pair.remindOn : null;
+export function workDay({ nextDueDate }: PairDates, today: LocalDate): LocalDate {
+  return latest(today, nextDueDate);
 }
 
 export function dueSoon(pairs: DuePair[], today: LocalDate): DuePair[] {

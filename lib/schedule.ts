@@ -1,9 +1,16 @@
-// The rules of one pair: its cycle and dose, and when it is due. Writes, imports and previews all use these.
-import { addDays, isRealDate } from './dates';
+// The rules of one pair: its cycle and dose, and its own date. Writes, imports and previews all use these.
+import { addDays, earliest, FIRST_DATE, isRealDate, latest } from './dates';
 import { doseOf, type Measure } from './dose';
-import type { Dose, Fertilizer, Pair, Schedule } from './model';
+import type { Dose, Fertilizer, LocalDate, Pair, Schedule } from './model';
 
 export type ScheduleChanges = Partial<Omit<Schedule, keyof Pair | 'nextDueDate' | 'notificationId'>>;
+
+type Choice = Pick<Schedule, 'plannedOn' | 'plannedAfter'>;
+
+export const NO_CHOICE: Choice = { plannedOn: null, plannedAfter: null };
+
+/** How long before an early or a first feeding another one makes it needless. */
+const NEEDLESS_WITHIN_DAYS = 7;
 
 export interface Needs {
   cycleDays: number | null;
@@ -27,7 +34,7 @@ export function blankSchedule({ groupId, fertilizerId }: Pair): Schedule {
     dosageUnit: null,
     dosagePer: null,
     plannedOn: null,
-    remindOn: null,
+    plannedAfter: null,
     lastFedDate: null,
     nextDueDate: null,
     notificationId: null,
@@ -48,26 +55,47 @@ export function needsOf(fertilizer: Fertilizer, own?: Schedule): Needs {
   };
 }
 
-/** The due date is the plan, or else one cycle after the last feeding. A feeding on or after a plan ends it. */
-export function withDueDate(schedule: Schedule, fertilizer: Fertilizer): Schedule {
-  const { lastFedDate } = schedule;
-  const { cycleDays } = needsOf(fertilizer, schedule);
-  const plannedOn = (schedule.plannedOn ?? '') > (lastFedDate ?? '') ? schedule.plannedOn : null;
-  const byCycle = lastFedDate === null || cycleDays === null ? '' : addDays(lastFedDate, cycleDays);
-  // Past the year 9999 there is no real date either.
-  return { ...schedule, plannedOn, nextDueDate: plannedOn ?? (isRealDate(byCycle) ? byCycle : null) };
+function dateByCycle(schedule: Schedule, fertilizer: Fertilizer): LocalDate | null {
+  const cycleDays = schedule.cycleDays ?? fertilizer.cycleDays;
+  if (schedule.lastFedDate === null || cycleDays === null) return null;
+  const date = addDays(schedule.lastFedDate, cycleDays);
+  // Past the year 9999 there is no real date.
+  return isRealDate(date) ? date : null;
 }
 
-/** Putting off lasts until the pair's last fed date, own cycle or plan changes. */
-export function reviseSchedule(before: Schedule, changes: ScheduleChanges, fertilizer: Fertilizer): Schedule {
-  const after = withDueDate({ ...before, ...changes }, fertilizer);
-  const moved = (['lastFedDate', 'cycleDays', 'plannedOn'] as const).some(
-    (field) => after[field] !== before[field],
-  );
-  return moved ? { ...after, remindOn: null } : after;
+/** The chosen date, until a feeding answers it. No feeding clears it, so deleting that feeding brings it back. */
+export function chosenDateOf({ plannedOn, plannedAfter, lastFedDate }: Schedule): LocalDate | null {
+  if (plannedOn === null || lastFedDate === null) return plannedOn;
+  return lastFedDate < plannedOn && lastFedDate <= (plannedAfter ?? '') ? plannedOn : null;
 }
 
-/** A row outlives its last feeding to keep the grower's choices, but is then shown only if it has a plan. */
-export function isInUse({ lastFedDate, plannedOn }: Schedule): boolean {
-  return lastFedDate !== null || plannedOn !== null;
+/** Any feeding from today on answers the choice, and so does a forgotten one that makes it needless. */
+export function choiceOf(
+  date: LocalDate,
+  schedule: Schedule,
+  fertilizer: Fertilizer,
+  today: LocalDate,
+): Choice {
+  const byCycle = dateByCycle(schedule, fertilizer);
+  const cycleDays = byCycle !== null && date >= byCycle ? needsOf(fertilizer, schedule).cycleDays : null;
+  const tooLongBefore = earliest(addDays(today, -1), addDays(date, -(cycleDays ?? NEEDLESS_WITHIN_DAYS)));
+  return { plannedOn: date, plannedAfter: latest(FIRST_DATE, schedule.lastFedDate, tooLongBefore) };
+}
+
+/** A date that was stored without `plannedAfter` counts as chosen today, unless it has been fed already. */
+export function completedChoice(schedule: Schedule, fertilizer: Fertilizer, today: LocalDate): Choice {
+  const { plannedOn, plannedAfter, lastFedDate } = schedule;
+  if (plannedOn === null) return NO_CHOICE;
+  if (plannedAfter !== null) return { plannedOn, plannedAfter };
+  return plannedOn > (lastFedDate ?? '') ? choiceOf(plannedOn, schedule, fertilizer, today) : NO_CHOICE;
+}
+
+/** The pair's own date is its chosen date, or else one cycle after its last feeding. */
+export function withOwnDate(schedule: Schedule, fertilizer: Fertilizer): Schedule {
+  return { ...schedule, nextDueDate: chosenDateOf(schedule) ?? dateByCycle(schedule, fertilizer) };
+}
+
+/** A row outlives its last feeding, but is then shown only if the grower has set something on it. */
+export function isInUse({ lastFedDate, plannedOn, cycleDays, dosageAmount }: Schedule): boolean {
+  return (lastFedDate ?? plannedOn ?? cycleDays ?? dosageAmount) !== null;
 }

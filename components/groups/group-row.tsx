@@ -32,7 +32,7 @@ export function GroupRow({ group, onOpen }: Props): ReactElement {
           lastFedDate === null ? t('group.neverFed') : t('group.lastFed', { date: dates.short(lastFedDate) }),
         )}
       </Text>
-      {next && <DueDate labelled nextDueDate={next.nextDueDate} remindOn={next.remindOn} />}
+      {next && <DueDate labelled nextDueDate={next.nextDueDate} />}
     </Card>
   );
 }

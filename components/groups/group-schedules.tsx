@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
-import { useToday } from '@/hooks/stores/now';
 import { usePairControls } from '@/hooks/use-pair-controls';
 import { useSheets } from '@/hooks/use-sheets';
 import { listGroupSchedules } from '@/lib/garden-state';
 import { isUrgent } from '@/lib/reminders/status';
-import { putOffTo } from '@/lib/rounds';
 
 import { StatusLine } from '../reminders/status-line';
 import { Button } from '../ui/button';
@@ -19,7 +17,6 @@ export function GroupSchedules({ groupId }: { groupId: string }): ReactElement {
   const { t } = useLocale();
   const sheets = useSheets();
   const controls = usePairControls();
-  const today = useToday();
   const state = useGardenState();
   const rows = listGroupSchedules(state, groupId);
   const duePairs = state.duePairs.filter((pair) => pair.groupId === groupId);
@@ -53,7 +50,7 @@ export function GroupSchedules({ groupId }: { groupId: string }): ReactElement {
             testID="put-off-group"
           />
         )}
-        {duePairs.some((pair) => putOffTo(pair, today)) && (
+        {duePairs.some((pair) => pair.chosen) && (
           <Button
             variant="link"
             icon="undo"

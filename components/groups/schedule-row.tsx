@@ -8,6 +8,7 @@ import type { PairControls } from '@/hooks/use-pair-controls';
 import { formatCycle, formatDose, joinFacts } from '@/lib/format';
 import type { GroupSchedule } from '@/lib/garden-state';
 import type { Schedule } from '@/lib/model';
+import { chosenDateOf } from '@/lib/schedule';
 
 import { DueDate } from '../due-date';
 import { Card } from '../ui/card';
@@ -30,12 +31,12 @@ export function ScheduleRow({
 }: Props): ReactElement {
   const { t, dates } = useLocale();
   const { remindersEnabled } = useSettings();
-  const { enabled, lastFedDate, nextDueDate, remindOn, plannedOn } = schedule;
+  const { enabled, lastFedDate, nextDueDate } = schedule;
   const fed =
     lastFedDate === null ? t('group.neverFed') : t('group.lastFed', { date: dates.short(lastFedDate) });
   const facts = [
     joinFacts(formatDose(t, dose), formatCycle(t, cycleDays)),
-    joinFacts(fed, plannedOn && t('schedule.planned')),
+    joinFacts(fed, chosenDateOf(schedule) && t('schedule.planned')),
   ];
   return (
     <Card variant="row" style={styles.card} testID="schedule-row">
@@ -47,9 +48,7 @@ export function ScheduleRow({
         <Text variant="detail" tone="inkMuted">
           {facts.join('\n')}
         </Text>
-        {nextDueDate !== null && (
-          <DueDate labelled quiet={!enabled} nextDueDate={nextDueDate} remindOn={remindOn} />
-        )}
+        {nextDueDate !== null && <DueDate labelled quiet={!enabled} nextDueDate={nextDueDate} />}
       </Touchable>
       <Toggle
         spokenLabel={t('group.remindOf', { fertilizer: fertilizer.name })}

@@ -3,24 +3,21 @@ import type { ReactElement } from 'react';
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import type { Draft } from '@/hooks/stores/form';
-import { useToday } from '@/hooks/stores/now';
 import { closeSheet } from '@/hooks/stores/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
-import { checkScheduleForm, earliestPlanDate, measureIn, saveSchedule } from '@/lib/actions/schedules';
+import { checkScheduleForm, measureIn, saveSchedule } from '@/lib/actions/schedules';
 import { chosenFertilizer } from '@/lib/feeding-draft';
 import { formatCycle, formatDose } from '@/lib/format';
 import type { ScheduleForm } from '@/lib/forms';
 import { schedulesFor } from '@/lib/garden-state';
-import { needsOf, reviseSchedule } from '@/lib/schedule';
+import { needsOf, withOwnDate } from '@/lib/schedule';
 
 import { FormSheet } from '../forms/form-sheet';
-import { FutureDateField } from '../forms/future-date-field';
 import { NeedsFields } from '../forms/needs-fields';
-import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 
-/** A pair's own cycle, dose and plan. */
+/** A pair's own cycle and dose. */
 export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactElement | null {
   const toasts = useResultToasts();
   const { t, dates } = useLocale();
@@ -28,9 +25,8 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
     closeSheet();
     toasts.undoable(t('schedule.saved'), replaced);
   });
-  const { values, change } = form;
+  const { values } = form;
   const state = useGardenState();
-  const today = useToday();
   const fertilizer = chosenFertilizer(values, state);
   const group = state.groups.find(({ id }) => id === values.groupId);
   if (!fertilizer || !group) return null;
@@ -38,8 +34,8 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
   const stored = schedulesFor(state.schedules, fertilizer.id)(group.id);
   const usual = needsOf(fertilizer);
   const follow = (value: string): string => t('schedule.follow', { fertilizer: fertilizer.name, value });
-  const changes = checkScheduleForm(values, stored, fertilizer, today);
-  const dueDate = changes.ok && reviseSchedule(stored, changes.value, fertilizer).nextDueDate;
+  const changes = checkScheduleForm(values, stored, fertilizer);
+  const dueDate = changes.ok && withOwnDate({ ...stored, ...changes.value }, fertilizer).nextDueDate;
   const preview = dueDate ? t('feeding.nextDue', { date: dates.withWeekday(dueDate) }) : t('schedule.notDue');
 
   return (
@@ -61,23 +57,6 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
         cycleHint={follow(formatCycle(t, usual.cycleDays))}
         doseHint={follow(formatDose(t, usual.dose) || t('schedule.noDose'))}
       />
-      <FutureDateField
-        label={t('plan.date')}
-        blank={t('plan.none')}
-        value={values.plannedOn}
-        min={earliestPlanDate([stored], today)}
-        problem={form.problems.plannedOn}
-        onChange={(plannedOn) => change({ plannedOn })}
-        testID="field-plan"
-      />
-      {values.plannedOn !== null && (
-        <Button
-          variant="link"
-          label={t('plan.remove')}
-          onPress={() => change({ plannedOn: null })}
-          testID="remove-plan"
-        />
-      )}
     </FormSheet>
   );
 }

@@ -13,7 +13,6 @@ import { chosenPairs, putOff, type LaterForm } from '@/lib/actions/put-off';
 import { formatRoundTitle, nameFirst } from '@/lib/format';
 import { isPaused } from '@/lib/reminders/days';
 import { laterRange, possibleDelays } from '@/lib/reminders/later';
-import { putOffTo } from '@/lib/rounds';
 import { chosenGroups } from '@/lib/targets';
 
 import { FormSheet } from '../forms/form-sheet';
@@ -94,7 +93,7 @@ export function LaterSheet({ draft }: { draft: Draft<LaterForm> }): ReactElement
         testID="field-later-date"
       />
       <Row wrap>
-        {pairs.some((pair) => putOffTo(pair, today)) && (
+        {pairs.some((pair) => pair.chosen) && (
           <Button
             variant="link"
             icon="undo"
@@ -127,9 +126,6 @@ function Subject({ pairs }: Pick<LaterForm, 'pairs'>): ReactElement | null {
     <Column gap="none">
       <Text variant="strong">
         {oneRound ? formatRoundTitle(t, first) : t('later.wholeGroup', { group: first.groupName })}
-      </Text>
-      <Text variant="detail" tone="inkMuted">
-        {t('later.explanation')}
       </Text>
       {!remindersEnabled && <Text variant="strongDetail">{t('later.remindersOff')}</Text>}
       {remindersEnabled && isPaused(pausedUntil, today) && (

@@ -8,7 +8,6 @@ import { useToday } from '@/hooks/stores/now';
 import { themedStyles } from '@/hooks/themed-styles';
 import { FEW_GROUPS, formatRoundTitle, nameGroups } from '@/lib/format';
 import { isPaused } from '@/lib/reminders/days';
-import { putOffTo } from '@/lib/rounds';
 
 import { DueDate } from '../due-date';
 import { Card } from '../ui/card';
@@ -32,27 +31,19 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
   const { pairs } = round;
   const title = formatRoundTitle(t, round);
   const urged = round.workDay === today && !paused;
-  const firstDue = pairs.find((pair) => putOffTo(pair, today) === null);
-  const tone = firstDue ? 'ink' : 'inkMuted';
   const folds = pairs.length > FEW_GROUPS;
 
   return (
-    <Card
-      variant={urged ? 'raised' : 'row'}
-      style={[styles.card, (paused || !firstDue) && styles.quiet]}
-      testID="round"
-    >
+    <Card variant={urged ? 'raised' : 'row'} style={[styles.card, paused && styles.quiet]} testID="round">
       <Row gap="none">
         <Touchable onPress={() => actions.open(pairs)} style={[styles.line, styles.head]} testID="log-round">
-          <Text variant="strong" tone={tone}>
-            {title}
-          </Text>
+          <Text variant="strong">{title}</Text>
           {urged && <Icon name="chevron-right" />}
         </Touchable>
         {!urged && (
           <IconButton
             icon="bell-sleep-outline"
-            tone={tone}
+
             label={t('due.laterOf', { round: title })}
             onPress={() => actions.later(round)}
             testID="remind-later"
@@ -67,12 +58,10 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
           testID="expand-round"
         >
           <Row wrap fill gap="none" style={styles.line}>
-            <Text variant="strongDetail" tone={tone}>
-              {nameGroups(t, pairs, NAMED_WHILE_FOLDED)}
-            </Text>
-            <DueDate nextDueDate={firstDue?.nextDueDate ?? round.dueDate} remindOn={round.workDay} />
+            <Text variant="strongDetail">{nameGroups(t, pairs, NAMED_WHILE_FOLDED)}</Text>
+            <DueDate nextDueDate={round.dueDate} />
           </Row>
-          <Icon name={expanded ? 'chevron-up' : 'chevron-down'} tone={tone} />
+          <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
         </Touchable>
       )}
       {(expanded || !folds) &&
@@ -85,11 +74,9 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
           >
             <Row style={styles.name}>
               <Swatch color={pair.color} />
-              <Text variant="strongDetail" tone={tone}>
-                {pair.groupName}
-              </Text>
+              <Text variant="strongDetail">{pair.groupName}</Text>
             </Row>
-            <DueDate nextDueDate={pair.nextDueDate} remindOn={pair.remindOn} />
+            <DueDate nextDueDate={pair.nextDueDate} />
           </Touchable>
         ))}
       {urged && <RoundButtons round={round} actions={actions} />}

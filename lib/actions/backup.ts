@@ -70,6 +70,6 @@ export async function countPhotosLost(garden: Garden, backup: Backup): Promise<n
 
 export async function importBackup(garden: Garden, backup: Backup, onProgress: OnProgress): Promise<void> {
   const fitted = await fitToPhone(garden, backup, (await garden.state()).fertilizers);
-  await garden.write(({ writer }) => restoreBackup(writer, fitted, onProgress));
+  await garden.write(({ writer, moment }) => restoreBackup(writer, fitted, moment.today, onProgress));
   await deleteUnusedPhotos(garden);
 }

@@ -1,6 +1,6 @@
 import { removeFeeding, writeFeeding } from '../db/feedings';
 import type { Replaced } from '../db/writer';
-import { chosenFertilizer, endsPlans, portionsOf, type FeedingDraft } from '../feeding-draft';
+import { chosenFertilizer, portionsOf, type FeedingDraft } from '../feeding-draft';
 import { checkForm, feedingForm, type Problems } from '../forms';
 import type { Garden, Transaction } from '../garden';
 import { accept, refuse, type Result } from '../result';
@@ -37,7 +37,7 @@ export function saveFeeding(
     const shared = { ...form.value, fertilizerId: fertilizer?.id ?? null, fertilizerName };
     for (const [index, { dose, groups }] of portions.entries()) {
       const id = index === 0 ? draft.id : `${draft.id}-${index}`;
-      await writeFeeding(transaction, { ...shared, ...dose, id, groups }, endsPlans(draft, moment.today));
+      await writeFeeding(transaction, { ...shared, ...dose, id, groups });
     }
     return accept({ groupCount, replaced: writer.replaced });
   });
@@ -57,11 +57,16 @@ export async function writeRound(
   { fertilizerId, fertilizerName, dose, pairs }: Round,
 ): Promise<Logged> {
   const { today: date, time } = transaction.moment;
-  await writeFeeding(
-    transaction,
-    { id, fertilizerId, fertilizerName, ...dose, date, time, note: '', groups: pairs },
-    true,
-  );
+  await writeFeeding(transaction, {
+    id,
+    fertilizerId,
+    fertilizerName,
+    ...dose,
+    date,
+    time,
+    note: '',
+    groups: pairs,
+  });
   return { groupCount: pairs.length, replaced: transaction.writer.replaced };
 }
 

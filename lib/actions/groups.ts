@@ -7,13 +7,18 @@ import type { Group } from '../model';
 import { isNameTaken, withNameKey } from '../names';
 import { refuse, type Result } from '../result';
 
-export function saveGroup(garden: Garden, form: GroupForm): Promise<Result<Group, Problems<GroupForm>>> {
+export function saveGroup(
+  garden: Garden,
+  form: GroupForm,
+): Promise<Result<Pick<Group, 'id'>, Problems<GroupForm>>> {
   return garden.write(async ({ writer, state, moment }) => {
     const checked = checkForm(groupForm, form);
     if (!checked.ok) return checked;
     const group = withNameKey(checked.value);
     if (isNameTaken(group, state.groups)) return refuse({ name: 'duplicateGroup' });
-    await writer.revise('groups', [group], ([stored]) => [stamped(group, stored, timestamp(moment))]);
+    await writer.revise('groups', [group], ([stored]) => [
+      stamped({ ...group, pausedUntil: stored?.pausedUntil ?? null }, stored, timestamp(moment)),
+    ]);
     return checked;
   });
 }

@@ -8,8 +8,7 @@ import type { Garden, Transaction } from '../garden';
 import type { DuePair, LocalDate, Pair } from '../model';
 import { dateAfter, laterRange, type Delay } from '../reminders/later';
 import { accept, refuse, type Result } from '../result';
-import { workDay } from '../rounds';
-import { pairKey } from '../schedule';
+import { choiceOf, NO_CHOICE, pairKey } from '../schedule';
 import type { GroupChoice } from '../targets';
 
 export interface LaterForm {
@@ -36,16 +35,12 @@ export async function writePutOff(
   dateOf: (pair: DuePair) => LocalDate | null,
 ): Promise<PutOff> {
   const { today } = transaction.moment;
-  const [firstDay = today] = pairs.map((pair) => workDay(pair, today)).sort();
-  // Within a group, a fertilizer that was put off further than the rest is not brought forward.
-  const remindOn = (pair: DuePair): LocalDate | null => {
-    const date = dateOf(pair);
-    if (date === null) return pair.remindOn;
-    return workDay(pair, today) > firstDay ? latest(date, pair.remindOn) : date;
-  };
-  const moved = new Map(pairs.map((pair) => [pairKey(pair), { ...pair, remindOn: remindOn(pair) }]));
-  await revisePairs(transaction, pairs, (pair) => ({ remindOn: moved.get(pairKey(pair))?.remindOn ?? null }));
-  const [until = today] = [...moved.values()].map((pair) => workDay(pair, today)).sort();
+  const chosen = new Map(pairs.map((pair) => [pairKey(pair), latest(pair.nextDueDate, dateOf(pair))]));
+  const moved = pairs.filter((pair) => chosen.get(pairKey(pair)) !== pair.nextDueDate);
+  await revisePairs(transaction, moved, (schedule, fertilizer) =>
+    choiceOf(chosen.get(pairKey(schedule)) ?? today, schedule, fertilizer, today),
+  );
+  const [until = today] = [...chosen.values()].sort();
   return { until, replaced: transaction.writer.replaced };
 }
 
@@ -68,10 +63,10 @@ export function putOff(
   });
 }
 
-/** Puts the reminders back on the due dates. */
+/** Puts the pairs back on their cycles. */
 export function bringBack(garden: Garden, pairs: Pair[]): Promise<Replaced> {
   return garden.write(async (transaction) => {
-    await revisePairs(transaction, pairs, () => ({ remindOn: null }));
+    await revisePairs(transaction, pairs, () => NO_CHOICE);
     return transaction.writer.replaced;
   });
 }

@@ -61,7 +61,7 @@ export async function replaceDamaged(
   const inUse = new Set(fitted.fertilizers.map(({ photoUri }) => photoUri));
 
   await storage.replace(async (writer) => {
-    await restoreBackup(writer, fitted, onProgress);
+    await restoreBackup(writer, fitted, services.clock().today, onProgress);
     // Before the new file takes over, whose first start deletes the originals as strays.
     for (const name of await photos.list()) if (!inUse.has(name)) await photos.setAside(name);
   });

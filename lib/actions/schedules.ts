@@ -9,7 +9,7 @@ import type { Garden } from '../garden';
 import { schedulesFor, type GardenState } from '../garden-state';
 import type { Fertilizer, LocalDate, Pair, Schedule } from '../model';
 import { accept, refuse, type Result } from '../result';
-import { needsOf, type ScheduleChanges } from '../schedule';
+import { choiceOf, needsOf, type ScheduleChanges } from '../schedule';
 import { chosenGroups, targetProblems, type Targets } from '../targets';
 
 export interface PlanForm extends Targets {
@@ -35,8 +35,11 @@ export function planFeeding(garden: Garden, form: PlanForm): Promise<Result<Repl
       ...targetProblems(chosenFertilizer(form, state) !== undefined, schedules.length, state),
       ...(!date.ok && { plannedOn: date.refusal }),
     };
-    if (Object.keys(problems).length > 0) return refuse(problems);
-    await revisePairs(transaction, schedules, () => ({ plannedOn: form.plannedOn, enabled: true }));
+    if (!date.ok || Object.keys(problems).length > 0) return refuse(problems);
+    await revisePairs(transaction, schedules, (schedule, fertilizer) => ({
+      ...choiceOf(date.value, schedule, fertilizer, moment.today),
+      enabled: true,
+    }));
     return accept(writer.replaced);
   });
 }
@@ -50,16 +53,10 @@ export function checkScheduleForm(
   form: ScheduleForm,
   stored: Schedule,
   fertilizer: Fertilizer,
-  today: LocalDate,
 ): Result<ScheduleChanges, Problems<ScheduleForm>> {
   const checked = checkForm(scheduleForm, form);
   if (!checked.ok) return checked;
-  const { cycleDays, dosageAmount, plannedOn } = checked.value;
-
-  // A plan that has become overdue may stay as it is.
-  const newPlan = plannedOn !== null && plannedOn !== stored.plannedOn;
-  const date = checkDate(plannedOn, { min: earliestPlanDate([stored], today) });
-  if (newPlan && !date.ok) return refuse({ plannedOn: date.refusal });
+  const { cycleDays, dosageAmount } = checked.value;
 
   const measure = measureIn(form, fertilizer);
   const untouched = [stored, undefined].some((own) =>
@@ -70,7 +67,7 @@ export function checkScheduleForm(
   // An own dose is stored whole, so that a new unit on the fertilizer cannot turn 2 ml into 2 kg.
   const own = dosageAmount === null ? null : measure;
   const dose = { dosageAmount, dosageUnit: own?.unit ?? null, dosagePer: own?.per ?? null };
-  return accept({ ...dose, cycleDays, plannedOn, enabled: stored.enabled || newPlan });
+  return accept({ ...dose, cycleDays });
 }
 
 export function saveSchedule(
@@ -78,11 +75,11 @@ export function saveSchedule(
   form: ScheduleForm,
 ): Promise<Result<Replaced, Problems<ScheduleForm>>> {
   return garden.write(async (transaction) => {
-    const { writer, state, moment } = transaction;
+    const { writer, state } = transaction;
     const fertilizer = chosenFertilizer(form, state);
     if (!fertilizer) return refuse({ fertilizerId: 'fertilizerMissing' });
     const stored = schedulesFor(state.schedules, fertilizer.id)(form.groupId);
-    const changes = checkScheduleForm(form, stored, fertilizer, moment.today);
+    const changes = checkScheduleForm(form, stored, fertilizer);
     if (!changes.ok) return changes;
     await revisePairs(transaction, [stored], () => changes.value);
     return accept(writer.replaced);

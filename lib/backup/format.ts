@@ -5,10 +5,10 @@ import { TABLES, type Row } from '../db/tables';
 import * as fields from '../field-rules';
 import { LIMITS } from '../model';
 
-export const BACKUP_VERSION = 2;
+export const BACKUP_VERSION = 3;
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;
 
-function row<Entries extends v.ObjectEntries>(
+export function row<Entries extends v.ObjectEntries>(
   entries: Entries,
 ): v.ObjectSchema<Entries, v.ErrorMessage<v.ObjectIssue>> {
   return v.object(entries, (issue) => fields.problem(issue.expected === 'Object' ? 'notARow' : 'missing'));

@@ -7,7 +7,6 @@ import {
   BACKUP_VERSION,
   LIST_NAMES,
   MAX_BACKUP_BYTES,
-  ROW_SCHEMAS,
   settingsSchema,
   type Backup,
   type BackupLists,
@@ -17,7 +16,7 @@ import {
 } from './format';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
 import { findBrokenReference } from './references';
-import { upgradeBackup } from './upgrade';
+import { clearLaterFields, rowSchemaOf, upgradeSchedules } from './upgrade';
 
 /** Checks the whole file and touches no stored data. */
 export async function parseBackup(
@@ -29,14 +28,15 @@ export async function parseBackup(
   if (!json.ok) return json;
   const outline = checkOutline(json.value);
   if (!outline.ok) return outline;
-  upgradeBackup(outline.value);
+  clearLaterFields(outline.value);
 
   const lists = await checkLists(outline.value, onProgress);
   if (!lists.ok) return lists;
   const settings = checkRow(settingsSchema, outline.value.settings, 'settings', 0);
   if (!settings.ok) return settings;
   const broken = findBrokenReference(lists.value);
-  return broken ? refuse(broken) : accept({ ...lists.value, settings: settings.value });
+  if (broken) return refuse(broken);
+  return accept({ ...lists.value, schedules: upgradeSchedules(lists.value), settings: settings.value });
 }
 
 function parseJson(bytes: Uint8Array): Result<unknown, BackupRefusal> {
@@ -73,8 +73,9 @@ async function checkLists(
   const advance = trackProgress(countListRows(file), onProgress);
   for (const table of LIST_NAMES) {
     const rows = file[table];
+    const schema = rowSchemaOf(table, file.schemaVersion);
     for (let index = 0; index < rows.length; index++) {
-      const row = checkRow<unknown>(ROW_SCHEMAS[table], rows[index], table, index);
+      const row = checkRow(schema, rows[index], table, index);
       if (!row.ok) return row;
       // Replaced in place, so that a large file is not held twice.
       rows[index] = row.value;

@@ -7,9 +7,9 @@ import type { StoredRow } from '../db/tables';
 import { replaceRecords } from '../db/whole-tables';
 import type { Writer } from '../db/writer';
 import { byId } from '../lists';
-import type { Feeding, Fertilizer, Schedule } from '../model';
+import type { Feeding, Fertilizer, LocalDate, Schedule } from '../model';
 import { withNameKey } from '../names';
-import { blankSchedule, pairKey, withDueDate } from '../schedule';
+import { blankSchedule, completedChoice, pairKey, withOwnDate } from '../schedule';
 import type { Device } from '../services';
 import type { Backup, ListName } from './format';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
@@ -35,22 +35,30 @@ export async function fitToPhone(
 }
 
 /** The grower's choices come from the file, and the dates from the feedings. */
-async function recomputeSchedules(sql: Sql, backup: Backup): Promise<Schedule[]> {
+async function recomputeSchedules(sql: Sql, backup: Backup, today: LocalDate): Promise<Schedule[]> {
   const inFile = new Set(backup.schedules.map(pairKey));
   const missing = (await listPairsEverFed(sql)).filter((pair) => !inFile.has(pairKey(pair)));
   const schedules = [...backup.schedules, ...missing.map(blankSchedule)];
   const lastFedDates = await readLastFedDates(sql, schedules);
   const fertilizers = byId(backup.fertilizers);
-  return schedules.map((schedule) =>
-    withDueDate(
-      { ...schedule, lastFedDate: lastFedDates.get(pairKey(schedule)) ?? null, notificationId: null },
-      fertilizers.get(schedule.fertilizerId) as Fertilizer,
-    ),
-  );
+  return schedules.map((given) => {
+    const fertilizer = fertilizers.get(given.fertilizerId) as Fertilizer;
+    const schedule = {
+      ...given,
+      lastFedDate: lastFedDates.get(pairKey(given)) ?? null,
+      notificationId: null,
+    };
+    return withOwnDate({ ...schedule, ...completedChoice(schedule, fertilizer, today) }, fertilizer);
+  });
 }
 
 /** Replaces everything with a checked backup. */
-export async function restoreBackup(writer: Writer, backup: Backup, onProgress: OnProgress): Promise<void> {
+export async function restoreBackup(
+  writer: Writer,
+  backup: Backup,
+  today: LocalDate,
+  onProgress: OnProgress,
+): Promise<void> {
   const advance = trackProgress(countListRows(backup), onProgress);
 
   await replaceRecords(writer, async (sql) => {
@@ -72,7 +80,9 @@ export async function restoreBackup(writer: Writer, backup: Backup, onProgress: 
     await insert('eventGroups', (fed) => eventGroupRow(feedings.get(fed.eventId) as Feeding, fed));
   });
   // Only now, because it needs the indexes that `replaceRecords` builds at its end.
-  await writer.unrecorded(async (sql) => insertRows(sql, 'schedules', await recomputeSchedules(sql, backup)));
+  await writer.unrecorded(async (sql) =>
+    insertRows(sql, 'schedules', await recomputeSchedules(sql, backup, today)),
+  );
   advance(backup.schedules.length);
 
   const { language, ...settings } = backup.settings;

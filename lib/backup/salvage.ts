@@ -33,7 +33,14 @@ function uniquelyNamed<Item extends { id: string; name: string }>(items: Item[])
 
 /** History knows a lost group's id and name, which is enough to keep its feedings and due dates. */
 function groupsNamedIn(history: Row<'eventGroups'>[]): Row<'groups'>[] {
-  const unknown = { color: GROUP_COLORS.green, plantCount: null, notes: '', ...UNKNOWN_TIMES };
+  const unknown = {
+    color: GROUP_COLORS.green,
+    plantCount: null,
+    notes: '',
+    feedingMonths: null,
+    pausedUntil: null,
+    ...UNKNOWN_TIMES,
+  };
   return unique(history, ({ groupId }) => groupId).flatMap(({ groupId, groupName }) =>
     groupId === null ? [] : { id: groupId, name: groupName, ...unknown },
   );

@@ -24,8 +24,10 @@ function selectBoundCells(columns: readonly string[]): string {
 export function rowsAsJson(table: TableName, columns: string[], where = 'true'): string {
   const flags = columnsFollowing(table, fields.flag);
   const amounts = columnsFollowing(table, fields.amount);
+  const lists = columnsFollowing(table, fields.months);
   const members = columns.map((column) => {
     if (flags.includes(column)) return `'${column}', json(iif(${column}, 'true', 'false'))`;
+    if (lists.includes(column)) return `'${column}', json(${column})`;
     // Left to itself, SQLite would round an amount to 15 digits.
     return `'${column}', ${amounts.includes(column) ? `json(lower(quote(${column})))` : column}`;
   });

@@ -4,7 +4,7 @@ import type { Connection, Database, SqlValue } from './database';
 import { faultOf } from './faults';
 import { columnsFollowing, TABLE_NAMES, type TableName } from './tables';
 
-type Remnant = Record<string, SqlValue | boolean> & { position: number };
+type Remnant = Record<string, SqlValue | boolean | number[]> & { position: number };
 
 /** The rows of a table that still read, unchecked, and whether those are all. */
 export interface Remnants {
@@ -50,6 +50,9 @@ async function readTable(connection: Connection, table: TableName): Promise<Remn
   }
   for (const flag of columnsFollowing(table, fields.flag)) {
     for (const row of rows) row[flag] = Boolean(row[flag]);
+  }
+  for (const list of columnsFollowing(table, fields.months)) {
+    for (const row of rows) row[list] = String(row[list]).match(/\d+/g)?.map(Number) ?? null;
   }
   return { rows, whole };
 }

@@ -17,7 +17,6 @@ async function replaceGroups(
   transaction: Transaction,
   eventId: string,
   rows: StoredRow<'eventGroups'>[],
-  endsPlans: boolean,
 ): Promise<boolean> {
   const pairs: Pair[] = [];
   const changed = await transaction.writer.revise('eventGroups', [{ eventId }], (stored) => {
@@ -26,14 +25,13 @@ async function replaceGroups(
     }
     return rows;
   });
-  if (changed) await refreshLastFed(transaction, pairs, endsPlans);
+  if (changed) await refreshLastFed(transaction, pairs);
   return changed;
 }
 
 export async function writeFeeding(
   transaction: Transaction,
   { groups, ...feeding }: FeedingWithGroups,
-  endsPlans: boolean,
 ): Promise<void> {
   const { writer, moment } = transaction;
   const at = timestamp(moment);
@@ -41,7 +39,7 @@ export async function writeFeeding(
     stamped(feeding, stored, at),
   ]);
   const rows = groups.map((group) => eventGroupRow(feeding, group));
-  if ((await replaceGroups(transaction, feeding.id, rows, endsPlans)) && !changed) {
+  if ((await replaceGroups(transaction, feeding.id, rows)) && !changed) {
     await writer.revise('feedingEvents', [feeding], (stored) =>
       stored.map((row) => ({ ...row, updatedAt: at })),
     );
@@ -50,6 +48,6 @@ export async function writeFeeding(
 
 export async function removeFeeding(transaction: Transaction, id: string): Promise<void> {
   // Not left to the cascade, of which Undo would have no record.
-  await replaceGroups(transaction, id, [], false);
+  await replaceGroups(transaction, id, []);
   await transaction.writer.revise('feedingEvents', [{ id }], () => []);
 }

@@ -93,4 +93,17 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE schedules ADD COLUMN dosagePer TEXT;
   ALTER TABLE schedules ADD COLUMN plannedOn TEXT;
   `,
+  // `plannedAfter` depends on the day of the upgrade, so `prepareDatabase` fills it in.
+  `
+  ALTER TABLE groups ADD COLUMN feedingMonths TEXT;
+  ALTER TABLE groups ADD COLUMN pausedUntil TEXT;
+  ALTER TABLE fertilizers ADD COLUMN feedingMonths TEXT;
+  ALTER TABLE schedules ADD COLUMN plannedAfter TEXT;
+  UPDATE schedules SET plannedOn = remindOn WHERE remindOn > nextDueDate;
+  ALTER TABLE schedules DROP COLUMN remindOn;
+  ALTER TABLE settings ADD COLUMN remindingSince TEXT;
+  ALTER TABLE settings ADD COLUMN suggestExportOn TEXT;
+  ALTER TABLE settings ADD COLUMN awaitsPermission INTEGER NOT NULL DEFAULT 0;
+  DELETE FROM answeredOffers WHERE offer = 'unblock';
+  `,
 ];

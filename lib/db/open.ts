@@ -1,8 +1,13 @@
-import { DEFAULT_SETTINGS, type Language } from '../model';
+import { DEFAULT_SETTINGS, type Language, type LocalDate } from '../model';
+import { completedChoice } from '../schedule';
 import { insertRows } from './bulk-statements';
-import { onlyRow, type Connection, type Database } from './database';
+import { onlyRow, type Connection, type Database, type Sql } from './database';
 import { StorageError } from './faults';
 import { MIGRATIONS } from './migrations';
+import { revisePairs } from './schedules';
+import { readState } from './state';
+import { TABLE_NAMES } from './tables';
+import { createWriter } from './writer';
 
 const CONNECTION_SETTINGS = `
   -- Only a new file takes this. An import costs a call to storage for each page, so larger pages speed it up.
@@ -24,8 +29,19 @@ async function readVersion(connection: Connection): Promise<number> {
   return version;
 }
 
+async function completeChosenDates(sql: Sql, today: LocalDate): Promise<void> {
+  const state = await readState(sql, TABLE_NAMES, null);
+  await revisePairs({ writer: createWriter(sql), state }, state.schedules, (schedule, fertilizer) =>
+    completedChoice(schedule, fertilizer, today),
+  );
+}
+
 /** Brings the database up to date. If that fails, it throws and the file stays as it was. */
-export async function prepareDatabase(database: Database, deviceLanguage: Language): Promise<void> {
+export async function prepareDatabase(
+  database: Database,
+  deviceLanguage: Language,
+  today: LocalDate,
+): Promise<void> {
   const version = await database.maintain(readVersion);
   const schemaVersion = MIGRATIONS.length;
   if (version > schemaVersion) throw new StorageError('newerVersion');
@@ -37,9 +53,10 @@ export async function prepareDatabase(database: Database, deviceLanguage: Langua
     for (const script of MIGRATIONS.slice(version)) await sql.exec(script);
     if (version === 0) {
       await insertRows(sql, 'settings', [
-        { ...DEFAULT_SETTINGS, id: 1, language: deviceLanguage, schemaVersion },
+        { ...DEFAULT_SETTINGS, id: 1, language: deviceLanguage, schemaVersion, awaitsPermission: false },
       ]);
     }
+    await completeChosenDates(sql, today);
     await sql.run('UPDATE settings SET schemaVersion = ?', [schemaVersion]);
     await sql.exec(`PRAGMA user_version = ${schemaVersion}`);
   });

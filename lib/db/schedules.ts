@@ -1,7 +1,7 @@
 import type { GardenState } from '../garden-state';
 import { byId } from '../lists';
-import type { LocalDate, Pair, Schedule } from '../model';
-import { blankSchedule, pairKey, reviseSchedule, type ScheduleChanges } from '../schedule';
+import type { Fertilizer, LocalDate, Pair, Schedule } from '../model';
+import { blankSchedule, pairKey, withOwnDate, type ScheduleChanges } from '../schedule';
 import { cellsOf } from './bulk-statements';
 import { onlyRow, type Reader, type Sql } from './database';
 import { TABLES } from './tables';
@@ -16,7 +16,7 @@ interface Context {
 export async function revisePairs(
   { writer, state }: Context,
   pairs: Pair[],
-  changesFor: (pair: Schedule) => ScheduleChanges,
+  changesFor: (pair: Schedule, fertilizer: Fertilizer) => ScheduleChanges,
 ): Promise<void> {
   const groups = byId(state.groups);
   const fertilizers = byId(state.fertilizers);
@@ -25,7 +25,7 @@ export async function revisePairs(
     return [...schedules.values()].flatMap((schedule) => {
       const fertilizer = fertilizers.get(schedule.fertilizerId);
       if (!fertilizer || !groups.has(schedule.groupId)) return [];
-      return reviseSchedule(schedule, changesFor(schedule), fertilizer);
+      return withOwnDate({ ...schedule, ...changesFor(schedule, fertilizer) }, fertilizer);
     });
   });
 }
@@ -46,12 +46,9 @@ export async function readLastFedDates(
   return new Map(pairs.map((pair, index) => [pairKey(pair), dates[index] ?? null]));
 }
 
-export async function refreshLastFed(context: Context, pairs: Pair[], endsPlans: boolean): Promise<void> {
+export async function refreshLastFed(context: Context, pairs: Pair[]): Promise<void> {
   const lastFedDates = await readLastFedDates(context.writer, pairs);
-  await revisePairs(context, pairs, (pair) => ({
-    lastFedDate: lastFedDates.get(pairKey(pair)) ?? null,
-    plannedOn: endsPlans ? null : pair.plannedOn,
-  }));
+  await revisePairs(context, pairs, (pair) => ({ lastFedDate: lastFedDates.get(pairKey(pair)) ?? null }));
 }
 
 export function listPairsEverFed(reader: Reader): Promise<Pair[]> {

@@ -34,10 +34,11 @@ const READS: Record<TableName, Read> = {
   ],
   schedules: [wholeTable('schedules'), (schedules: GardenState['schedules']) => ({ schedules })],
   settings: [
-    wholeTable('settings'),
-    ([settings]: Settings[]) => {
-      if (!settings) throw new StorageError('damaged');
-      return { settings };
+    rowsAsJson('settings', [...Object.keys(TABLES.settings.columns), 'awaitsPermission']),
+    ([row]: (Settings & Pick<GardenState, 'awaitsPermission'>)[]) => {
+      if (!row) throw new StorageError('damaged');
+      const { awaitsPermission, ...settings } = row;
+      return { settings, awaitsPermission };
     },
   ],
   answeredOffers: [

@@ -1,3 +1,4 @@
+import type { Clock } from '../clock';
 import type { Language } from '../model';
 import { createDatabase, type Connection, type Database } from './database';
 import { prepareDatabase } from './open';
@@ -29,7 +30,7 @@ function fileName(generation: number): string {
   return generation === 0 ? 'garden.db' : `garden-${generation}.db`;
 }
 
-export function createStorage(files: DatabaseFiles, deviceLanguage: Language): Storage {
+export function createStorage(files: DatabaseFiles, deviceLanguage: Language, clock: Clock): Storage {
   let current: Database | undefined;
 
   async function connect(generation: number): Promise<Database> {
@@ -47,7 +48,7 @@ export function createStorage(files: DatabaseFiles, deviceLanguage: Language): S
 
     async open() {
       const database = await openUnchecked();
-      await prepareDatabase(database, deviceLanguage);
+      await prepareDatabase(database, deviceLanguage, clock().today);
       return database;
     },
 
@@ -55,7 +56,7 @@ export function createStorage(files: DatabaseFiles, deviceLanguage: Language): S
       const generation = files.readGeneration() + 1;
       const next = await connect(generation);
       try {
-        await prepareDatabase(next, deviceLanguage);
+        await prepareDatabase(next, deviceLanguage, clock().today);
         await next.transaction((sql) => fill(createWriter(sql)));
       } finally {
         await next.maintain(close);

@@ -15,7 +15,7 @@ interface Table {
   localColumns: v.ObjectEntries;
 }
 
-function orNull<Schema extends v.GenericSchema>(schema: Schema): v.NullishSchema<Schema, null> {
+export function orNull<Schema extends v.GenericSchema>(schema: Schema): v.NullishSchema<Schema, null> {
   return v.nullish(schema, null);
 }
 
@@ -31,6 +31,8 @@ export const TABLES = {
       color: fields.color,
       plantCount: orNull(fields.plantCount),
       notes: v.nullish(fields.note, ''),
+      feedingMonths: orNull(fields.months),
+      pausedUntil: orNull(fields.date),
       ...timestamps,
     },
     localColumns: { nameKey: fields.text },
@@ -45,6 +47,7 @@ export const TABLES = {
       dosageUnit: fields.unit,
       dosagePer: orNull(fields.per),
       cycleDays: orNull(fields.cycleDays),
+      feedingMonths: orNull(fields.months),
       /** A file name in the photo folder. iOS moves that folder on update, so no path is stored. */
       photoUri: orNull(fields.text),
       notes: v.nullish(fields.text, ''),
@@ -91,9 +94,11 @@ export const TABLES = {
       dosageAmount: orNull(fields.amount),
       dosageUnit: orNull(fields.unit),
       dosagePer: orNull(fields.per),
+      /** The chosen date, which a feeding dated after `plannedAfter` answers. */
       plannedOn: orNull(fields.date),
-      remindOn: orNull(fields.date),
+      plannedAfter: orNull(fields.date),
       lastFedDate: orNull(fields.date),
+      /** The pair's own date, before feeding months and pauses. */
       nextDueDate: orNull(fields.date),
       notificationId: orNull(fields.text),
     },
@@ -106,10 +111,18 @@ export const TABLES = {
       reminderTime: v.nullish(fields.time, DEFAULT_SETTINGS.reminderTime),
       followUps: v.nullish(fields.flag, DEFAULT_SETTINGS.followUps),
       pausedUntil: orNull(fields.date),
+      /** The day on which reminders or follow-ups last came on. */
+      remindingSince: orNull(fields.date),
+      suggestExportOn: orNull(fields.date),
       theme: v.nullish(fields.oneOf(THEMES), DEFAULT_SETTINGS.theme),
       language: fields.oneOf(LANGUAGES),
     },
-    localColumns: { id: v.number(), schemaVersion: v.number() },
+    localColumns: {
+      id: v.number(),
+      schemaVersion: v.number(),
+      /** The grower wants reminders, and only the system's permission is lacking. */
+      awaitsPermission: v.nullish(fields.flag, false),
+    },
   },
   answeredOffers: { key: ['offer'], columns: {}, localColumns: { offer: fields.oneOf(OFFERS) } },
 } as const satisfies Record<string, Table>;
@@ -133,7 +146,7 @@ export function storedColumns(table: TableName): string[] {
 
 /** The table's optional columns that follow `rule`, such as its flags. */
 export function columnsFollowing(table: TableName, rule: v.GenericSchema): string[] {
-  return Object.entries<v.GenericSchema>(TABLES[table].columns)
+  return Object.entries<v.GenericSchema>({ ...TABLES[table].columns, ...TABLES[table].localColumns })
     .filter(([, schema]) => 'wrapped' in schema && schema.wrapped === rule)
     .map(([column]) => column);
 }

@@ -72,7 +72,7 @@ export function stamped<Values extends object>(
   stored: (Values & { createdAt: string; updatedAt: string }) | undefined,
   at: string,
 ): Values & { createdAt: string; updatedAt: string } {
-  const columns = Object.keys(values) as (keyof Values)[];
-  if (stored && columns.every((column) => stored[column] === values[column])) return stored;
+  const [given, kept] = fingerprints([values, stored ?? {}], Object.keys(values));
+  if (stored && given === kept) return stored;
   return { ...values, createdAt: stored?.createdAt ?? at, updatedAt: at };
 }

@@ -11,7 +11,7 @@ export function isPaused(pausedUntil: LocalDate | null, today: LocalDate): pause
 }
 
 export function reminderDay(pair: PairDates, pausedUntil: LocalDate | null): LocalDate {
-  return latest(pair.nextDueDate, pair.remindOn, pausedUntil);
+  return latest(pair.nextDueDate, pausedUntil);
 }
 
 function firstsOfMonths(from: LocalDate, today: LocalDate): LocalDate[] {

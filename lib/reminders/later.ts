@@ -13,15 +13,15 @@ export function laterRange(today: LocalDate, dueDate?: LocalDate): Required<Date
   return { min: addDays(start, 1), max: yearAfter(start) };
 }
 
-/** Null where there is no round to skip. A skip goes past any day to which the pair is already put off. */
+/** Null where there is no round to skip. */
 export function dateAfter(
   delay: Delay,
-  { nextDueDate, cycleDays, remindOn }: DuePair,
+  { nextDueDate, cycleDays }: DuePair,
   today: LocalDate,
 ): LocalDate | null {
   if (delay !== 'skipRound') return addDays(today, delay === 'tomorrow' ? 1 : 3);
   if (cycleDays === null) return null;
-  const rounds = Math.max(1, Math.floor(daysBetween(nextDueDate, latest(today, remindOn)) / cycleDays) + 1);
+  const rounds = Math.max(1, Math.floor(daysBetween(nextDueDate, today) / cycleDays) + 1);
   return addDays(nextDueDate, rounds * cycleDays);
 }
 

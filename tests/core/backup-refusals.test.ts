@@ -30,7 +30,7 @@ test.each([
   ['Latin-1', Buffer.from(good.replace('Watered', 'Arrosé'), 'latin1'), 'UTF-8'],
   ['other JSON', '[1]', "isn't a backup"],
   ['null', 'null', "isn't a backup"],
-  ['a newer version', { schemaVersion: 3 }, 'update the app'],
+  ['a newer version', { schemaVersion: 4 }, 'update the app'],
   ['an unknown version', changed((file) => (file.schemaVersion = 0)), 'unknown version'],
   ...['groups', 'fertilizers', 'feedingEvents', 'eventGroups', 'schedules', 'settings'].map((table) => [
     `no ${table}`,
@@ -57,6 +57,9 @@ test.each([
   ['groups', 1, 'id', 7, 'must be text'],
   ['groups', 1, 'color', 'url(x)', "isn't a colour"],
   ['groups', 1, 'plantCount', -1, '0 to 9999'],
+  ['groups', 1, 'feedingMonths', [], 'at least one month'],
+  ['groups', 1, 'pausedUntil', 'spring', "isn't a real date"],
+  ['fertilizers', 1, 'feedingMonths', '3-9', 'month numbers from 1 to 12'],
   ['fertilizers', 1, 'cycleDays', 14.5, 'whole number'],
   ['fertilizers', 1, 'dosagePer', 'acre', 'allowed values'],
   ['fertilizers', 1, 'type', 'magic', 'allowed values'],

@@ -12,7 +12,7 @@ import { addDays } from '@/lib/dates';
 import { readTotals } from '@/lib/db/whole-tables';
 import { createDateFormats } from '@/lib/format-dates';
 import { TRANSLATIONS } from '@/lib/i18n';
-import { DEFAULT_SETTINGS, UNITS } from '@/lib/model';
+import { DEFAULT_SETTINGS, MONTHS, UNITS } from '@/lib/model';
 import { formatNumber } from '@/lib/numbers';
 
 import { buildGarden } from '../../bench/gardens';
@@ -34,7 +34,7 @@ test('the file has the documented shape', () => {
     'schemaVersion,exportedAt,groups,fertilizers,feedingEvents,eventGroups,schedules,settings',
   );
   expect(file).toMatchObject({
-    schemaVersion: 2,
+    schemaVersion: 3,
     exportedAt: '2026-03-10T03:30:00.000Z',
     settings: { remindersEnabled: true },
   });
@@ -45,10 +45,10 @@ test('the file has the documented shape', () => {
     dosageAmount: null,
     dosageUnit: null,
     dosagePer: null,
-    plannedOn: null,
+    plannedOn: '2026-03-20',
+    plannedAfter: '2026-03-06',
     lastFedDate: '2026-03-01',
-    nextDueDate: '2026-03-15',
-    remindOn: '2026-03-20',
+    nextDueDate: '2026-03-20',
     notificationId: 'due-2026-03-20',
   });
 });
@@ -66,6 +66,7 @@ test('every column is in the backup, unless it is derived or belongs to this pho
     'eventGroups.date',
     'eventGroups.time',
     'settings.id',
+    'settings.awaitsPermission',
     'answeredOffers.offer',
   ]);
 });
@@ -208,6 +209,14 @@ test.each([
   await phone.act(deleteAllData);
   valueOf(await phone.importFile(variant()));
   expect(phone.connection.dump()).toEqual(before);
+});
+
+test('feeding months are stored in order and once, and all twelve as all year', async () => {
+  file.groups[0].feedingMonths = [9, 3, 3];
+  file.fertilizers[0].feedingMonths = [...MONTHS].reverse();
+  valueOf(await phone.importFile(file));
+  const { groups, fertilizers } = JSON.parse(await phone.exportFile());
+  expect([groups[0].feedingMonths, fertilizers[0].feedingMonths]).toEqual([[3, 9], null]);
 });
 
 test('missing schedule rows are made from the feedings', async () => {

@@ -139,8 +139,9 @@ test("the sheet's preview is what saving gives", async () => {
   expect((await preview(await phone.openEdit(newest))).alreadyFed).toEqual([]);
 
   await phone.plan(['Roses'], '2026-10-01');
+  await phone.waitUntil('2026-03-11');
   expect(await preview(await phone.draft('all'))).toMatchObject({
-    dueDates: ['2026-03-24'],
+    dueDates: ['2026-03-25'],
     plansEndedEarly: roses,
   });
   expect(await preview(await phone.openEdit(newest))).toMatchObject({

@@ -5,7 +5,8 @@ import path from 'node:path';
 import { MIGRATIONS } from '@/lib/db/migrations';
 
 import { NodeConnection } from '../support/node-sqlite';
-import { Phone, valueOf } from '../support/phone';
+import { Phone, ROSES, valueOf } from '../support/phone';
+import { backupOf } from '../support/sample-backup';
 import { scratchFolder } from '../support/scratch';
 
 const scratch = scratchFolder();
@@ -24,7 +25,11 @@ async function expectRecordsOf(version, phone) {
   const exported = JSON.parse(await phone.exportFile());
   for (const [table, rows] of Object.entries(lists)) {
     expect(exported[table]).toHaveLength(rows.length);
-    for (const row of rows) expect(exported[table]).toContainEqual(expect.objectContaining(row));
+    // A day to which a reminder was put off is now the chosen date. The notification's id shows that it has not moved.
+    for (const { remindOn, ...row } of rows) {
+      const moved = remindOn && { plannedOn: remindOn, nextDueDate: remindOn };
+      expect(exported[table]).toContainEqual(expect.objectContaining({ ...row, ...moved }));
+    }
   }
   expect(exported.settings).toMatchObject({ ...settings, schemaVersion: expect.any(Number) });
   expect(phone.reminders.pending[0]).toMatchObject({
@@ -49,12 +54,52 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('version %i', (version) =
   });
 });
 
-test("extra fields in a version 1 file stay unknown, even under version 2's names", async () => {
+test("extra fields in a version 1 file stay unknown, even under later versions' names", async () => {
   const file = backupOfVersion(1);
-  for (const row of file.schedules) Object.assign(row, { cycleDays: 99, plannedOn: 'soon' });
+  for (const row of file.schedules) Object.assign(row, { cycleDays: 99, plannedOn: 'soon', plannedAfter: 7 });
+  Object.assign(file.groups[0], { feedingMonths: [1], pausedUntil: '2026-12-01' });
+  file.settings.remindingSince = 'ever';
   const phone = await Phone.start({ permission: 'granted' });
   valueOf(await phone.importFile(file));
   await expectRecordsOf(1, phone);
+});
+
+test.each([
+  ['a reminder day after the due date', { remindOn: '2026-03-13' }, '2026-03-13', '2026-02-27'],
+  ['a reminder day that has passed', { remindOn: '2026-03-06' }, '2026-03-06', '2026-02-20'],
+  ['a reminder day before the due date', { remindOn: '2026-03-03' }, null, null],
+  ['a plan', { plannedOn: '2026-10-15' }, '2026-10-15', '2026-03-09'],
+  [
+    'a plan after its reminder day',
+    { plannedOn: '2026-04-01', remindOn: '2026-03-20' },
+    '2026-04-01',
+    '2026-03-09',
+  ],
+  ['a plan that had ended', { plannedOn: '2026-02-18' }, null, null],
+])(
+  '%s in version 2 keeps its day, whatever due date the file gives',
+  async (_name, given, plannedOn, plannedAfter) => {
+    const phone = await Phone.start();
+    const file = backupOf({
+      groups: ['Roses'],
+      fertilizers: [{ name: 'Liquid feed', cycleDays: 14 }],
+      feedings: [{ fertilizer: 'Liquid feed', groups: ['Roses'], date: '2026-02-18' }],
+      schedules: [{ ...ROSES, nextDueDate: '2030-01-01', ...given }],
+    });
+    valueOf(await phone.importFile({ ...file, schemaVersion: 2 }));
+    expect(phone.schedule()).toMatchObject({
+      plannedOn,
+      plannedAfter,
+      nextDueDate: plannedOn ?? '2026-03-04',
+    });
+  },
+);
+
+test("a database's chosen dates count as chosen on the day of the upgrade", async () => {
+  const phone = await Phone.start({ file: copyOfVersion(2) });
+  expect(phone.schedule()).toMatchObject({ plannedOn: '2026-03-25', plannedAfter: '2026-03-09' });
+  await phone.feed(['Roses']);
+  expect(phone.schedule().nextDueDate).toBe('2026-03-24');
 });
 
 test.each(['fails', 'is killed'])(
@@ -62,8 +107,14 @@ test.each(['fails', 'is killed'])(
   async (end) => {
     const original = new NodeConnection(copyOfVersion(1)).dump();
     const statementsOf = (script) => script.split(';').filter((statement) => statement.trim() !== '');
-    // Each of the script's statements, the two that set the version, and the commit.
-    const count = statementsOf(MIGRATIONS[1]).length + 3;
+    const rehearsal = new Phone({ file: copyOfVersion(1) });
+    const scripts = [];
+    rehearsal.connection.beforeStatement = (source) => scripts.push(source);
+    await rehearsal.launch();
+    const count = scripts
+      .slice(scripts.indexOf('BEGIN IMMEDIATE') + 1, scripts.indexOf('COMMIT') + 1)
+      .flatMap(statementsOf).length;
+    expect(count).toBeGreaterThan(20);
 
     for (let position = 0; position < count; position++) {
       const file = copyOfVersion(1);

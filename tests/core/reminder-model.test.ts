@@ -31,7 +31,7 @@ test('stored schedules and pending notifications match the model', () =>
         plannedOn: dateOf(pair.plan),
         lastFedDate: dateOf(pair.last),
         nextDueDate: dateOf(pair.due),
-        remindOn: dateOf(pair.remindOn),
+        plannedAfter: dateOf(pair.after),
         notificationId: expected.find(({ pairs }) => pairs.includes(pair))?.id ?? null,
       });
     }

@@ -1,5 +1,6 @@
 import { logRound } from '@/lib/actions/feedings';
 import { changeSettings } from '@/lib/actions/settings';
+import { gatherRounds } from '@/lib/rounds';
 
 import { Phone, ROSES, valueOf } from '../support/phone';
 
@@ -15,7 +16,7 @@ const groupsFedToday = async () =>
 
 test('Done logs a round as one feeding, now, with its dose, and without the group that was skipped', async () => {
   await phone.putOff({ groupId: 'Aloe' }, 'skipRound');
-  const [today, skipped] = await phone.rounds();
+  const [today, skipped] = gatherRounds((await phone.garden.state()).duePairs, phone.today);
   expect((await phone.act(logRound, skipped)).refusal).toBe('outdated');
   expect(valueOf(await phone.act(logRound, today)).groupCount).toBe(2);
   expect(await phone.feedingsOn(phone.today)).toMatchObject([{ time: '09:00', amount: 10, unit: 'ml' }]);

@@ -49,7 +49,8 @@ const WRITES = Object.entries({
 async function fedPhone(options?) {
   const phone = await Phone.planted(options);
   const feedingId = await phone.feed(['Roses'], '2026-02-28');
-  await phone.editSchedule('Herbs', { dosageAmount: '5', plannedOn: phone.today });
+  await phone.editSchedule('Herbs', { dosageAmount: '5' });
+  await phone.plan(['Herbs'], phone.today);
   phone.latestWrite = (await phone.putOff(ROSES, '2026-03-15')).value.replaced;
   return { phone, feedingId };
 }

@@ -31,7 +31,15 @@ export class Model {
   /** Makes the pair if it is new. */
   pair(groupId, fertilizerId) {
     const key = `${groupId} ${fertilizerId}`;
-    const blank = { groupId, fertilizerId, enabled: true, cycle: null, amount: null, plan: null };
+    const blank = {
+      groupId,
+      fertilizerId,
+      enabled: true,
+      cycle: null,
+      amount: null,
+      plan: null,
+      after: null,
+    };
     return this.pairs.get(key) ?? this.pairs.set(key, blank).get(key);
   }
 
@@ -45,14 +53,11 @@ export class Model {
         if (days.length === 0 && !this.pairs.has(`${groupId} ${fertilizerId}`)) continue;
         const pair = this.pair(groupId, fertilizerId);
         const last = days.length > 0 ? Math.max(...days) : null;
-        if (days.some((day) => day >= pair.plan)) pair.plan = null;
-        const basis = [last, pair.cycle, pair.plan].join();
-        if (basis !== pair.basis) pair.remindOn = null;
         const cycle = pair.cycle ?? fertilizer.cycle;
         Object.assign(pair, {
           last,
-          basis,
-          due: pair.plan ?? (last && cycle && last + cycle),
+          every: cycle,
+          due: (last <= pair.after ? pair.plan : null) ?? (last && cycle && last + cycle),
           group,
           name: fertilizer.name,
         });
@@ -63,8 +68,15 @@ export class Model {
     );
   }
 
+  choose(pair, day) {
+    this.schedules();
+    const reach = pair.last && pair.every && day >= pair.last + pair.every ? pair.every : 7;
+    const after = Math.max(pair.last, Math.min(this.today - 1, day - reach));
+    Object.assign(pair, { plan: day, after, enabled: true });
+  }
+
   daysSinceReminder(pair, day) {
-    return day - Math.max(pair.due, pair.remindOn ?? 0, this.pausedUntil ?? 0);
+    return day - Math.max(pair.due, this.pausedUntil ?? 0);
   }
 
   remindsOn(pair, day) {

@@ -16,10 +16,10 @@ import { createGarden } from '@/lib/garden';
 import { schedulesFor } from '@/lib/garden-state';
 import { MemoryReminders } from '@/lib/reminders/in-memory';
 import { noticeFor, reminderStatus } from '@/lib/reminders/status';
-import { accept } from '@/lib/result';
 import { dueSoon, gatherRounds } from '@/lib/rounds';
 import { createZone } from '@/lib/zone';
 
+import { FakeFiles } from './fake-files';
 import { NodeFiles } from './node-sqlite';
 
 const noProgress = () => {};
@@ -33,7 +33,7 @@ export function valueOf(result) {
  * The app's core on real SQLite, with the OS faked. It is 09:00 on 2026-03-10 in India unless said otherwise.
  * Helpers use a group's or fertilizer's first name as its id, and wait for the reminders to be rebuilt.
  */
-export class Phone {
+export class Phone extends FakeFiles {
   zone;
   now;
   files;
@@ -41,12 +41,8 @@ export class Phone {
   garden;
   report;
   reminders = new MemoryReminders();
-  photoFiles = new Set<string>();
-  photosSetAside = new Set<string>();
   /** The tables of each write that screens were told of. */
   changes: string[][] = [];
-  exported: { name: string; content: Uint8Array } | null = null;
-  fileToPick: Uint8Array | null = null;
   errors: unknown[] = [];
 
   /** A phone on which the app has not been opened yet. */
@@ -57,6 +53,7 @@ export class Phone {
     file = ':memory:',
     permission = 'unasked',
   } = {}) {
+    super();
     this.zone = createZone(zone);
     this.now = this.zone.instantOf(date, time);
     this.files = new NodeFiles(file);
@@ -81,34 +78,14 @@ export class Phone {
 
   /** A new process on the same database and the same OS. */
   async launch(language = 'en') {
+    const clock = () => momentAt(this.now, this.zone);
     this.services = {
-      storage: createStorage(this.files, language),
+      storage: createStorage(this.files, language, clock),
       reminders: this.reminders,
-      clock: () => momentAt(this.now, this.zone),
+      clock,
       newId: randomUUID,
       logError: (error) => this.errors.push(error),
-      photos: {
-        add: async () => {
-          const name = `${randomUUID()}.jpg`;
-          this.photoFiles.add(name);
-          return accept(name);
-        },
-        list: async () => [...this.photoFiles],
-        remove: async (name) => void this.photoFiles.delete(name),
-        setAside: async (name) => void this.photosSetAside.add(name),
-        clearSetAside: async () => this.photosSetAside.clear(),
-        locate: async (name) => `file:///photos/${name}`,
-      },
-      backupFiles: {
-        share: async (name, content) => void (this.exported = { name, content }),
-        pick: async () =>
-          this.fileToPick && {
-            size: this.fileToPick.length,
-            read: async () => this.fileToPick,
-            release() {},
-          },
-        clearExports: () => (this.exported = null),
-      },
+      ...this.fileServices(),
     };
     this.garden = createGarden(this.services, await this.services.storage.open(), {
       onChange: async (tables) => this.changes.push([...tables]),
@@ -145,13 +122,21 @@ export class Phone {
   }
 
   addGroup(name, changes = {}) {
-    return this.act(saveGroup, { id: name, name, color: '#4F9B5D', plantCount: '', notes: '', ...changes });
+    return this.act(saveGroup, {
+      id: name,
+      name,
+      color: '#4F9B5D',
+      plantCount: '',
+      feedingMonths: null,
+      notes: '',
+      ...changes,
+    });
   }
 
   addFertilizer(name, cycleDays, changes = {}) {
     const dose = { type: 'liquid', dosageAmount: '10', dosageUnit: 'ml', dosagePer: null };
     const form = { id: name, name, ...dose, cycleDays: String(cycleDays ?? ''), photoUri: null, notes: '' };
-    return this.act(saveFertilizer, { ...form, ...changes });
+    return this.act(saveFertilizer, { ...form, feedingMonths: null, ...changes });
   }
 
   async draft(groupIds, date = this.today, fertilizerId = 'Liquid feed') {

@@ -33,7 +33,7 @@ export function backupOf({ groups, fertilizers, feedings, schedules = [], settin
     ...STAMPS,
   }));
   return {
-    schemaVersion: 2,
+    schemaVersion: 3,
     groups: groups.map((name, index) => ({
       id: name,
       name,
