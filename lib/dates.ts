@@ -50,6 +50,11 @@ export function earliest(first: LocalDate, ...others: (LocalDate | null | undefi
   return others.reduce<LocalDate>((min, date) => (date && date < min ? date : min), first);
 }
 
+/** From 1 to 12. */
+export function monthOf(date: LocalDate): number {
+  return Number(date.slice(5, 7));
+}
+
 /** The 1st of the month that holds `date`, or of one some months away. */
 export function firstOfMonth(date: LocalDate, monthsAway = 0): LocalDate {
   return fromCalendarDate(addMonths(toCalendarDate(`${date.slice(0, 8)}01`), monthsAway));
