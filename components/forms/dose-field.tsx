@@ -12,12 +12,9 @@ import { ChoiceField } from '../ui/choice-field';
 import { Dialog } from '../ui/dialog';
 import type { FieldProps } from '../ui/field';
 import { FormScroll } from '../ui/form-scroll';
-import { Icon } from '../ui/icon';
-import { useInputStyles } from '../ui/input-styles';
+import { Opener } from '../ui/opener';
 import { OverlayTitle } from '../ui/overlay-title';
-import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
-import { Touchable } from '../ui/touchable';
 
 /** A phone's decimal pad has no slash for 1/2. */
 const KEYPAD = Platform.select<KeyboardTypeOptions>({
@@ -39,21 +36,17 @@ interface Props extends FieldProps, MeasureProps {
 /** An amount, with a menu for its unit and what it is per. */
 export function DoseField({ amount, onAmount, measure, onMeasure, ...field }: Props): ReactElement {
   const { t } = useLocale();
-  const inputStyles = useInputStyles();
   const [open, setOpen] = useState(false);
   const shown = formatMeasure(t, measure);
   return (
     <TextField {...field} value={amount} onChangeText={onAmount} keyboardType={KEYPAD} testID="field-amount">
-      <Touchable
-        aria-label={t('dose.menu', { measure: shown })}
-        aria-expanded={open}
+      <Opener
+        label={t('dose.menu', { measure: shown })}
+        shown={shown}
+        open={open}
         onPress={() => setOpen(true)}
-        style={[inputStyles.well, styles.opener]}
         testID="field-unit"
-      >
-        <Text>{shown}</Text>
-        <Icon name="chevron-down" size={20} />
-      </Touchable>
+      />
       {open && <MeasureMenu measure={measure} onMeasure={onMeasure} onClose={() => setOpen(false)} />}
     </TextField>
   );
@@ -86,13 +79,5 @@ function MeasureMenu({ measure, onMeasure, onClose }: MeasureProps & { onClose: 
 }
 
 const styles = StyleSheet.create({
-  opener: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.hair,
-    minWidth: 112,
-    maxWidth: '100%',
-  },
   done: { margin: SPACE.gutter, marginTop: SPACE.hair },
 });

@@ -8,8 +8,8 @@ import { Touchable } from './touchable';
 
 interface Props {
   children: ReactNode;
-  /** `row` is the lighter frame of a list's rows. */
-  variant?: 'raised' | 'row';
+  /** `row` is the lighter frame of a list's rows, and `quiet` that of a row which asks for nothing. */
+  variant?: 'raised' | 'row' | 'quiet';
   onPress?: () => void;
   testID?: string;
   style?: StyleProp<ViewStyle>;
@@ -17,7 +17,7 @@ interface Props {
 
 export function Card({ variant = 'raised', onPress, style, ...props }: Props): ReactElement {
   const styles = useStyles();
-  const frame = [styles.frame, styles[variant], style];
+  const frame = [styles.frame, variant === 'quiet' && styles.row, styles[variant], style];
   return onPress ? (
     <Touchable {...props} onPress={onPress} style={frame} />
   ) : (
@@ -36,5 +36,6 @@ const useStyles = themedStyles((palette) =>
       boxShadow: hardShadow(palette),
     },
     row: { padding: SPACE.snug, borderWidth: STROKE.fine, borderRadius: RADIUS.control },
+    quiet: { borderColor: palette.rule },
   }),
 );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
@@ -16,16 +16,17 @@ interface Props {
   selected: boolean;
   onPress: () => void;
   color?: string;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Chip({ label, selected, color, ...props }: Props): ReactElement {
+export function Chip({ label, selected, color, style, ...props }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       {...props}
       aria-checked={selected}
-      style={[styles.frame, selected ? styles.selected : color === undefined && styles.unmarked]}
+      style={[styles.frame, selected ? styles.selected : color === undefined && styles.unmarked, style]}
     >
       {/* The tick takes the swatch's place, so that choosing a chip does not move its neighbours. */}
       {selected ? (
