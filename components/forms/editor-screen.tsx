@@ -4,11 +4,10 @@ import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
 import type { Form } from '@/hooks/use-form';
 
-import { ActionBar } from '../ui/action-bar';
-import { Button } from '../ui/button';
 import { FormScroll } from '../ui/form-scroll';
 import { Screen } from '../ui/screen';
 import { TextField } from '../ui/text-field';
+import { FormFoot } from './form-foot';
 
 interface Props {
   /** The fields between the name and the notes. */
@@ -17,10 +16,12 @@ interface Props {
   form: Form<{ name: string; notes: string }>;
   focusName: boolean;
   actions?: ReactNode;
+  /** What saving will do. */
+  foot?: ReactNode;
 }
 
 /** What the group and fertilizer editors share. Save stays above the keyboard. */
-export function EditorScreen({ children, title, form, focusName, actions }: Props): ReactElement {
+export function EditorScreen({ children, title, form, focusName, actions, foot }: Props): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
   const { values, change, problem } = form;
@@ -45,9 +46,7 @@ export function EditorScreen({ children, title, form, focusName, actions }: Prop
           testID="field-notes"
         />
       </FormScroll>
-      <ActionBar>
-        <Button label={t('common.save')} onPress={form.submit} testID="save" />
-      </ActionBar>
+      <FormFoot onSave={form.submit}>{foot}</FormFoot>
     </Screen>
   );
 }
