@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 
 import { FeedingCard } from '@/components/feeding/feeding-card';
+import { ExpectedCard } from '@/components/rounds/expected-card';
 import { RoundCard } from '@/components/rounds/round-card';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { useFeedingsOn } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
+import { useDuePairs } from '@/hooks/use-due-pairs';
 import { useRoundActions } from '@/hooks/use-round-actions';
 import { useSheets } from '@/hooks/use-sheets';
-import { gatherRounds } from '@/lib/rounds';
+import { roundsOn } from '@/lib/forecast';
 
 export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>): ReactElement {
   const { date } = route.params;
@@ -23,21 +24,23 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
   const actions = useRoundActions();
   const feedings = useFeedingsOn(date);
   const today = useToday();
-  const rounds = gatherRounds(useGardenState().duePairs, today).filter(({ workDay }) => workDay === date);
+  const { next, expected } = roundsOn(useDuePairs(), today, date);
   const future = date > today;
   return (
     <Screen title={dates.full(date)} onBack={navigation.goBack}>
       <List
         spacing="gutter"
         initialNumToRender={3}
-        data={feedings ? [...feedings, ...rounds] : []}
-        renderItem={({ item }) =>
-          'pairs' in item ? (
-            <RoundCard round={item} actions={actions} />
-          ) : (
-            <FeedingCard feeding={item} onEdit={sheets.edit} />
-          )
+        data={
+          feedings
+            ? [...feedings, ...next, ...expected.map((round) => ({ key: `expected ${round.key}`, round }))]
+            : []
         }
+        renderItem={({ item }) => {
+          if ('round' in item) return <ExpectedCard round={item.round} />;
+          if ('pairs' in item) return <RoundCard round={item} actions={actions} />;
+          return <FeedingCard feeding={item} onEdit={sheets.edit} />;
+        }}
         ListEmptyComponent={
           feedings && <EmptyState icon="calendar" message={t(future ? 'day.future' : 'day.empty')} />
         }
@@ -47,8 +50,8 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
           <Button
             variant={future ? 'filled' : 'link'}
             icon="calendar-plus"
-            label={t('plan.title')}
-            onPress={() => sheets.plan({ plannedOn: date })}
+            label={t('next.plan')}
+            onPress={() => sheets.plan({ date })}
             testID="plan-feeding"
           />
         )}

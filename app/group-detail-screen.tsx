@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FeedingSummary } from '@/components/feeding/feeding-summary';
 import { GroupHeader } from '@/components/groups/group-header';
 import { GroupSchedules } from '@/components/groups/group-schedules';
+import { PauseField } from '@/components/pauses/pause-field';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -58,6 +59,7 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetai
         ListHeaderComponent={
           <Column>
             <GroupHeader group={group} />
+            <PauseField target={[id]} label={t('pause.group')} pausedUntil={group.pausedUntil} />
             <GroupSchedules groupId={id} />
             {feedings.length > 0 && (
               <Text role="heading" variant="heading">

@@ -1,37 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { useSettings } from '@/contexts/settings';
 import { useToday } from '@/hooks/stores/now';
-import { isPaused } from '@/lib/reminders/days';
-import { dueStatus, type PairDates } from '@/lib/rounds';
+import type { LocalDate } from '@/lib/model';
+import { dueStatus } from '@/lib/rounds';
 
 import { Row } from './ui/layout';
 import { Tag } from './ui/tag';
 import { Text } from './ui/text';
 
-interface Props extends PairDates {
+interface Props {
+  dueDate: LocalDate;
   /** Says "Next due", where no heading does. */
   labelled?: boolean;
-  /** Set for a pair that is switched off. */
-  quiet?: boolean;
 }
 
-/** A due date, tagged once it has come. What is paused or stopped is not urged. */
-export function DueDate({ nextDueDate, labelled = false, quiet = false }: Props): ReactElement {
+/** A due date, tagged once it has come. */
+export function DueDate({ dueDate, labelled = false }: Props): ReactElement {
   const { t, dates } = useLocale();
-  const today = useToday();
-  const paused = isPaused(useSettings().pausedUntil, today);
-  const status = dueStatus(nextDueDate, today);
+  const status = dueStatus(dueDate, useToday());
   const upcoming = labelled ? dates.withWeekday : dates.near;
-  const date = (status === 'upcoming' ? upcoming : dates.short)(nextDueDate);
+  const date = (status === 'upcoming' ? upcoming : dates.short)(dueDate);
   return (
-    <Row wrap gap="hair" style={styles.shrinks}>
-      <Text variant="detail" tone={labelled ? 'ink' : 'inkMuted'}>
+    <Row wrap gap="none" style={styles.shrinks}>
+      <Text variant={labelled ? 'strongDetail' : 'detail'} tone={labelled ? 'ink' : 'inkMuted'}>
         {labelled ? t('group.nextDue', { date }) : date}
       </Text>
-      {status !== 'upcoming' && !paused && !quiet && (
+      {status !== 'upcoming' && (
         <Tag label={t(`due.${status}`)} variant={status === 'due' ? 'due' : 'danger'} />
       )}
     </Row>
@@ -39,5 +36,5 @@ export function DueDate({ nextDueDate, labelled = false, quiet = false }: Props)
 }
 
 const styles = StyleSheet.create({
-  shrinks: { flexShrink: 1, columnGap: 8, rowGap: 0 },
+  shrinks: { flexShrink: 1, columnGap: SPACE.snug },
 });

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useSheetStore } from '@/hooks/stores/sheet';
 
 import { FeedingSheet } from './feeding/feeding-sheet';
-import { PlanSheet } from './groups/plan-sheet';
 import { ScheduleSheet } from './groups/schedule-sheet';
-import { LaterSheet } from './reminders/later-sheet';
+import { NextFeedingSheet } from './next-feeding/next-feeding-sheet';
 
 /** Shows the sheet that `useSheets` has opened. */
 export function SheetHost(): ReactElement | null {
@@ -13,12 +12,10 @@ export function SheetHost(): ReactElement | null {
   switch (sheet?.kind) {
     case 'feeding':
       return <FeedingSheet draft={sheet.draft} />;
-    case 'plan':
-      return <PlanSheet draft={sheet.draft} />;
+    case 'nextFeeding':
+      return <NextFeedingSheet draft={sheet.draft} />;
     case 'schedule':
       return <ScheduleSheet draft={sheet.draft} />;
-    case 'later':
-      return <LaterSheet draft={sheet.draft} />;
     default:
       return null;
   }

@@ -41,7 +41,7 @@ export function useNotificationResponses(): void {
       return Promise.reject(error);
     });
     if (!result.ok) revealDueSoon({ outdated: true });
-    else if ('until' in result.value) toasts.putOff(result.value);
+    else if ('dueDates' in result.value) toasts.moved(result.value);
     else toasts.logged(result.value);
   });
 

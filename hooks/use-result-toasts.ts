@@ -3,8 +3,9 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import type { Logged } from '@/lib/actions/feedings';
-import type { PutOff } from '@/lib/actions/put-off';
+import type { Moved } from '@/lib/actions/next-feeding';
 import type { Replaced } from '@/lib/db/writer';
+import { formatNextDue } from '@/lib/format';
 
 import { hideToast, showToast, showUndoToast } from './stores/toast';
 import { useAction } from './use-action';
@@ -12,7 +13,7 @@ import { useAction } from './use-action';
 interface ResultToasts {
   undoable: (message: string, replaced: Replaced) => void;
   logged: (logged: Logged, message?: string) => void;
-  putOff: (putOff: PutOff) => void;
+  moved: (moved: Moved) => void;
 }
 
 /** Says what a write did, with Undo. */
@@ -30,7 +31,8 @@ export function useResultToasts(): ResultToasts {
 
   return {
     undoable,
-    putOff: ({ until, replaced }) => undoable(t('due.putOff', { date: dates.short(until) }), replaced),
+    moved: ({ dueDates, replaced }) =>
+      undoable(formatNextDue(t, dates, dueDates) || t('next.removed'), replaced),
     logged({ groupCount, replaced }, message) {
       undoable(message ?? t('feeding.logged', { count: groupCount }), replaced);
       impactAsync(ImpactFeedbackStyle.Light).catch(logError);

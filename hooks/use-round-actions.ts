@@ -1,6 +1,6 @@
 import { useLocale } from '@/contexts/locale';
 import { logRound } from '@/lib/actions/feedings';
-import type { DuePair } from '@/lib/model';
+import type { DuePair } from '@/lib/due-pairs';
 import type { Round } from '@/lib/rounds';
 
 import { showToast } from './stores/toast';
@@ -25,7 +25,7 @@ export function useRoundActions(): RoundActions {
   });
   return {
     done,
-    later: ({ pairs }) => sheets.putOff(pairs),
+    later: sheets.moveRound,
     open: (pairs) =>
       sheets.log({ fertilizerId: pairs[0]?.fertilizerId, groupIds: pairs.map(({ groupId }) => groupId) }),
   };

@@ -2,12 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
-import type { LaterForm } from '@/lib/actions/put-off';
-import type { PlanForm } from '@/lib/actions/schedules';
+import { duePairsOn } from '@/lib/due-pairs';
 import { draftForEdit, draftForNewFeeding, type FeedingPrefill } from '@/lib/feeding-draft';
 import { toScheduleForm } from '@/lib/forms';
 import type { GardenState } from '@/lib/garden-state';
-import type { DuePair, FeedingWithGroups, Schedule } from '@/lib/model';
+import type { FeedingWithGroups, Pair, Schedule } from '@/lib/model';
+import type { NextFeedingForm } from '@/lib/next-feeding';
+import { gatherRounds, type Round } from '@/lib/rounds';
 import { startingTargets } from '@/lib/targets';
 
 import { askToDiscard } from './ask-to-discard';
@@ -18,10 +19,13 @@ import { resumeSheet, useSheetStore, type OpenSheet } from './stores/sheet';
 interface Sheets {
   log: (prefill: FeedingPrefill) => void;
   edit: (feeding: FeedingWithGroups) => void;
-  plan: (prefill: Partial<PlanForm>) => void;
+  plan: (prefill: Partial<NextFeedingForm>) => void;
   editSchedule: (schedule: Schedule) => void;
-  putOff: (pairs: DuePair[]) => void;
+  movePair: (pair: Pair) => void;
+  moveRound: (round: Round) => void;
 }
+
+const NO_MOVE = { planning: false, otherRounds: [], wholeDay: false, date: null };
 
 /** The ways to open a sheet. */
 export function useSheets(): Sheets {
@@ -37,6 +41,12 @@ export function useSheets(): Sheets {
     else useSheetStore.setState({ open: sheet, parked: null });
   }
 
+  /** It is never parked, so it need not displace a sheet that is. */
+  function move(fertilizerId: string, pairs: Pair[], otherRounds: Pair[][] = []): void {
+    const values = { ...NO_MOVE, fertilizerId, groupIds: pairs.map(({ groupId }) => groupId), otherRounds };
+    useSheetStore.setState({ open: { kind: 'nextFeeding', draft: createDraft<NextFeedingForm>(values) } });
+  }
+
   return {
     log(prefill) {
       const values = draftForNewFeeding(garden.newId(), garden.clock(), state(), prefill);
@@ -44,16 +54,20 @@ export function useSheets(): Sheets {
     },
     edit: (feeding) => void open({ kind: 'feeding', draft: createDraft(draftForEdit(feeding)) }),
     plan(prefill) {
-      const values = { ...startingTargets(state(), prefill), plannedOn: prefill.plannedOn ?? null };
-      void open({ kind: 'plan', draft: createDraft(values) });
+      const values = { ...NO_MOVE, ...prefill, ...startingTargets(state(), prefill), planning: true };
+      void open({ kind: 'nextFeeding', draft: createDraft<NextFeedingForm>(values) });
     },
     editSchedule: (schedule) => void open({ kind: 'schedule', draft: createDraft(toScheduleForm(schedule)) }),
-    putOff(pairs) {
-      const groupIds = [...new Set(pairs.map(({ groupId }) => groupId))];
-      // It is never parked, so it need not displace a sheet that is.
-      useSheetStore.setState({
-        open: { kind: 'later', draft: createDraft<LaterForm>({ pairs, groupIds, date: null }) },
-      });
+    movePair: (pair) => move(pair.fertilizerId, [pair]),
+    moveRound({ key, workDay, fertilizerId, pairs }) {
+      const { today } = garden.clock();
+      const due = duePairsOn(state(), today).filter(({ dueDate }) => dueDate <= today);
+      const others = workDay === today ? gatherRounds(due, today).filter((round) => round.key !== key) : [];
+      move(
+        fertilizerId,
+        pairs,
+        others.map((round) => round.pairs),
+      );
     },
   };
 }

@@ -1,5 +1,6 @@
 import { latest } from './dates';
 import type { OtherFeedings } from './db/history';
+import { dueOn, timingOf } from './due-date';
 import type { FeedingDraft } from './feeding-draft';
 import { schedulesFor, type GardenState } from './garden-state';
 import type { Fertilizer, Group, LocalDate } from './model';
@@ -12,7 +13,7 @@ interface FeedingPreview {
   dueDates: LocalDate[];
   stopped: Group[];
   alreadyFed: Group[];
-  plansEndedEarly: Group[];
+  answeredEarly: Group[];
 }
 
 /** Until `others` has been read, the schedules stand in for it. They are right for a new feeding of today. */
@@ -26,7 +27,7 @@ export function previewFeeding(
   const scheduleOf = schedulesFor(state.schedules, fertilizer.id);
   const othersOf = new Map(others?.map((other) => [other.groupId, other]));
   const dueDates = new Set<LocalDate>();
-  const preview: Omit<FeedingPreview, 'dueDates'> = { stopped: [], alreadyFed: [], plansEndedEarly: [] };
+  const preview: Omit<FeedingPreview, 'dueDates'> = { stopped: [], alreadyFed: [], answeredEarly: [] };
 
   for (const group of chosenGroups(draft.groupIds, state.groups)) {
     const before = scheduleOf(group.id);
@@ -37,11 +38,12 @@ export function previewFeeding(
       ? other.countOnDate > 0
       : draft.savedDate === null && before.lastFedDate === draft.date;
 
-    if (after.nextDueDate !== null) dueDates.add(after.nextDueDate);
+    const due = dueOn(timingOf({ schedule: after, group, fertilizer }, state.settings), today);
+    if (due) dueDates.add(due.dueDate);
     if (!after.enabled) preview.stopped.push(group);
     if (fedThatDay) preview.alreadyFed.push(group);
     if (chosenDateOf(after) === null && (chosenDateOf(before) ?? '') > today)
-      preview.plansEndedEarly.push(group);
+      preview.answeredEarly.push(group);
   }
   return { ...preview, dueDates: [...dueDates].sort() };
 }

@@ -4,7 +4,7 @@ import { hi } from 'date-fns/locale/hi';
 
 import { dateParts, daysBetween, toCalendarDate } from './dates';
 import type { Translate } from './i18n';
-import type { Language, LocalDate, LocalTime } from './model';
+import { MONTHS, type Language, type LocalDate, type LocalTime } from './model';
 
 /** How the phone is set to show weeks and hours. */
 export interface Conventions {
@@ -18,6 +18,10 @@ export interface DateFormats {
   full(date: LocalDate): string;
   /** "March 2026" */
   month(date: LocalDate): string;
+  /** "Mar", for 3 */
+  monthName(month: number): string;
+  /** "March to June, September" */
+  months(months: number[]): string;
   weekday(date: LocalDate): string;
   /** "24 Mar", with the year unless it is this one. */
   short(date: LocalDate): string;
@@ -49,18 +53,32 @@ export function createDateFormats(
   today: LocalDate,
 ): DateFormats {
   const names = NAMES[language];
+  // Hindi's month names are short already, and their abbreviations are little used.
+  const shortWidth = language === 'hi' ? 'wide' : 'abbreviated';
+  const nameOf = (month: number, width: 'wide' | 'abbreviated' = 'wide'): string =>
+    names.month((month - 1) as Month, { width });
+
+  function months(chosen: number[]): string {
+    const after = (month: number): number => (month % MONTHS.length) + 1;
+    const endOfRun = (month: number): number =>
+      chosen.includes(after(month)) ? endOfRun(after(month)) : month;
+    return chosen
+      .filter((month) => !chosen.some((other) => after(other) === month))
+      .map((first) => [nameOf(first), nameOf(endOfRun(first))])
+      .map(([from, to]) => (from === to ? from : t('months.run', { from, to })))
+      .join(', ');
+  }
 
   function dayAndMonth(
     date: LocalDate,
     width: 'wide' | 'abbreviated',
   ): [day: number, month: string, year: number] {
     const [year, month, day] = dateParts(date);
-    return [day, names.month(month as Month, { width }), year];
+    return [day, nameOf(month + 1, width), year];
   }
 
   function short(date: LocalDate): string {
-    // Hindi's month names are short already, and their abbreviations are little used.
-    const parts = dayAndMonth(date, language === 'hi' ? 'wide' : 'abbreviated');
+    const parts = dayAndMonth(date, shortWidth);
     return parts.slice(0, parts[2] === dateParts(today)[0] ? 2 : 3).join(' ');
   }
 
@@ -85,6 +103,8 @@ export function createDateFormats(
     weekday,
     withWeekday,
     near,
+    months,
+    monthName: (month) => nameOf(month, shortWidth),
     full: (date) => dayAndMonth(date, 'wide').join(' '),
     month: (date) => dayAndMonth(date, 'wide').slice(1).join(' '),
     time: (time) => clock(time, 'at'),

@@ -1,6 +1,10 @@
+import { daysBetween } from './dates';
 import type { Measure } from './dose';
+import type { Problem } from './field-rules';
+import type { DateFormats } from './format-dates';
+import type { DateRange } from './forms';
 import type { Translate } from './i18n';
-import type { Dose } from './model';
+import type { Dose, LocalDate } from './model';
 import { formatNumber } from './numbers';
 
 /** Up to this many groups are named, or get a row each. More are counted. */
@@ -62,6 +66,34 @@ export function formatRoundTitle(
   { fertilizerName, dose }: { fertilizerName: string; dose: Dose },
 ): string {
   return joinFacts(fertilizerName, formatDose(t, dose));
+}
+
+/** "2 days late", "Due today" or "Next due Tue 24 Mar" */
+export function formatDueDate(
+  t: Translate,
+  dates: DateFormats,
+  dueDate: LocalDate,
+  today: LocalDate,
+): string {
+  if (dueDate < today) return t('due.late', { count: daysBetween(dueDate, today) });
+  return dueDate === today ? t('due.due') : t('group.nextDue', { date: dates.withWeekday(dueDate) });
+}
+
+/** "Next due Tue 24 Mar.", of pairs whose due dates come earliest first. Empty where none has one. */
+export function formatNextDue(t: Translate, dates: DateFormats, [first, second]: LocalDate[]): string {
+  return first
+    ? t(second ? 'feeding.nextDueVaries' : 'feeding.nextDue', { date: dates.withWeekday(first) })
+    : '';
+}
+
+/** A refusal that names the nearest date that would do. */
+export function formatDateProblem(
+  t: Translate,
+  dates: DateFormats,
+  problem: Problem,
+  { min, max }: DateRange,
+): string {
+  return t(`problem.${problem}`, { min: dates.full(min), max: dates.full(max) });
 }
 
 export function joinFacts(...facts: (string | false | null)[]): string {

@@ -9,7 +9,7 @@ export type Problems<Form> = Partial<Record<keyof Form, fields.Problem>>;
 
 export interface DateRange {
   min: LocalDate;
-  max?: LocalDate;
+  max: LocalDate;
 }
 
 /** A number field that may be left blank. */
@@ -117,5 +117,5 @@ export function checkDate(
 ): Result<LocalDate, fields.Problem> {
   if (date === null) return refuse('dateMissing');
   if (date < min) return refuse('tooEarly');
-  return max !== undefined && date > max ? refuse('tooLate') : accept(date);
+  return date > max ? refuse('tooLate') : accept(date);
 }

@@ -47,6 +47,14 @@ test.each([
   expect([datesIn('en')[style](value), datesIn('hi')[style](value)]).toEqual(expected);
 });
 
+test.each([
+  [[3, 4, 5, 6, 7, 8, 9], 'March to September', 'मार्च से सितंबर'],
+  [[1, 2, 11, 12], 'November to February', 'नवंबर से फ़रवरी'],
+  [[3, 4, 10], 'March to April, October', 'मार्च से अप्रैल, अक्टूबर'],
+])('the months %j read %j', (months, ...expected) => {
+  expect([datesIn('en').months(months), datesIn('hi').months(months)]).toEqual(expected);
+});
+
 test('a phone with a 24-hour clock keeps it', () => {
   expect([datesIn('en', true).time('18:30'), datesIn('en', true).around('08:00')]).toEqual([
     '18:30',

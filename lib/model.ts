@@ -57,20 +57,6 @@ export interface FeedingWithGroups extends Feeding {
 /** One group with one fertilizer: the unit that falls due. */
 export type Pair = Pick<Schedule, 'groupId' | 'fertilizerId'>;
 
-/** A pair that is switched on and has a due date, with the cycle and the dose in force. */
-export interface DuePair extends Pair {
-  groupName: string;
-  color: string;
-  fertilizerName: string;
-  dose: Dose;
-  /** The same for all the pairs that one can serves: one fertilizer at one dose. */
-  mix: string;
-  cycleDays: number | null;
-  nextDueDate: LocalDate;
-  /** Whether the grower chose that date. */
-  chosen: boolean;
-}
-
 export const DEFAULT_SETTINGS = {
   remindersEnabled: false,
   reminderTime: '08:00',

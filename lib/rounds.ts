@@ -1,12 +1,11 @@
 // Growers mix one can and walk the beds, so screens and notifications speak of rounds.
 import { addDays, compareDates, latest } from './dates';
+import type { DuePair } from './due-pairs';
 import { groupBy } from './lists';
-import type { Dose, DuePair, LocalDate } from './model';
+import type { Dose, LocalDate } from './model';
 import { compareNames } from './names';
 
 const DUE_SOON_DAYS = 7;
-
-export type PairDates = Pick<DuePair, 'nextDueDate'>;
 
 /** The pairs that share a fertilizer, a dose and a work day. */
 export interface Round {
@@ -25,13 +24,13 @@ export function dueStatus(dueDate: LocalDate, today: LocalDate): 'overdue' | 'du
   return dueDate === today ? 'due' : 'upcoming';
 }
 
-export function workDay({ nextDueDate }: PairDates, today: LocalDate): LocalDate {
-  return latest(today, nextDueDate);
+export function workDay({ dueDate }: DuePair, today: LocalDate): LocalDate {
+  return latest(today, dueDate);
 }
 
 export function dueSoon(pairs: DuePair[], today: LocalDate): DuePair[] {
   const last = addDays(today, DUE_SOON_DAYS);
-  return pairs.filter(({ nextDueDate }) => nextDueDate <= last);
+  return pairs.filter(({ dueDate }) => dueDate <= last);
 }
 
 function compareRounds(first: Round, second: Round): number {
@@ -47,11 +46,11 @@ function compareRounds(first: Round, second: Round): number {
 export function gatherRounds(duePairs: DuePair[], today: LocalDate): Round[] {
   return [...groupBy(duePairs, (pair) => `${workDay(pair, today)} ${pair.mix}`)]
     .map(([key, pairs]) => {
-      const { fertilizerId, fertilizerName, dose, nextDueDate } = pairs[0];
+      const { fertilizerId, fertilizerName, dose, dueDate } = pairs[0];
       return {
         key,
         workDay: workDay(pairs[0], today),
-        dueDate: nextDueDate,
+        dueDate,
         fertilizerId,
         fertilizerName,
         dose,

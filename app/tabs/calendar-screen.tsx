@@ -7,6 +7,7 @@ import { FirstSteps } from '@/components/calendar/first-steps';
 import { MonthGrid } from '@/components/calendar/month-grid';
 import { Notice } from '@/components/calendar/notice';
 import { LogButton } from '@/components/feeding/log-button';
+import { PauseField } from '@/components/pauses/pause-field';
 import { RoundCard } from '@/components/rounds/round-card';
 import { TodayCard } from '@/components/rounds/today-card';
 import { Column } from '@/components/ui/layout';
@@ -14,11 +15,13 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/tokens';
 import { useGardenState } from '@/contexts/garden';
+import { useLocale } from '@/contexts/locale';
 import { markDueSoonRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
+import { useDuePairs } from '@/hooks/use-due-pairs';
 import { useOpenDetail } from '@/hooks/use-open-detail';
 import { useRoundActions } from '@/hooks/use-round-actions';
-import { isPaused } from '@/lib/reminders/days';
+import { isPaused } from '@/lib/due-date';
 import { dueSoon, gatherRounds, type Round } from '@/lib/rounds';
 
 interface Props {
@@ -30,14 +33,14 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
   const open = useOpenDetail();
   const actions = useRoundActions();
   const today = useToday();
-  const { duePairs, latestFeedingDate, settings } = useGardenState();
+  const { t } = useLocale();
+  const duePairs = useDuePairs();
+  const { schedules, latestFeedingDate, settings } = useGardenState();
   const list = useRef<FlatList<Round>>(null);
 
   const rounds = gatherRounds(dueSoon(duePairs, today), today);
-  const [first, ...others] = isPaused(settings.pausedUntil, today)
-    ? []
-    : rounds.filter(({ workDay }) => workDay === today);
-  const started = latestFeedingDate !== null || duePairs.length > 0;
+  const [first, ...others] = rounds.filter(({ workDay }) => workDay === today);
+  const started = latestFeedingDate !== null || schedules.some(({ nextDueDate }) => nextDueDate !== null);
 
   return (
     <Screen onBack={onBack}>
@@ -54,9 +57,12 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
           <>
             <AboveDueSoon onReveal={(offset) => list.current?.scrollToOffset({ offset, animated: false })}>
               {!started && <FirstSteps />}
+              {isPaused(settings.pausedUntil, today) && (
+                <PauseField target="garden" label={t('pause.garden')} pausedUntil={settings.pausedUntil} />
+              )}
               {first && <TodayCard round={first} others={others.length} actions={actions} />}
               <Notice />
-              <MonthGrid rounds={gatherRounds(duePairs, today)} onOpenDay={open.day} />
+              <MonthGrid onOpenDay={open.day} />
             </AboveDueSoon>
             {started && <DueSoonHeading empty={rounds.length === 0} />}
           </>

@@ -13,13 +13,12 @@ import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
 import { useOpenDetail } from '@/hooks/use-open-detail';
-import { summarizeGroups } from '@/lib/garden-state';
 import { searchByName } from '@/lib/names';
 
 export function GroupsScreen(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
-  const groups = summarizeGroups(useGardenState());
+  const { groups } = useGardenState();
   const [typed, setTyped] = useState('');
   const searchable = groups.length > LONG_LIST;
   const search = searchable ? typed : '';

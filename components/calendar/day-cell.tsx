@@ -15,10 +15,12 @@ interface Props {
   isToday: boolean;
   feedings: number;
   rounds: number;
+  /** Repeats, which get a fainter ring. */
+  expected: number;
   onOpen: (date: LocalDate) => void;
 }
 
-export function DayCell({ date, isToday, feedings, rounds, onOpen }: Props): ReactElement {
+export function DayCell({ date, isToday, feedings, rounds, expected, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const { t, dates } = useLocale();
   const spoken = [
@@ -26,6 +28,7 @@ export function DayCell({ date, isToday, feedings, rounds, onOpen }: Props): Rea
     isToday && t('calendar.today'),
     feedings > 0 && t('count.feedings', { count: feedings }),
     rounds > 0 && t('count.rounds', { count: rounds }),
+    expected > 0 && t('count.expected', { count: expected }),
   ];
   return (
     <Touchable
@@ -49,7 +52,9 @@ export function DayCell({ date, isToday, feedings, rounds, onOpen }: Props): Rea
           </Text>
         </View>
       )}
-      {rounds > 0 && <View testID="due-mark" style={styles.ring} />}
+      {rounds + expected > 0 && (
+        <View testID="due-mark" style={[styles.ring, rounds === 0 && styles.faint]} />
+      )}
     </Touchable>
   );
 }
@@ -81,6 +86,7 @@ const useStyles = themedStyles((palette) =>
       borderWidth: STROKE.fine,
       borderColor: palette.ring,
     },
+    faint: { borderWidth: 1, borderColor: palette.inkMuted },
     mark: { borderRadius: SPACE.gutter, backgroundColor: palette.brand },
     dot: { width: 10, height: 10, marginVertical: SPACE.hair },
     badge: { minWidth: 18, alignItems: 'center', paddingHorizontal: SPACE.hair },

@@ -13,7 +13,10 @@ export function FirstSteps(): ReactElement {
   const stack = useStack();
   const { groups, fertilizers } = useGardenState();
   return (
-    <EmptyState icon="watering-can" message={t('calendar.empty')}>
+    <EmptyState
+      icon="watering-can"
+      message={t(groups.length > 0 && fertilizers.length > 0 ? 'calendar.readyToLog' : 'calendar.empty')}
+    >
       {groups.length === 0 && (
         <Button
           variant="slim"

@@ -5,10 +5,10 @@ import { ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useFeedingCounts } from '@/hooks/queries';
 import { useToday } from '@/hooks/stores/now';
-import { firstOfMonth, monthWeeks } from '@/lib/dates';
-import { groupBy } from '@/lib/lists';
+import { useDuePairs } from '@/hooks/use-due-pairs';
+import { addDays, firstOfMonth, monthWeeks } from '@/lib/dates';
+import { countRounds } from '@/lib/forecast';
 import type { LocalDate } from '@/lib/model';
-import type { Round } from '@/lib/rounds';
 
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -18,12 +18,10 @@ import { Text } from '../ui/text';
 import { DayCell } from './day-cell';
 
 interface Props {
-  /** Each pair's next round, however far ahead. */
-  rounds: Round[];
   onOpenDay: (date: LocalDate) => void;
 }
 
-export function MonthGrid({ rounds, onOpenDay }: Props): ReactElement {
+export function MonthGrid({ onOpenDay }: Props): ReactElement {
   const { t, dates, firstWeekday } = useLocale();
   const today = useToday();
   // Null follows today, so that the grid turns over at the end of the month.
@@ -31,7 +29,7 @@ export function MonthGrid({ rounds, onOpenDay }: Props): ReactElement {
   const month = chosenMonth ?? firstOfMonth(today);
   const counts = useFeedingCounts(month);
   const weeks = monthWeeks(month, firstWeekday);
-  const roundsByDay = groupBy(rounds, ({ workDay }) => workDay);
+  const { next, expected } = countRounds(useDuePairs(), today, [month, addDays(firstOfMonth(month, 1), -1)]);
 
   return (
     <Column gap="none">
@@ -88,7 +86,8 @@ export function MonthGrid({ rounds, onOpenDay }: Props): ReactElement {
                   date={date}
                   isToday={date === today}
                   feedings={counts?.[date] ?? 0}
-                  rounds={roundsByDay.get(date)?.length ?? 0}
+                  rounds={next.get(date) ?? 0}
+                  expected={expected.get(date) ?? 0}
                   onOpen={onOpenDay}
                 />
               ),

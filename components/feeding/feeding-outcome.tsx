@@ -8,7 +8,7 @@ import { useOtherFeedings } from '@/hooks/queries';
 import { useToday } from '@/hooks/stores/now';
 import { chosenFertilizer, type FeedingDraft, type Portion } from '@/lib/feeding-draft';
 import { previewFeeding } from '@/lib/feeding-preview';
-import { formatMix, joinFacts } from '@/lib/format';
+import { formatMix, formatNextDue, joinFacts } from '@/lib/format';
 import type { Fertilizer } from '@/lib/model';
 import { groupsLeftOut } from '@/lib/targets';
 
@@ -43,16 +43,15 @@ function Outcome({
     ...portions.map(({ dose, groups }) => formatMix(t, fertilizer.name, dose, groups)),
     draft.date !== today && dates.withWeekday(draft.date),
   );
-  const [first, second] = preview.dueDates;
-  const due = first
-    ? t(second ? 'feeding.nextDueVaries' : 'feeding.nextDue', { date: dates.withWeekday(first) })
-    : t('feeding.noCycle');
+  const due =
+    formatNextDue(t, dates, preview.dueDates) ||
+    t(fertilizer.cycleDays ? 'months.noneShared' : 'feeding.noCycle');
   const count = preview.stopped.length;
 
   // The warnings come first, since at a large text size only the first lines show without scrolling.
   return (
     <>
-      <Remark wording="endsPlan" groups={preview.plansEndedEarly} />
+      <Remark wording="answersEarly" groups={preview.answeredEarly} />
       <Remark wording="alreadyFed" groups={preview.alreadyFed} />
       <Text variant="detail" testID="what-is-saved">
         {portions.length > 1 ? `${t('feeding.split', { total: portions.length })} ${doses}` : doses}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useLocale } from '@/contexts/locale';
@@ -7,13 +8,10 @@ import { askToDiscard } from '@/hooks/ask-to-discard';
 import type { Draft } from '@/hooks/stores/form';
 import { closeSheet } from '@/hooks/stores/sheet';
 
-import { ActionBar } from '../ui/action-bar';
-import { Button } from '../ui/button';
 import { FormScroll } from '../ui/form-scroll';
 import { Sheet } from '../ui/sheet';
-
-/** However much there is to say, and however large the text, the fields keep their room. */
-const FOOT_SHARE_OF_SCREEN = 0.2;
+import { PlainToastSlot } from '../ui/toast';
+import { FormFoot } from './form-foot';
 
 interface Props<Values> {
   children: ReactNode;
@@ -22,22 +20,14 @@ interface Props<Values> {
   draft: Draft<Values>;
   /** What stays in view beside Save, such as what saving will do. */
   foot?: ReactNode;
-  saveLabel?: string;
-  /** Without it there is no Save. */
+  /** Without it the sheet has no foot. */
   onSave?: () => void;
 }
 
 /** A sheet that holds a form. Closing it asks first if anything was changed. */
-export function FormSheet<Values>({
-  children,
-  draft,
-  foot,
-  saveLabel,
-  onSave,
-  ...sheet
-}: Props<Values>): ReactElement {
+export function FormSheet<Values>({ children, draft, foot, onSave, ...sheet }: Props<Values>): ReactElement {
   const { t } = useLocale();
-  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const refusals = useStore(draft.store, (form) => form.refusals);
 
   async function close(): Promise<void> {
@@ -49,14 +39,15 @@ export function FormSheet<Values>({
       <FormScroll dense refusals={refusals}>
         {children}
       </FormScroll>
-      <ActionBar inSheet>
-        {foot !== undefined && (
-          <ScrollView tabIndex={0} style={{ maxHeight: height * FOOT_SHARE_OF_SCREEN }}>
-            {foot}
-          </ScrollView>
-        )}
-        {onSave && <Button label={saveLabel ?? t('common.save')} onPress={onSave} testID="save" />}
-      </ActionBar>
+      {onSave ? (
+        <FormFoot inSheet onSave={onSave}>
+          {foot}
+        </FormFoot>
+      ) : (
+        <View style={{ paddingBottom: bottom }}>
+          <PlainToastSlot />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import type { Group } from '@/lib/model';
 import { Text } from '../ui/text';
 
 interface Props {
-  wording: 'leftOut' | 'alreadyFed' | 'endsPlan' | 'replacesDueDate';
+  wording: 'leftOut' | 'alreadyFed' | 'answersEarly' | 'switchesOn' | 'replacesDueDate';
   groups: Group[];
 }
 

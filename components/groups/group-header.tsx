@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
+import { joinFacts } from '@/lib/format';
 import type { Group } from '@/lib/model';
 
 import { FittedText } from '../ui/fitted-text';
@@ -13,8 +14,12 @@ import { Text } from '../ui/text';
 const BESIDE_NAME = 2 * SPACE.gutter + SWATCH_SIZE + SPACE.snug;
 
 export function GroupHeader({ group }: { group: Group }): ReactElement {
-  const { t } = useLocale();
+  const { t, dates } = useLocale();
   const { width } = useWindowDimensions();
+  const facts = joinFacts(
+    group.plantCount !== null && t('count.plants', { count: group.plantCount }),
+    group.feedingMonths && t('months.fedIn', { months: dates.months(group.feedingMonths) }),
+  );
   return (
     <Column gap="none">
       <Row>
@@ -23,8 +28,10 @@ export function GroupHeader({ group }: { group: Group }): ReactElement {
           {group.name}
         </FittedText>
       </Row>
-      {group.plantCount !== null && (
-        <Text tone="inkMuted">{t('count.plants', { count: group.plantCount })}</Text>
+      {facts !== '' && (
+        <Text variant="detail" tone="inkMuted">
+          {facts}
+        </Text>
       )}
       {group.notes !== '' && <Text>{group.notes}</Text>}
     </Column>

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useToday } from '@/hooks/stores/now';
 import { usePairControls } from '@/hooks/use-pair-controls';
 import { useSheets } from '@/hooks/use-sheets';
-import { listGroupSchedules } from '@/lib/garden-state';
+import { listGroupPairs } from '@/lib/group-summary';
 import { isUrgent } from '@/lib/reminders/status';
 
 import { StatusLine } from '../reminders/status-line';
@@ -17,9 +18,7 @@ export function GroupSchedules({ groupId }: { groupId: string }): ReactElement {
   const { t } = useLocale();
   const sheets = useSheets();
   const controls = usePairControls();
-  const state = useGardenState();
-  const rows = listGroupSchedules(state, groupId);
-  const duePairs = state.duePairs.filter((pair) => pair.groupId === groupId);
+  const rows = listGroupPairs(useGardenState(), groupId, useToday());
 
   return (
     <Column>
@@ -27,38 +26,24 @@ export function GroupSchedules({ groupId }: { groupId: string }): ReactElement {
         {t('group.schedule')}
       </Text>
       {rows.length === 0 && <Text tone="inkMuted">{t('group.noSchedule')}</Text>}
-      {duePairs.length > 0 && (
-        <StatusLine shows={(status) => status === 'off' || status === 'paused' || isUrgent(status)} />
-      )}
+      {rows.some(({ due }) => due) && <StatusLine shows={(status) => status === 'off' || isUrgent(status)} />}
       {rows.map((row) => (
-        <ScheduleRow key={row.fertilizer.id} row={row} controls={controls} onEdit={sheets.editSchedule} />
+        <ScheduleRow
+          key={row.fertilizer.id}
+          row={row}
+          controls={controls}
+          onEdit={sheets.editSchedule}
+          onMove={sheets.movePair}
+        />
       ))}
       <Row wrap gap="none">
         <Button
           variant="link"
           icon="calendar-plus"
-          label={t('plan.title')}
+          label={t('next.plan')}
           onPress={() => sheets.plan({ groupIds: [groupId] })}
           testID="plan-feeding"
         />
-        {duePairs.length > 0 && (
-          <Button
-            variant="link"
-            icon="bell-sleep-outline"
-            label={t('group.putOff')}
-            onPress={() => sheets.putOff(duePairs)}
-            testID="put-off-group"
-          />
-        )}
-        {duePairs.some((pair) => pair.chosen) && (
-          <Button
-            variant="link"
-            icon="undo"
-            label={t('group.bringBack')}
-            onPress={() => controls.bringBack(duePairs)}
-            testID="bring-back-group"
-          />
-        )}
       </Row>
     </Column>
   );

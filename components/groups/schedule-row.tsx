@@ -4,64 +4,97 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/contexts/settings';
+import { themedStyles } from '@/hooks/themed-styles';
 import type { PairControls } from '@/hooks/use-pair-controls';
 import { formatCycle, formatDose, joinFacts } from '@/lib/format';
-import type { GroupSchedule } from '@/lib/garden-state';
+import type { GroupPair } from '@/lib/group-summary';
 import type { Schedule } from '@/lib/model';
-import { chosenDateOf } from '@/lib/schedule';
+import { needsOf } from '@/lib/schedule';
 
 import { DueDate } from '../due-date';
+import { SummaryRow } from '../forms/summary-row';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
-import { Row } from '../ui/layout';
+import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Toggle } from '../ui/toggle';
 import { Touchable } from '../ui/touchable';
 
 interface Props {
-  row: GroupSchedule;
+  row: GroupPair;
   controls: PairControls;
   onEdit: (schedule: Schedule) => void;
+  onMove: (schedule: Schedule) => void;
 }
 
 export function ScheduleRow({
-  row: { schedule, fertilizer, cycleDays, dose },
+  row: { schedule, fertilizer, timing, due },
   controls,
   onEdit,
+  onMove,
 }: Props): ReactElement {
+  const styles = useStyles();
   const { t, dates } = useLocale();
   const { remindersEnabled } = useSettings();
-  const { enabled, lastFedDate, nextDueDate } = schedule;
+  const { enabled, lastFedDate } = schedule;
+  const { cycleDays, dose } = needsOf(fertilizer, schedule);
   const fed =
     lastFedDate === null ? t('group.neverFed') : t('group.lastFed', { date: dates.short(lastFedDate) });
-  const facts = [
-    joinFacts(formatDose(t, dose), formatCycle(t, cycleDays)),
-    joinFacts(fed, chosenDateOf(schedule) && t('schedule.planned')),
-  ];
+
+  function why(): string {
+    if (!enabled) return t('group.stopped');
+    if (timing.months?.length === 0) return t('months.noneShared');
+    return t(due ? `reason.${due.reason}` : 'schedule.noDate');
+  }
+
   return (
-    <Card variant="row" style={styles.card} testID="schedule-row">
-      <Touchable onPress={() => onEdit(schedule)} style={styles.summary} testID="edit-schedule">
-        <Row>
+    <Card variant={enabled ? 'row' : 'quiet'} style={styles.card} testID="schedule-row">
+      <Row wrap style={styles.head}>
+        <Touchable onPress={() => onEdit(schedule)} style={styles.name} testID="edit-schedule">
           <Text variant="strong">{fertilizer.name}</Text>
           <Icon name="pencil" tone="brand" size={16} />
-        </Row>
-        <Text variant="detail" tone="inkMuted">
-          {facts.join('\n')}
-        </Text>
-        {nextDueDate !== null && <DueDate labelled quiet={!enabled} nextDueDate={nextDueDate} />}
-      </Touchable>
-      <Toggle
-        spokenLabel={t('group.remindOf', { fertilizer: fertilizer.name })}
-        on={enabled}
-        idle={!remindersEnabled || nextDueDate === null}
-        onChange={(on) => (on ? controls.switchOn : controls.switchOff)([schedule])}
-        testID="pair-switch"
-      />
+        </Touchable>
+        <Toggle
+          compact
+          label={t('schedule.remind')}
+          spokenLabel={t('group.remindOf', { fertilizer: fertilizer.name })}
+          on={enabled}
+          idle={!remindersEnabled || !due}
+          onChange={(on) => (on ? controls.switchOn : controls.switchOff)([schedule])}
+          testID="pair-switch"
+        />
+      </Row>
+      <Text variant="detail" tone="inkMuted">
+        {joinFacts(formatDose(t, dose), formatCycle(t, cycleDays), fed)}
+      </Text>
+      <Column style={styles.date}>
+        <SummaryRow
+          subject={joinFacts(t('next.title'), fertilizer.name)}
+          onPress={() => onMove(schedule)}
+          testID="change-date"
+        >
+          {due && <DueDate labelled dueDate={due.dueDate} />}
+          <Text variant="detail" tone="inkMuted">
+            {why()}
+          </Text>
+        </SummaryRow>
+      </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACE.snug },
-  summary: { flex: 1 },
-});
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    card: { paddingTop: 0, paddingBottom: SPACE.hair },
+    head: { justifyContent: 'space-between', rowGap: 0 },
+    name: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 140,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.snug,
+    },
+    date: { marginTop: SPACE.hair, paddingTop: SPACE.hair, borderTopWidth: 1, borderColor: palette.rule },
+  }),
+);

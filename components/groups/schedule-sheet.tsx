@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import type { Draft } from '@/hooks/stores/form';
+import { useToday } from '@/hooks/stores/now';
 import { closeSheet } from '@/hooks/stores/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { checkScheduleForm, measureIn, saveSchedule } from '@/lib/actions/schedules';
+import { dueOn, timingOf } from '@/lib/due-date';
 import { chosenFertilizer } from '@/lib/feeding-draft';
-import { formatCycle, formatDose } from '@/lib/format';
+import { formatCycle, formatDose, formatNextDue } from '@/lib/format';
 import type { ScheduleForm } from '@/lib/forms';
 import { schedulesFor } from '@/lib/garden-state';
 import { needsOf, withOwnDate } from '@/lib/schedule';
@@ -27,6 +29,7 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
   });
   const { values } = form;
   const state = useGardenState();
+  const today = useToday();
   const fertilizer = chosenFertilizer(values, state);
   const group = state.groups.find(({ id }) => id === values.groupId);
   if (!fertilizer || !group) return null;
@@ -35,8 +38,15 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
   const usual = needsOf(fertilizer);
   const follow = (value: string): string => t('schedule.follow', { fertilizer: fertilizer.name, value });
   const changes = checkScheduleForm(values, stored, fertilizer);
-  const dueDate = changes.ok && withOwnDate({ ...stored, ...changes.value }, fertilizer).nextDueDate;
-  const preview = dueDate ? t('feeding.nextDue', { date: dates.withWeekday(dueDate) }) : t('schedule.notDue');
+  const schedule = withOwnDate({ ...stored, ...(changes.ok && changes.value) }, fertilizer);
+  const timing = timingOf({ schedule, group, fertilizer }, state.settings);
+  const due = dueOn(timing, today);
+
+  function preview(): string {
+    if (!schedule.enabled) return t('group.stopped');
+    if (due) return formatNextDue(t, dates, [due.dueDate]);
+    return t(timing.months?.length === 0 ? 'months.noneShared' : 'schedule.notDue');
+  }
 
   return (
     <FormSheet
@@ -45,7 +55,7 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
       draft={draft}
       foot={
         <Text variant="strongDetail" testID="next-due">
-          {changes.ok ? preview : ' '}
+          {changes.ok ? preview() : ' '}
         </Text>
       }
       onSave={form.submit}

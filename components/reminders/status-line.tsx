@@ -46,7 +46,6 @@ function useLine(status: ReminderStatus): Line {
   const decline = useAction(declineOffers);
   const alarm = { icon: 'bell-alert', alarming: true } as const;
   const keepReminding: Answer = [t('status.keepReminding'), () => change({ followUps: true })];
-  const resume: Answer = [t('status.resume'), () => change({ pausedUntil: null })];
 
   switch (status.state) {
     case 'next': {
@@ -64,20 +63,7 @@ function useLine(status: ReminderStatus): Line {
     case 'stopped':
       return { icon: 'bell-off-outline', text: t('status.stopped') };
     case 'off':
-      return {
-        icon: 'bell-off-outline',
-        text: t('status.off'),
-        detail:
-          status.pausedUntil !== null && t('status.alsoPaused', { date: dates.full(status.pausedUntil) }),
-        mend: [t('status.turnOn'), turnOn],
-        other: status.pausedUntil !== null && resume,
-      };
-    case 'paused':
-      return {
-        icon: 'bell-sleep-outline',
-        text: t('status.paused', { date: dates.full(status.until) }),
-        mend: resume,
-      };
+      return { icon: 'bell-off-outline', text: t('status.off'), mend: [t('status.turnOn'), turnOn] };
     case 'blocked': {
       const other: Answer = [t('status.dismiss'), () => decline('unblock', 'remindersEnabled')];
       return garden.reminders.openSystemSettings

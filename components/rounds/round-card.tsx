@@ -3,11 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { useSettings } from '@/contexts/settings';
 import { useToday } from '@/hooks/stores/now';
 import { themedStyles } from '@/hooks/themed-styles';
 import { FEW_GROUPS, formatRoundTitle, nameGroups } from '@/lib/format';
-import { isPaused } from '@/lib/reminders/days';
 
 import { DueDate } from '../due-date';
 import { Card } from '../ui/card';
@@ -25,16 +23,15 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocale();
   const today = useToday();
-  const paused = isPaused(useSettings().pausedUntil, today);
   const [expanded, setExpanded] = useState(false);
 
   const { pairs } = round;
   const title = formatRoundTitle(t, round);
-  const urged = round.workDay === today && !paused;
+  const urged = round.workDay === today;
   const folds = pairs.length > FEW_GROUPS;
 
   return (
-    <Card variant={urged ? 'raised' : 'row'} style={[styles.card, paused && styles.quiet]} testID="round">
+    <Card variant={urged ? 'raised' : 'row'} style={styles.card} testID="round">
       <Row gap="none">
         <Touchable onPress={() => actions.open(pairs)} style={[styles.line, styles.head]} testID="log-round">
           <Text variant="strong">{title}</Text>
@@ -59,7 +56,7 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
         >
           <Row wrap fill gap="none" style={styles.line}>
             <Text variant="strongDetail">{nameGroups(t, pairs, NAMED_WHILE_FOLDED)}</Text>
-            <DueDate nextDueDate={round.dueDate} />
+            <DueDate dueDate={round.dueDate} />
           </Row>
           <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
         </Touchable>
@@ -76,7 +73,7 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
               <Swatch color={pair.color} />
               <Text variant="strongDetail">{pair.groupName}</Text>
             </Row>
-            <DueDate nextDueDate={pair.nextDueDate} />
+            <DueDate dueDate={pair.dueDate} />
           </Touchable>
         ))}
       {urged && <RoundButtons round={round} actions={actions} />}
@@ -87,7 +84,6 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     card: { gap: 0, paddingVertical: 0, paddingHorizontal: SPACE.snug + SPACE.hair },
-    quiet: { borderColor: palette.rule },
     line: {
       flexDirection: 'row',
       alignItems: 'center',

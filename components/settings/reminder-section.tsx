@@ -7,11 +7,13 @@ import { useAction } from '@/hooks/use-action';
 import { useTurnRemindersOn } from '@/hooks/use-reminder-controls';
 import { changeSettings } from '@/lib/actions/settings';
 
+import { PauseField } from '../pauses/pause-field';
 import { StatusLine } from '../reminders/status-line';
+import { Column } from '../ui/layout';
 import { PickerField } from '../ui/picker-field';
 import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 import { Toggle } from '../ui/toggle';
-import { PauseField } from './pause-field';
 import { ReminderChecks } from './reminder-checks';
 
 export function ReminderSection(): ReactElement {
@@ -44,7 +46,12 @@ export function ReminderSection(): ReactElement {
         onChange={(time) => change({ reminderTime: time })}
         testID="field-reminder-time"
       />
-      {remindersEnabled && <PauseField pausedUntil={pausedUntil} />}
+      <Column gap="hair">
+        <PauseField target="garden" label={t('pause.garden')} pausedUntil={pausedUntil} />
+        <Text variant="detail" tone="inkMuted">
+          {t('pause.hint')}
+        </Text>
+      </Column>
       <ReminderChecks />
     </Section>
   );

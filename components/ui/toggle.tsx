@@ -9,7 +9,9 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface Props {
-  label?: string;
+  label: string;
+  /** Takes only the room that it needs, beside something else. */
+  compact?: boolean;
   on: boolean;
   /** Set where being on has no effect for now, so that its colour promises none. */
   idle?: boolean;
@@ -20,7 +22,16 @@ interface Props {
 }
 
 /** A switch whose whole row can be tapped. */
-export function Toggle({ label, on, idle, onChange, hint, spokenLabel, testID }: Props): ReactElement {
+export function Toggle({
+  label,
+  compact,
+  on,
+  idle,
+  onChange,
+  hint,
+  spokenLabel,
+  testID,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -31,16 +42,14 @@ export function Toggle({ label, on, idle, onChange, hint, spokenLabel, testID }:
       onPress={() => onChange(!on)}
       style={styles.row}
     >
-      {label !== undefined && (
-        <Column fill gap="none">
-          <Text variant="strong">{label}</Text>
-          {hint !== undefined && (
-            <Text variant="detail" tone="inkMuted">
-              {hint}
-            </Text>
-          )}
-        </Column>
-      )}
+      <Column fill={!compact} gap="none">
+        <Text variant={compact ? 'detail' : 'strong'}>{label}</Text>
+        {hint !== undefined && (
+          <Text variant="detail" tone="inkMuted">
+            {hint}
+          </Text>
+        )}
+      </Column>
       <View style={[styles.track, on && styles.trackOn, on && idle && styles.trackIdle]}>
         <View style={[styles.thumb, on && styles.thumbOn]} />
       </View>

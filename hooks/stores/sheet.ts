@@ -1,18 +1,16 @@
 import { create } from 'zustand';
 
-import type { LaterForm } from '@/lib/actions/put-off';
-import type { PlanForm } from '@/lib/actions/schedules';
 import type { NamedTable } from '@/lib/db/groups-and-fertilizers';
 import { keepingDeleted, type FeedingDraft } from '@/lib/feeding-draft';
 import type { ScheduleForm } from '@/lib/forms';
+import type { NextFeedingForm } from '@/lib/next-feeding';
 
 import type { Draft } from './form';
 
 export type OpenSheet =
   | { kind: 'feeding'; draft: Draft<FeedingDraft> }
-  | { kind: 'plan'; draft: Draft<PlanForm> }
-  | { kind: 'schedule'; draft: Draft<ScheduleForm> }
-  | { kind: 'later'; draft: Draft<LaterForm> };
+  | { kind: 'nextFeeding'; draft: Draft<NextFeedingForm> }
+  | { kind: 'schedule'; draft: Draft<ScheduleForm> };
 
 interface SheetState {
   open: OpenSheet | null;
@@ -33,7 +31,9 @@ export function parkSheet(): void {
 /** Clears the screen for a notification, and keeps a draft that the grower has worked on. */
 export function putSheetAway(): void {
   const { open } = useSheetStore.getState();
-  if (open?.draft.isChanged() && open.kind !== 'later') parkSheet();
+  // A round is about today, which the notification may be about to change.
+  const isRound = open?.kind === 'nextFeeding' && !open.draft.store.getState().values.planning;
+  if (open?.draft.isChanged() && !isRound) parkSheet();
   else closeSheet();
 }
 
@@ -48,7 +48,7 @@ export function dropSheets(): void {
 /** A record that was added from the sheet comes back chosen. */
 export function chooseInParkedSheet(record: 'group' | 'fertilizer', id: string): void {
   const { parked } = useSheetStore.getState();
-  if (parked?.kind !== 'feeding' && parked?.kind !== 'plan') return;
+  if (parked?.kind !== 'feeding' && parked?.kind !== 'nextFeeding') return;
   const { groupIds } = parked.draft.store.getState().values;
   if (record === 'fertilizer') parked.draft.change({ fertilizerId: id });
   else if (groupIds !== 'all') parked.draft.change({ groupIds: [...groupIds, id] });

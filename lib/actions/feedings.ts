@@ -1,5 +1,6 @@
 import { removeFeeding, writeFeeding } from '../db/feedings';
 import type { Replaced } from '../db/writer';
+import { duePairsOn } from '../due-pairs';
 import { chosenFertilizer, portionsOf, type FeedingDraft } from '../feeding-draft';
 import { checkForm, feedingForm, type Problems } from '../forms';
 import type { Garden, Transaction } from '../garden';
@@ -74,7 +75,9 @@ export async function writeRound(
 export function logRound(garden: Garden, seen: Round): Promise<Result<Logged, 'outdated'>> {
   return garden.write(async (transaction) => {
     const { state, moment } = transaction;
-    const round = gatherRounds(state.duePairs, moment.today).find(({ key }) => key === seen.key);
+    const round = gatherRounds(duePairsOn(state, moment.today), moment.today).find(
+      ({ key }) => key === seen.key,
+    );
     const seenIds = new Set(seen.pairs.map(({ groupId }) => groupId));
     const pairs = round?.pairs.filter(({ groupId }) => seenIds.has(groupId)) ?? [];
     if (round?.workDay !== moment.today || pairs.length === 0) return refuse('outdated');

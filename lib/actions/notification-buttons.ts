@@ -1,12 +1,13 @@
 import { addDays, latest } from '../dates';
 import type { Garden } from '../garden';
-import { pairsRemindedOn } from '../reminders/days';
+import { rowsOf } from '../garden-state';
+import { remindedOn } from '../reminders/days';
 import { digestOf } from '../reminders/digest';
 import { dateOfReminder, type ReminderResponse } from '../reminders/reminders';
 import { accept, refuse, type Result } from '../result';
 import { gatherRounds } from '../rounds';
 import { writeRound, type Logged } from './feedings';
-import { writePutOff, type PutOff } from './put-off';
+import { writeMove, type Moved } from './next-feeding';
 
 /**
  * "Done" or "Tomorrow". It acts only if the notification's date still has the pairs and doses that it counted.
@@ -15,17 +16,17 @@ import { writePutOff, type PutOff } from './put-off';
 export function pressNotificationButton(
   garden: Garden,
   { id, digest, button }: ReminderResponse,
-): Promise<Result<Logged | PutOff, 'outdated'>> {
-  return garden.write<Result<Logged | PutOff, 'outdated'>>(async (transaction) => {
+): Promise<Result<Logged | Moved, 'outdated'>> {
+  return garden.write<Result<Logged | Moved, 'outdated'>>(async (transaction) => {
     const { state, moment } = transaction;
     const date = dateOfReminder(id) ?? moment.today;
-    const pairs = pairsRemindedOn(state.duePairs, state.settings, date);
+    const { pairs } = remindedOn(state, date);
     const [round, ...others] = gatherRounds(pairs, date);
     if (!round || digestOf(pairs) !== digest) return refuse('outdated');
     if (button === 'tomorrow') {
       // After travel west, the notification's date may still be to come.
       const tomorrow = addDays(latest(moment.today, date), 1);
-      return accept(await writePutOff(transaction, pairs, () => tomorrow));
+      return accept(await writeMove(transaction, rowsOf(state, pairs), { notBefore: tomorrow }));
     }
     return others.length === 0
       ? accept(await writeRound(transaction, garden.newId(), round))

@@ -1,4 +1,4 @@
-import { setOffersAnswered, writeSettings } from '../db/settings';
+import { applySettings, setOffersAnswered } from '../db/settings';
 import type { Garden } from '../garden';
 import { TRANSLATIONS } from '../i18n';
 import type { Offer } from '../model';
@@ -11,8 +11,12 @@ export const TEST_REMINDER_ID = 'test';
  */
 export async function turnRemindersOn(garden: Garden, followUps?: boolean): Promise<boolean> {
   const granted = (await garden.reminders.requestPermission()) === 'granted';
-  await garden.write(async ({ writer }) => {
-    await writeSettings(writer, { remindersEnabled: granted, ...(followUps !== undefined && { followUps }) });
+  await garden.write(async (transaction) => {
+    const { writer } = transaction;
+    await applySettings(transaction, {
+      remindersEnabled: granted,
+      ...(followUps !== undefined && { followUps }),
+    });
     if (followUps !== undefined) await setOffersAnswered(writer, ['followUps'], true);
     // Whoever asks for reminders wants to hear that they are blocked.
     await setOffersAnswered(writer, ['unblock'], false);

@@ -1,48 +1,16 @@
-// A pair's own cycle, dose, plan and switch.
-import { addDays, latest } from '../dates';
+// A pair's own cycle, dose and switch.
+import { addDays } from '../dates';
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
 import { isSameMeasure, type Measure } from '../dose';
+import { dueOn, timingOf } from '../due-date';
 import { chosenFertilizer } from '../feeding-draft';
-import { checkDate, checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
+import { checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
 import type { Garden } from '../garden';
-import { schedulesFor, type GardenState } from '../garden-state';
-import type { Fertilizer, LocalDate, Pair, Schedule } from '../model';
+import { schedulesFor } from '../garden-state';
+import type { Fertilizer, Pair, Schedule } from '../model';
 import { accept, refuse, type Result } from '../result';
 import { choiceOf, needsOf, type ScheduleChanges } from '../schedule';
-import { chosenGroups, targetProblems, type Targets } from '../targets';
-
-export interface PlanForm extends Targets {
-  plannedOn: LocalDate | null;
-}
-
-/** Today or later, and after each pair's last feeding. */
-export function earliestPlanDate(schedules: Schedule[], today: LocalDate): LocalDate {
-  return addDays(latest(addDays(today, -1), ...schedules.map(({ lastFedDate }) => lastFedDate)), 1);
-}
-
-export function plannedSchedules({ fertilizerId, groupIds }: Targets, state: GardenState): Schedule[] {
-  const scheduleOf = schedulesFor(state.schedules, fertilizerId ?? '');
-  return chosenGroups(groupIds, state.groups).map(({ id }) => scheduleOf(id));
-}
-
-export function planFeeding(garden: Garden, form: PlanForm): Promise<Result<Replaced, Problems<PlanForm>>> {
-  return garden.write(async (transaction) => {
-    const { writer, state, moment } = transaction;
-    const schedules = plannedSchedules(form, state);
-    const date = checkDate(form.plannedOn, { min: earliestPlanDate(schedules, moment.today) });
-    const problems = {
-      ...targetProblems(chosenFertilizer(form, state) !== undefined, schedules.length, state),
-      ...(!date.ok && { plannedOn: date.refusal }),
-    };
-    if (!date.ok || Object.keys(problems).length > 0) return refuse(problems);
-    await revisePairs(transaction, schedules, (schedule, fertilizer) => ({
-      ...choiceOf(date.value, schedule, fertilizer, moment.today),
-      enabled: true,
-    }));
-    return accept(writer.replaced);
-  });
-}
 
 export function measureIn({ dosageUnit, dosagePer }: ScheduleForm, fertilizer: Fertilizer): Measure {
   return dosageUnit ? { unit: dosageUnit, per: dosagePer } : needsOf(fertilizer).measure;
@@ -86,9 +54,18 @@ export function saveSchedule(
   });
 }
 
+/** A pair that would come back overdue is given the day of the next reminder, so that it gets one. */
 export function switchPairs(garden: Garden, pairs: Pair[], enabled: boolean): Promise<Replaced> {
   return garden.write(async (transaction) => {
-    await revisePairs(transaction, pairs, () => ({ enabled }));
+    const { settings } = transaction.state;
+    const { today, time } = transaction.moment;
+    const nextReminder = time < settings.reminderTime ? today : addDays(today, 1);
+    await revisePairs(transaction, pairs, (schedule, fertilizer, group) => {
+      const due =
+        enabled && !schedule.enabled && dueOn(timingOf({ schedule, fertilizer, group }, settings), today);
+      const overdue = due && due.dueDate < today;
+      return { enabled, ...(overdue && choiceOf(nextReminder, schedule, fertilizer, today)) };
+    });
     return transaction.writer.replaced;
   });
 }

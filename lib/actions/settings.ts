@@ -1,4 +1,4 @@
-import { writeSettings } from '../db/settings';
+import { applySettings, writeSettings } from '../db/settings';
 import { replaceRecords } from '../db/whole-tables';
 import type { Garden } from '../garden';
 import { DEFAULT_SETTINGS, type Settings } from '../model';
@@ -6,7 +6,7 @@ import { deleteUnusedPhotos } from './photos';
 import { TEST_REMINDER_ID } from './reminders';
 
 export function changeSettings(garden: Garden, changes: Partial<Settings>): Promise<void> {
-  return garden.write(({ writer }) => writeSettings(writer, changes));
+  return garden.write((transaction) => applySettings(transaction, changes));
 }
 
 /** Keeps only the language. Rejects only if the records are still there. */

@@ -1,6 +1,6 @@
 import type { GardenState } from '../garden-state';
 import { byId } from '../lists';
-import type { Fertilizer, LocalDate, Pair, Schedule } from '../model';
+import type { Fertilizer, Group, LocalDate, Pair, Schedule } from '../model';
 import { blankSchedule, pairKey, withOwnDate, type ScheduleChanges } from '../schedule';
 import { cellsOf } from './bulk-statements';
 import { onlyRow, type Reader, type Sql } from './database';
@@ -16,7 +16,7 @@ interface Context {
 export async function revisePairs(
   { writer, state }: Context,
   pairs: Pair[],
-  changesFor: (pair: Schedule, fertilizer: Fertilizer) => ScheduleChanges,
+  changesFor: (pair: Schedule, fertilizer: Fertilizer, group: Group) => ScheduleChanges,
 ): Promise<void> {
   const groups = byId(state.groups);
   const fertilizers = byId(state.fertilizers);
@@ -24,8 +24,9 @@ export async function revisePairs(
     const schedules = new Map([...pairs.map(blankSchedule), ...stored].map((row) => [pairKey(row), row]));
     return [...schedules.values()].flatMap((schedule) => {
       const fertilizer = fertilizers.get(schedule.fertilizerId);
-      if (!fertilizer || !groups.has(schedule.groupId)) return [];
-      return withOwnDate({ ...schedule, ...changesFor(schedule, fertilizer) }, fertilizer);
+      const group = groups.get(schedule.groupId);
+      if (!fertilizer || !group) return [];
+      return withOwnDate({ ...schedule, ...changesFor(schedule, fertilizer, group) }, fertilizer);
     });
   });
 }

@@ -1,4 +1,4 @@
-import { listDuePairs, type GardenState } from '../garden-state';
+import type { GardenState } from '../garden-state';
 import type { LocalDate, Offer, Settings } from '../model';
 import { compareNames } from '../names';
 import { rowsAsJson } from './bulk-statements';
@@ -56,9 +56,5 @@ export async function readState(
   const columns = tables.map((table) => `${READS[table][0]} AS ${table}`);
   const row = await onlyRow<Record<TableName, string>>(reader, `SELECT ${columns.join()}`);
   const parts = tables.map((table) => READS[table][1](JSON.parse(row[table]) as never));
-  const state: GardenState = Object.assign({}, known, ...parts);
-  const samePairs = (['groups', 'fertilizers', 'schedules'] as const).every(
-    (list) => state[list] === known?.[list],
-  );
-  return samePairs ? state : { ...state, duePairs: listDuePairs(state) };
+  return Object.assign({}, known, ...parts);
 }

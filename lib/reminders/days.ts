@@ -1,58 +1,69 @@
-// On which days a pair is reminded. Nothing here changes a due date.
-import { addDays, firstOfMonth, latest } from '../dates';
-import type { DuePair, LocalDate, Settings } from '../model';
-import type { PairDates } from '../rounds';
+// On which days pairs are reminded, if nothing is logged until then.
+import { addDays, daysBetween, firstOfMonth, latest } from '../dates';
+import { duePairsOn, type DuePair } from '../due-pairs';
+import type { GardenState } from '../garden-state';
+import { groupBy } from '../lists';
+import type { LocalDate, Settings } from '../model';
 
-const FOLLOW_UP_DAYS = [1, 3, 7];
-const MONTHLY_FOLLOW_UPS_WITHIN_DAYS = 365;
+const WEEK = 7;
+const FOLLOW_UP_DAYS = [1, 3, WEEK];
+const DAYS_AHEAD = 365;
 
-export function isPaused(pausedUntil: LocalDate | null, today: LocalDate): pausedUntil is LocalDate {
-  return pausedUntil !== null && pausedUntil > today;
+/** The pairs that are due by a date, as it sees them. Feeding or moving a pair takes it out. */
+export interface Reminded {
+  /** Those that the date's notification counts. */
+  pairs: DuePair[];
+  stillWaiting: DuePair[];
 }
 
-export function reminderDay(pair: PairDates, pausedUntil: LocalDate | null): LocalDate {
-  return latest(pair.nextDueDate, pausedUntil);
+// A nursery's hundreds of pairs share a few dozen due dates.
+const groupings = new WeakMap<DuePair[], Map<LocalDate, DuePair[]>>();
+
+function pairsByDueDate(state: GardenState, day: LocalDate): Map<LocalDate, DuePair[]> {
+  const pairs = duePairsOn(state, day);
+  const grouping = groupings.get(pairs) ?? groupBy(pairs, ({ dueDate }) => dueDate);
+  groupings.set(pairs, grouping);
+  return grouping;
 }
 
-function firstsOfMonths(from: LocalDate, today: LocalDate): LocalDate[] {
-  const end = addDays(today, MONTHLY_FOLLOW_UPS_WITHIN_DAYS);
-  const firsts = [];
-  for (let first = firstOfMonth(from); first <= end; first = firstOfMonth(first, 1)) firsts.push(first);
-  return firsts;
+/** A pair that was already late when reminding came on is followed up from that day. */
+function followedUpFrom(dueDate: LocalDate, { remindingSince }: Settings): LocalDate {
+  return latest(dueDate, remindingSince);
 }
 
-function withFollowUps(day: LocalDate, firsts: LocalDate[]): LocalDate[] {
-  const soon = FOLLOW_UP_DAYS.map((days) => addDays(day, days));
-  const lastOfThem = latest(day, ...soon);
-  return [day, ...soon, ...firsts.filter((first) => first > lastOfThem)];
+function isFollowedUp(dueDate: LocalDate, date: LocalDate, settings: Settings): boolean {
+  if (!settings.followUps) return false;
+  const days = daysBetween(followedUpFrom(dueDate, settings), date);
+  return FOLLOW_UP_DAYS.includes(days) || (days > WEEK && date.endsWith('-01'));
 }
 
-/** The pairs that each date reminds of, from `from` on. Pairs keep their order. */
-export function pairsByDate(
-  pairs: DuePair[],
-  { followUps, pausedUntil }: Settings,
-  from: LocalDate,
-  today = from,
-): Map<LocalDate, DuePair[]> {
-  const firsts = followUps ? firstsOfMonths(from, today) : [];
-  // A nursery's hundreds of pairs share a few dozen reminder days.
-  const datesByDay = new Map<LocalDate, LocalDate[]>();
-  const byDate = new Map<LocalDate, DuePair[]>();
-  for (const pair of pairs) {
-    const day = reminderDay(pair, pausedUntil);
-    const dates =
-      datesByDay.get(day) ?? (followUps ? withFollowUps(day, firsts) : [day]).filter((date) => date >= from);
-    datesByDay.set(day, dates);
-    for (const date of dates) {
-      const sharing = byDate.get(date);
-      if (sharing) sharing.push(pair);
-      else byDate.set(date, [pair]);
-    }
+export function remindedOn(state: GardenState, date: LocalDate): Reminded {
+  const reminded: Reminded = { pairs: [], stillWaiting: [] };
+  for (const [dueDate, pairs] of pairsByDueDate(state, date)) {
+    if (dueDate > date) break;
+    const counted = dueDate === date || isFollowedUp(dueDate, date, state.settings);
+    reminded[counted ? 'pairs' : 'stillWaiting'].push(...pairs);
   }
-  return byDate;
+  return reminded;
 }
 
-/** The pairs that the notification of `date` counts as things stand. Feeding or putting off takes a pair out. */
-export function pairsRemindedOn(pairs: DuePair[], settings: Settings, date: LocalDate): DuePair[] {
-  return pairsByDate(pairs, settings, date).get(date) ?? [];
+/** In order, each date from yesterday on that may have a notification. */
+export function possibleDates(state: GardenState, today: LocalDate): LocalDate[] {
+  const { settings } = state;
+  const [yesterday, end] = [addDays(today, -1), addDays(today, DAYS_AHEAD)];
+  const datesOf = (dueDate: LocalDate): LocalDate[] => [
+    dueDate,
+    ...(settings.followUps ? FOLLOW_UP_DAYS : []).map((days) =>
+      addDays(followedUpFrom(dueDate, settings), days),
+    ),
+  ];
+  const firsts = [];
+  for (let first = firstOfMonth(yesterday); first <= end; first = firstOfMonth(first, 1)) firsts.push(first);
+
+  const dueNow = new Set(pairsByDueDate(state, today).keys());
+  // A feeding that is missed comes back in its next season.
+  const dueLater = new Set(firsts.flatMap((first) => [...pairsByDueDate(state, first).keys()]));
+  const withinYear = [...firsts, ...[...dueLater].filter((date) => !dueNow.has(date)).flatMap(datesOf)];
+  const dates = new Set([...[...dueNow].flatMap(datesOf), ...withinYear.filter((date) => date <= end)]);
+  return [...dates].filter((date) => date >= yesterday).sort();
 }

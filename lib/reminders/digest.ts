@@ -1,6 +1,6 @@
 import hash from '@emotion/hash';
 
-import type { DuePair } from '../model';
+import type { DuePair } from '../due-pairs';
 
 // With follow-ups a pair is in sixteen notifications, and is hashed for only the first.
 const hashes = new WeakMap<DuePair, number>();

@@ -1,8 +1,9 @@
 import type { Moment } from '../clock';
-import { addDays, compareDates } from '../dates';
-import type { DuePair, LocalDate, Settings } from '../model';
+import type { DuePair } from '../due-pairs';
+import type { GardenState } from '../garden-state';
+import type { LocalDate } from '../model';
 import { gatherRounds } from '../rounds';
-import { pairsByDate, reminderDay } from './days';
+import { possibleDates, remindedOn, type Reminded } from './days';
 import { digestOf } from './digest';
 import { reminderId, type Reminder } from './reminders';
 import { wordReminder } from './wording';
@@ -18,15 +19,11 @@ export interface Plan {
   pairsOf: Map<string, DuePair[]>;
 }
 
-export function planReminders(duePairs: DuePair[], settings: Settings, moment: Moment): Plan {
+export function planReminders(state: GardenState, moment: Moment): Plan {
   const plan: Plan = { upcoming: [], passed: [], pairsOf: new Map() };
-  const reminderDays = duePairs.map((pair) => reminderDay(pair, settings.pausedUntil));
+  const { settings } = state;
 
-  function reminderFor(date: LocalDate, pairs: DuePair[]): Reminder {
-    const counted = new Set(pairs);
-    const stillWaiting = duePairs.filter(
-      (pair, index) => (reminderDays[index] ?? date) < date && !counted.has(pair),
-    );
+  function reminderFor(date: LocalDate, { pairs, stillWaiting }: Reminded): Reminder {
     const rounds = gatherRounds(pairs, date);
     const fireAt = moment.zone.instantOf(date, settings.reminderTime);
     return {
@@ -40,12 +37,13 @@ export function planReminders(duePairs: DuePair[], settings: Settings, moment: M
     };
   }
 
-  const days = pairsByDate(duePairs, settings, addDays(moment.today, -1), moment.today);
-  for (const [date, pairs] of [...days].sort(([a], [b]) => compareDates(a, b))) {
+  for (const date of possibleDates(state, moment.today)) {
     if (plan.upcoming.length === MAX_NOTIFICATIONS) break;
-    const reminder = reminderFor(date, pairs);
+    const reminded = remindedOn(state, date);
+    if (reminded.pairs.length === 0) continue;
+    const reminder = reminderFor(date, reminded);
     plan[reminder.fireAt > moment.now ? 'upcoming' : 'passed'].push(reminder);
-    plan.pairsOf.set(reminder.id, pairs);
+    plan.pairsOf.set(reminder.id, reminded.pairs);
   }
   return plan;
 }

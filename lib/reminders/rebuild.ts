@@ -1,9 +1,11 @@
+import type { DuePair } from '../due-pairs';
 import type { GardenState } from '../garden-state';
 import { TRANSLATIONS } from '../i18n';
-import type { DuePair, Language } from '../model';
+import type { Language } from '../model';
 import { createQueue } from '../queue';
+import { pairKey } from '../schedule';
 import type { Device } from '../services';
-import { pairsRemindedOn } from './days';
+import { remindedOn } from './days';
 import { planReminders, type Plan } from './plan';
 import { reconcile, type Scope, type Step } from './reconcile';
 import { dateOfReminder, type Labels, type Reminder, type Reminders } from './reminders';
@@ -65,7 +67,7 @@ function labelsIn(language: Language): Labels {
 
 async function rebuild(context: Context, state: GardenState, scope: Scope): Promise<ReminderReport> {
   const { reminders, clock, logError } = context;
-  const { settings, duePairs } = state;
+  const { settings } = state;
   const permission = await reminders.getPermission();
   const on = settings.remindersEnabled && permission === 'granted';
   if (settings.remindersEnabled && !on) await context.switchOff();
@@ -73,7 +75,7 @@ async function rebuild(context: Context, state: GardenState, scope: Scope): Prom
   // In this order, one that fires between the two calls is seen in the tray, and is not shown again.
   const before = await readPending(reminders);
   const delivered = (await reminders.getDelivered().catch(logError)) ?? [];
-  const plan = on ? planReminders(duePairs, settings, clock()) : null;
+  const plan = on ? planReminders(state, clock()) : null;
   const steps = reconcile({ pending: before, delivered }, plan, scope);
 
   let failed = false;
@@ -114,21 +116,18 @@ async function carryOut(reminders: Reminders, step: Step): Promise<void> {
 
 /** The pending notification that next covers each pair. */
 function nextIds(plan: Plan | null, pending: Reminder[]): Map<DuePair, string> {
-  const ids = new Map<DuePair, string>();
+  const first = new Map<string, [DuePair, string]>();
   for (const { id } of pending) {
-    for (const pair of plan?.pairsOf.get(id) ?? []) if (!ids.has(pair)) ids.set(pair, id);
+    for (const pair of plan?.pairsOf.get(id) ?? [])
+      if (!first.has(pairKey(pair))) first.set(pairKey(pair), [pair, id]);
   }
-  return ids;
+  return new Map(first.values());
 }
 
 /** A delivered reminder stays for as long as some pair still falls on its date. */
-async function clearTray(
-  reminders: Reminders,
-  delivered: string[],
-  { duePairs, settings }: GardenState,
-): Promise<void> {
+async function clearTray(reminders: Reminders, delivered: string[], state: GardenState): Promise<void> {
   for (const id of delivered) {
     const date = dateOfReminder(id);
-    if (date !== null && pairsRemindedOn(duePairs, settings, date).length === 0) await reminders.dismiss(id);
+    if (date !== null && remindedOn(state, date).pairs.length === 0) await reminders.dismiss(id);
   }
 }

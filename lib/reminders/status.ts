@@ -1,8 +1,8 @@
 import type { Moment } from '../clock';
 import { addDays } from '../dates';
+import { duePairsOn, type DuePair } from '../due-pairs';
 import type { GardenState } from '../garden-state';
-import type { DuePair, LocalDate } from '../model';
-import { isPaused, reminderDay } from './days';
+import type { LocalDate } from '../model';
 import type { Permission, Reminder } from './reminders';
 
 /** Travel west can put a feeding this far ahead. Only a wrong clock puts it further. */
@@ -18,9 +18,7 @@ export type ReminderReport = { pending: Reminder[] } & (
 
 export type ReminderStatus =
   /** `waiting`: a feeding is due and no reminder is coming. `stopped`: every pair with a due date is off. */
-  | { state: 'failed' | 'blocked' | 'waiting' | 'stopped' | 'idle' }
-  | { state: 'off'; pausedUntil: LocalDate | null }
-  | { state: 'paused'; until: LocalDate; reminder: Reminder | undefined }
+  | { state: 'failed' | 'blocked' | 'off' | 'waiting' | 'stopped' | 'idle' }
   /** `unreminded` counts the late feedings that have no reminder of their own. */
   | { state: 'next'; reminder: Reminder; unreminded: number };
 
@@ -34,8 +32,8 @@ export function upcomingReminders(report: ReminderReport, now: number): Reminder
   return report.pending.filter(({ fireAt }) => fireAt > now);
 }
 
-function pairsRemindedBy({ duePairs, settings }: GardenState, date: LocalDate): DuePair[] {
-  return duePairs.filter((pair) => reminderDay(pair, settings.pausedUntil) <= date);
+function overdue(pairs: DuePair[], today: LocalDate): DuePair[] {
+  return pairs.filter(({ dueDate }) => dueDate < today);
 }
 
 /** `justRefused` covers Android, which after one refusal still reports that it may ask again. */
@@ -46,22 +44,17 @@ export function reminderStatus(
 ): ReminderStatus {
   if (report.failed) return { state: 'failed' };
   const { state } = report;
-  const { settings, answeredOffers, schedules, duePairs } = state;
+  const { settings, answeredOffers, schedules } = state;
   const blocked = report.permission === 'denied' || (report.permission === 'unasked' && justRefused);
   if (blocked && !answeredOffers.includes('unblock')) return { state: 'blocked' };
 
-  const pausedUntil = isPaused(settings.pausedUntil, today) ? settings.pausedUntil : null;
-  if (blocked || !settings.remindersEnabled) return { state: 'off', pausedUntil };
+  if (blocked || !settings.remindersEnabled) return { state: 'off' };
   const [reminder] = upcomingReminders(report, now);
-  if (pausedUntil !== null) return { state: 'paused', until: pausedUntil, reminder };
-
-  const reminded = pairsRemindedBy(state, reminder?.date === today ? addDays(today, -1) : today);
-  if (reminder) {
-    const unreminded = settings.followUps ? 0 : reminded.filter((pair) => pair.nextDueDate < today).length;
-    return { state: 'next', reminder, unreminded };
-  }
-  if (reminded.length > 0) return { state: 'waiting' };
-  const stopped = duePairs.length === 0 && schedules.some(({ nextDueDate }) => nextDueDate !== null);
+  const pairs = duePairsOn(state, today);
+  if (reminder)
+    return { state: 'next', reminder, unreminded: settings.followUps ? 0 : overdue(pairs, today).length };
+  if (pairs.some(({ dueDate }) => dueDate <= today)) return { state: 'waiting' };
+  const stopped = pairs.length === 0 && schedules.some(({ enabled, nextDueDate }) => !enabled && nextDueDate);
   return { state: stopped ? 'stopped' : 'idle' };
 }
 
@@ -75,13 +68,13 @@ export function noticeFor(
   status: ReminderStatus['state'] | undefined,
   today: LocalDate,
 ): Notice | null {
-  const { settings, answeredOffers, duePairs, latestFeedingDate } = state;
+  const { settings, answeredOffers, latestFeedingDate } = state;
+  const duePairs = duePairsOn(state, today);
   if (duePairs.length > 0 && isUrgent(status)) return { kind: 'status' };
   if (latestFeedingDate !== null && latestFeedingDate > addDays(today, TRAVEL_DAYS)) {
     return { kind: 'futureFeeding', date: latestFeedingDate };
   }
-  if (isPaused(settings.pausedUntil, today)) return null;
   const offer = settings.remindersEnabled ? 'followUps' : 'remindersEnabled';
-  const concerned = settings.remindersEnabled ? pairsRemindedBy(state, addDays(today, -1)) : duePairs;
+  const concerned = settings.remindersEnabled ? overdue(duePairs, today) : duePairs;
   return concerned.length > 0 && !answeredOffers.includes(offer) ? { kind: 'offer', offer } : null;
 }

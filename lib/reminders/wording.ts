@@ -1,9 +1,9 @@
 import { daysBetween } from '../dates';
+import type { DuePair } from '../due-pairs';
 import { formatMix, joinFacts, nameFirst } from '../format';
 import { TRANSLATIONS } from '../i18n';
-import type { DuePair, LocalDate, Settings } from '../model';
+import type { LocalDate, Settings } from '../model';
 import type { Round } from '../rounds';
-import { reminderDay } from './days';
 import type { Message } from './reminders';
 
 const ROUNDS_NAMED = 4;
@@ -20,7 +20,7 @@ interface ReminderContent {
 
 export function wordReminder(
   { date, pairs, rounds, stillWaiting }: ReminderContent,
-  { language, pausedUntil }: Settings,
+  { language }: Settings,
 ): Omit<Message, 'id'> {
   const { t } = TRANSLATIONS[language];
   const namePair = (pair: DuePair): string =>
@@ -29,10 +29,10 @@ export function wordReminder(
   /** "Seaweed 5 ml per litre: Roses, Tulsi (3 days late)" */
   function sayWhatToMix(round: Round): string {
     const line = formatMix(t, round.fertilizerName, round.dose, round.pairs);
-    const followedUp = round.pairs.find((pair) => reminderDay(pair, pausedUntil) < date);
+    const followedUp = round.pairs.find((pair) => pair.dueDate < date);
     if (!followedUp) return line;
-    const late = t('due.late', { count: daysBetween(followedUp.nextDueDate, date) });
-    const allAsLate = round.pairs.every((pair) => pair.nextDueDate === followedUp.nextDueDate);
+    const late = t('due.late', { count: daysBetween(followedUp.dueDate, date) });
+    const allAsLate = round.pairs.every((pair) => pair.dueDate === followedUp.dueDate);
     return `${line} (${allAsLate ? late : t('notification.someLate', { late })})`;
   }
 

@@ -23,7 +23,7 @@ let file;
 beforeEach(async () => {
   phone = await Phone.planted();
   await phone.feed(['Roses', 'Herbs'], '2026-03-01');
-  await phone.putOff(ROSES, '2026-03-20');
+  await phone.move(ROSES, '2026-03-20');
   await phone.act(switchPairs, [{ ...ROSES, groupId: 'Herbs' }], false);
   file = JSON.parse(await phone.exportFile());
 });
@@ -127,7 +127,7 @@ test('export, delete all and import restore every record', async () => {
           await phone.act(saveFeeding, { ...(await phone.draft('all', addDays(phone.today, -n), id)), note }),
         );
         await phone.act(switchPairs, [{ groupId: '0', fertilizerId: id }], n % 2 === 0);
-        await phone.putOff({ groupId: id, fertilizerId: id }, addDays(phone.today, n));
+        await phone.move({ groupId: id, fertilizerId: id }, addDays(phone.today, n));
         expect(phone.rows('fertilizers').find((row) => row.id === id)).toMatchObject({
           dosageAmount: amount,
           notes: note.trim().normalize(),

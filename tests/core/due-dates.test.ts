@@ -5,7 +5,7 @@ import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings } from '@/lib/actions/settings';
 import { listOtherFeedings } from '@/lib/db/history';
 import { previewFeeding } from '@/lib/feeding-preview';
-import { listGroupSchedules, summarizeGroups } from '@/lib/garden-state';
+import { listGroupPairs, summarizeGroup } from '@/lib/group-summary';
 import { dueStatus } from '@/lib/rounds';
 
 import { Phone, ROSES } from '../support/phone';
@@ -16,10 +16,17 @@ beforeEach(async () => {
 });
 
 const dueSoon = async () =>
-  (await phone.dueSoon()).map((pair) => `${pair.nextDueDate} ${pair.groupName} ${pair.fertilizerName}`);
+  (await phone.dueSoon()).map((pair) => `${pair.dueDate} ${pair.groupName} ${pair.fertilizerName}`);
 const rosesDetail = async () =>
-  listGroupSchedules(await phone.garden.state(), 'Roses').map(({ schedule }) => schedule);
-const rosesSummary = async () => summarizeGroups(await phone.garden.state()).find(({ id }) => id === 'Roses');
+  listGroupPairs(await phone.garden.state(), 'Roses', phone.today).map(({ schedule }) => schedule);
+async function rosesSummary() {
+  const state = await phone.garden.state();
+  return summarizeGroup(
+    state,
+    state.groups.find(({ id }) => id === 'Roses'),
+    phone.today,
+  );
+}
 
 test('the last fed date is the greatest, whatever the order of entry', async () => {
   await phone.feed(['Roses'], '2026-03-10');
@@ -93,11 +100,11 @@ test('a pair toggled off leaves "Due soon" and the Groups tab, and the global sw
   expect(await dueSoon()).toHaveLength(1);
   expect(await rosesSummary()).toMatchObject({
     lastFedDate: '2026-03-01',
-    next: { nextDueDate: '2026-03-15' },
+    nextDueDate: '2026-03-15',
   });
   await phone.act(switchPairs, [ROSES], false);
   expect(await dueSoon()).toEqual([]);
-  expect(await rosesSummary()).toMatchObject({ lastFedDate: '2026-03-01', next: undefined });
+  expect(await rosesSummary()).toMatchObject({ lastFedDate: '2026-03-01', nextDueDate: null });
   expect(await rosesDetail()).toHaveLength(1);
 });
 
@@ -123,7 +130,7 @@ test("the sheet's preview is what saving gives", async () => {
     dueDates: ['2026-03-24'],
     stopped: [],
     alreadyFed: [],
-    plansEndedEarly: [],
+    answeredEarly: [],
   });
   expect((await preview(await phone.draft('all', '2026-03-05'))).dueDates).toEqual([
     '2026-03-19',
@@ -142,11 +149,11 @@ test("the sheet's preview is what saving gives", async () => {
   await phone.waitUntil('2026-03-11');
   expect(await preview(await phone.draft('all'))).toMatchObject({
     dueDates: ['2026-03-25'],
-    plansEndedEarly: roses,
+    answeredEarly: roses,
   });
   expect(await preview(await phone.openEdit(newest))).toMatchObject({
     dueDates: ['2026-10-01'],
-    plansEndedEarly: [],
+    answeredEarly: [],
   });
 });
 

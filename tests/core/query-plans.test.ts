@@ -22,7 +22,7 @@ test('no everyday query scans or sorts the history', async () => {
   await phone.act(deleteFeeding, id);
   await phone.addFertilizer('Renamed', 9, { id: fertilizerId });
   await phone.addGroup('Renamed', { id: groupId });
-  await phone.putOff({ groupId, fertilizerId }, '2026-05-01');
+  await phone.move({ groupId, fertilizerId }, '2026-05-01');
   await phone.act(switchPairs, [{ groupId, fertilizerId }], false);
   await phone.garden.read(async (sql) => {
     await countFeedingsByDay(sql, '2026-02-01');

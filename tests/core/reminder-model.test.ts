@@ -30,7 +30,7 @@ test('stored schedules and pending notifications match the model', () =>
         dosageAmount: pair.amount,
         plannedOn: dateOf(pair.plan),
         lastFedDate: dateOf(pair.last),
-        nextDueDate: dateOf(pair.due),
+        nextDueDate: dateOf(pair.own),
         plannedAfter: dateOf(pair.after),
         notificationId: expected.find(({ pairs }) => pairs.includes(pair))?.id ?? null,
       });

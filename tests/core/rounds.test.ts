@@ -15,8 +15,8 @@ const groupsFedToday = async () =>
   (await phone.feedingsOn(phone.today)).map(({ groups }) => groups.map(({ groupId }) => groupId));
 
 test('Done logs a round as one feeding, now, with its dose, and without the group that was skipped', async () => {
-  await phone.putOff({ groupId: 'Aloe' }, 'skipRound');
-  const [today, skipped] = gatherRounds((await phone.garden.state()).duePairs, phone.today);
+  await phone.move({ ...ROSES, groupId: 'Aloe' }, 'skipRound');
+  const [today, skipped] = gatherRounds(await phone.duePairs(), phone.today);
   expect((await phone.act(logRound, skipped)).refusal).toBe('outdated');
   expect(valueOf(await phone.act(logRound, today)).groupCount).toBe(2);
   expect(await phone.feedingsOn(phone.today)).toMatchObject([{ time: '09:00', amount: 10, unit: 'ml' }]);
@@ -25,7 +25,7 @@ test('Done logs a round as one feeding, now, with its dose, and without the grou
 
 test('Done on a card that is out of date logs no pair twice, and none that the card did not show', async () => {
   const [seen] = await phone.rounds();
-  await phone.putOff(ROSES, 'tomorrow');
+  await phone.move(ROSES, 'tomorrow');
   await phone.addGroup('Tulsi');
   await phone.feed(['Tulsi'], '2026-02-24');
   const results = await Promise.all([phone.act(logRound, seen), phone.act(logRound, seen)]);

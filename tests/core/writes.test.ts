@@ -3,7 +3,7 @@ import { deleteFeeding, logRound, saveFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
 import { pressNotificationButton } from '@/lib/actions/notification-buttons';
-import { bringBack, pauseUntil } from '@/lib/actions/put-off';
+import { pause, resume } from '@/lib/actions/pauses';
 import { declineOffers, turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
@@ -26,9 +26,11 @@ const WRITES = Object.entries({
   'edit a feeding': (phone, id) => phone.edit(id, { groupIds: ['Herbs'] }),
   'delete a feeding': (phone, id) => phone.act(deleteFeeding, id),
   'toggle a pair': (phone) => phone.act(switchPairs, [ROSES], false),
-  'remind later': (phone) => phone.putOff(ROSES, '2026-04-01'),
-  'bring a pair back': (phone) => phone.act(bringBack, [ROSES]),
-  'put off a whole group': (phone) => phone.putOff({ groupId: 'Roses' }, '2026-04-01'),
+  'remind later': (phone) => phone.move(ROSES, '2026-04-01'),
+  'bring a pair back': (phone) => phone.move(ROSES, 'backToCycle'),
+  'pause a group': (phone) => phone.act(pause, ['Roses'], '2026-04-01'),
+  'resume a group': (phone) => phone.act(resume, ['Aloe']),
+  'set feeding months': (phone) => phone.addGroup('Roses', { feedingMonths: [6] }),
   "set a pair's own cycle and dose": (phone) =>
     phone.editSchedule('Roses', { cycleDays: '7', dosageAmount: '2' }),
   'plan a feeding': (phone) => phone.plan('all', '2026-04-01'),
@@ -38,7 +40,7 @@ const WRITES = Object.entries({
   "press a notification's Tomorrow": (phone) =>
     phone.act(pressNotificationButton, { ...phone.reminders.pending[0], button: 'tomorrow' }),
   undo: (phone) => phone.act((garden) => garden.undo(phone.latestWrite)),
-  pause: (phone) => phone.act(pauseUntil, '2026-04-01'),
+  pause: (phone) => phone.act(pause, 'garden', '2026-04-01'),
   'accept the offer': (phone) => phone.act(turnRemindersOn, true),
   'change a setting': (phone) => phone.act(changeSettings, { followUps: true }),
   'decline an offer': (phone) => phone.act(declineOffers, 'followUps'),
@@ -48,10 +50,12 @@ const WRITES = Object.entries({
 
 async function fedPhone(options?) {
   const phone = await Phone.planted(options);
+  await phone.addGroup('Aloe');
+  await phone.act(pause, ['Aloe'], '2026-04-01');
   const feedingId = await phone.feed(['Roses'], '2026-02-28');
   await phone.editSchedule('Herbs', { dosageAmount: '5' });
   await phone.plan(['Herbs'], phone.today);
-  phone.latestWrite = (await phone.putOff(ROSES, '2026-03-15')).value.replaced;
+  phone.latestWrite = (await phone.move(ROSES, '2026-03-15')).value.replaced;
   return { phone, feedingId };
 }
 
@@ -140,7 +144,7 @@ test('a failed write takes no other down with it', async () => {
   failStatement(phone, 2, () => {
     throw new Error('I/O');
   });
-  const outcomes = await Promise.allSettled([phone.addGroup('Aloe'), phone.addGroup('Basil')]);
+  const outcomes = await Promise.allSettled([phone.addGroup('Aster'), phone.addGroup('Basil')]);
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
-  expect(phone.rows('groups').map(({ name }) => name)).toEqual(['Basil', 'Herbs', 'Roses']);
+  expect(phone.rows('groups').map(({ name }) => name)).toEqual(['Aloe', 'Basil', 'Herbs', 'Roses']);
 });

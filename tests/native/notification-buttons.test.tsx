@@ -84,7 +84,7 @@ describe.each([
 
   test.each([
     ['fed', () => phone.feed(['Roses'])],
-    ['put off', () => phone.putOff(ROSES, 'inThreeDays')],
+    ['put off', () => phone.move(ROSES, 'inThreeDays')],
     ['added', () => phone.feed(['Aloe'], '2026-02-25')],
     ['deleted', () => phone.act(deleteGroup, 'Roses')],
     ['given another dose', () => phone.addFertilizer('Liquid feed', 14, { dosageAmount: '20' })],

@@ -2,6 +2,7 @@
 // asks, day by day, which pairs that day reminds of.
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
+const dayInMonth = (day) => new Date(day * DAY).getUTCDate();
 export const dateOf = (day) => (day === null ? null : new Date(day * DAY).toISOString().slice(0, 10));
 
 /** Hours ahead of UTC. None of them changes its clocks. */
@@ -14,6 +15,10 @@ export class Model {
   on = true;
   followUps = false;
   pausedUntil = null;
+  since = this.today;
+  /** The feeding months and the end of the pause, by the id of a group or a fertilizer. */
+  months = new Map();
+  pauses = new Map();
   groups = new Map();
   fertilizers = new Map();
   feedings = new Map();
@@ -57,10 +62,11 @@ export class Model {
         Object.assign(pair, {
           last,
           every: cycle,
-          due: (last <= pair.after ? pair.plan : null) ?? (last && cycle && last + cycle),
+          own: (last <= pair.after ? pair.plan : null) ?? (last && cycle && last + cycle),
           group,
           name: fertilizer.name,
         });
+        pair.due = this.dueOn(pair, this.today);
       }
     }
     return [...this.pairs.values()].filter(
@@ -75,24 +81,50 @@ export class Model {
     Object.assign(pair, { plan: day, after, enabled: true });
   }
 
-  daysSinceReminder(pair, day) {
-    return day - Math.max(pair.due, this.pausedUntil ?? 0);
+  rests({ groupId, fertilizerId }, day) {
+    const month = new Date(day * DAY).getUTCMonth() + 1;
+    return [groupId, fertilizerId].some((id) => this.months.get(id)?.includes(month) === false);
   }
 
-  remindsOn(pair, day) {
-    const after = this.daysSinceReminder(pair, day);
-    const monthly = after > 7 && day <= this.today + 365 && new Date(day * DAY).getUTCDate() === 1;
-    return after === 0 || (this.followUps && ([1, 3, 7].includes(after) || monthly));
+  dueOn(pair, seenOn) {
+    const pause = Math.max(this.pausedUntil, this.pauses.get(pair.groupId) ?? null);
+    if (!pair.own || !pair.every || pair.every >= 180) return pair.own && Math.max(pair.own, pause);
+    let rest =
+      pair.own !== pair.plan || pair.last > pair.after ? this.rests(pair, pair.own) && pair.own : false;
+    for (let day = Math.max(seenOn, pause); day > pair.own; day -= dayInMonth(day)) {
+      const first = day - dayInMonth(day) + 1;
+      if (first > Math.max(pair.own, rest) && this.rests(pair, first)) rest = first;
+    }
+    if (!rest) return Math.max(pair.own, pause);
+    let opening = rest;
+    while (this.rests(pair, opening)) if (++opening > rest + 366) return null;
+    let day = pair.own;
+    while (day < opening) day += pair.every;
+    return Math.max(day < opening + 14 ? day : opening, pause);
+  }
+
+  remindsOn(due, day) {
+    const after = day - Math.max(due, this.since);
+    return (
+      day === due || (this.followUps && ([1, 3, 7].includes(after) || (after > 7 && dayInMonth(day) === 1)))
+    );
   }
 
   /** From today on, whether or not today's time has passed. */
   reminders() {
-    const order = (pair) => `${pair.due}|${pair.group.padEnd(20)}|${pair.name}`.toLowerCase();
-    const live = this.schedules().filter((pair) => this.on && pair.enabled && pair.due);
-    live.sort((a, b) => (order(a) < order(b) ? -1 : 1));
+    const order = (pair) => `${dues.get(pair)}|${pair.group.padEnd(20)}|${pair.name}`.toLowerCase();
+    const running = this.schedules().filter((pair) => this.on && pair.enabled);
     const reminders = [];
-    for (let day = this.today; day < this.today + 450; day++) {
-      const pairs = live.filter((pair) => this.remindsOn(pair, day));
+    let dues;
+    for (let day = this.today; day < this.today + 800; day++) {
+      if (!dues || dayInMonth(day) === 1)
+        dues = new Map(running.map((pair) => [pair, this.dueOn(pair, day)]));
+      const inReach =
+        day <= this.today + 365 ||
+        running.some(({ due }) => due && day <= due + 7 && this.remindsOn(due, day));
+      const live = running.filter((pair) => inReach && dues.get(pair));
+      const pairs = live.filter((pair) => this.remindsOn(dues.get(pair), day));
+      pairs.sort((a, b) => (order(a) < order(b) ? -1 : 1));
       if (pairs.length === 0) continue;
       const more = pairs.length > 1 ? `, +${pairs.length - 1} more` : '';
       reminders.push({
@@ -100,7 +132,7 @@ export class Model {
         fireAt: this.instant(day, this.reminderHour),
         title: `Feeding due: ${pairs[0].group} – ${pairs[0].name}${more}`,
         hasDone: new Set(pairs.map((pair) => `${pair.name} ${pair.amount ?? 10}`)).size === 1,
-        hasWaiting: live.some((pair) => !pairs.includes(pair) && this.daysSinceReminder(pair, day) > 0),
+        hasWaiting: live.some((pair) => !pairs.includes(pair) && dues.get(pair) < day),
         pairs,
       });
     }

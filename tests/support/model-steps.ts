@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { deleteFeeding, logRound, saveFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
-import { bringBack } from '@/lib/actions/put-off';
+import { pause, resume } from '@/lib/actions/pauses';
 import { turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings } from '@/lib/actions/settings';
@@ -27,9 +27,12 @@ function feedingFor(model, { a, b, days }) {
   };
 }
 
+const SEASONS = [null, null, [3, 4, 5, 6, 7, 8, 9], null, [1, 2, 3, 11, 12], [4, 5, 7], null];
+
 async function saveGroup(phone, model, id, a) {
   model.groups.set(id, uniqueName(model, ['aloe', 'Basil', 'chilli', 'Dill'], a));
-  valueOf(await phone.addGroup(model.groups.get(id), { id }));
+  model.months.set(id, pick(SEASONS, a));
+  valueOf(await phone.addGroup(model.groups.get(id), { id, feedingMonths: model.months.get(id) }));
 }
 
 async function saveFertilizer(phone, model, id, a) {
@@ -38,7 +41,10 @@ async function saveFertilizer(phone, model, id, a) {
     cycle: pick([14, 1, 7, 30, 90, 365, null], a),
   };
   model.fertilizers.set(id, fertilizer);
-  valueOf(await phone.addFertilizer(fertilizer.name, fertilizer.cycle, { id }));
+  model.months.set(id, pick(SEASONS, a >> 3));
+  valueOf(
+    await phone.addFertilizer(fertilizer.name, fertilizer.cycle, { id, feedingMonths: model.months.get(id) }),
+  );
 }
 
 /** Checks that the app wrote one feeding for each of the groups' doses, and gives them to the model. */
@@ -91,17 +97,25 @@ const UNDOABLE_STEPS = {
   },
   toggle(phone, model, { a }) {
     const pair = pick(model.schedules(), a);
-    return pair && phone.act(switchPairs, [pair], (pair.enabled = !pair.enabled));
+    if (!pair) return;
+    pair.enabled = !pair.enabled;
+    const reminded = model.now >= model.instant(model.today, model.reminderHour);
+    if (pair.enabled && pair.due && pair.due < model.today)
+      model.choose(pair, model.today + Number(reminded));
+    return phone.act(switchPairs, [pair], pair.enabled);
   },
-  async putOff(phone, model, { a, b, days }) {
+  async move(phone, model, { a, b, days }) {
     const pair = pick(
       model.schedules().filter(({ enabled, due }) => enabled && due),
       a,
     );
     if (!pair) return;
-    if (b % 4 === 0) return phone.act(bringBack, [Object.assign(pair, { plan: null, after: null })]);
+    if (b % 4 === 0) {
+      if (pair.last <= pair.after) Object.assign(pair, { plan: null, after: null });
+      return valueOf(await phone.move(pair, 'backToCycle')).replaced;
+    }
     model.choose(pair, Math.max(model.today, pair.due) + 1 + days);
-    return valueOf(await phone.putOff(pair, dateOf(pair.plan))).replaced;
+    return valueOf(await phone.move(pair, dateOf(pair.plan))).replaced;
   },
   async ownNeeds(phone, model, { a, b, days }) {
     const pair = pick(model.schedules(), a);
@@ -115,7 +129,16 @@ const UNDOABLE_STEPS = {
     // Two days ahead, since travel west can put a feeding on tomorrow.
     const day = model.today + 2 + input.days;
     for (const id of groupIds) model.choose(model.pair(id, fertilizerId), day);
-    return valueOf(await phone.plan(groupIds, dateOf(day), fertilizerId));
+    return valueOf(await phone.plan(groupIds, dateOf(day), fertilizerId)).replaced;
+  },
+  async pause(phone, model, { a, b, days }) {
+    const id = b % 3 > 0 && pick([...model.groups.keys()], b);
+    const before = (id ? model.pauses.get(id) : model.pausedUntil) ?? null;
+    const until = a % 3 === 0 ? before && Math.min(before, model.today) : model.today + 1 + days;
+    if (id) model.pauses.set(id, until);
+    else model.pausedUntil = until;
+    const target = id ? [id] : 'garden';
+    return a % 3 === 0 ? phone.act(resume, target) : valueOf(await phone.act(pause, target, dateOf(until)));
   },
 };
 
@@ -136,12 +159,13 @@ const STEPS = {
     model.fertilizers.delete(id);
     await phone.act(deleteFertilizer, id);
   },
-  pause(phone, model, { a, days }) {
-    model.pausedUntil = a % 3 === 0 ? null : model.today + 1 + days;
-    return phone.act(changeSettings, { pausedUntil: dateOf(model.pausedUntil) });
+  followUps(phone, model) {
+    model.followUps = !model.followUps;
+    if (model.followUps) model.since = model.today;
+    return phone.act(changeSettings, { followUps: model.followUps });
   },
-  followUps: (phone, model) => phone.act(changeSettings, { followUps: (model.followUps = !model.followUps) }),
   switch(phone, model, { a }) {
+    if (!model.on && a % 4 !== 0) model.since = model.today;
     model.on = a % 4 !== 0;
     return model.on ? phone.act(turnRemindersOn) : phone.act(changeSettings, { remindersEnabled: false });
   },

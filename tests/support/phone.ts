@@ -4,12 +4,13 @@ import { exportBackup, importBackup, pickBackup } from '@/lib/actions/backup';
 import { saveFeeding } from '@/lib/actions/feedings';
 import { saveFertilizer } from '@/lib/actions/fertilizers';
 import { saveGroup } from '@/lib/actions/groups';
-import { putOff } from '@/lib/actions/put-off';
+import { moveNextFeeding } from '@/lib/actions/next-feeding';
 import { turnRemindersOn } from '@/lib/actions/reminders';
-import { planFeeding, saveSchedule } from '@/lib/actions/schedules';
+import { saveSchedule } from '@/lib/actions/schedules';
 import { momentAt } from '@/lib/clock';
 import { listFeedingsOn } from '@/lib/db/history';
 import { createStorage } from '@/lib/db/storage';
+import { duePairsOn } from '@/lib/due-pairs';
 import { draftForEdit, draftForNewFeeding } from '@/lib/feeding-draft';
 import { toScheduleForm } from '@/lib/forms';
 import { createGarden } from '@/lib/garden';
@@ -153,17 +154,15 @@ export class Phone extends FakeFiles {
     return this.act(saveSchedule, { ...toScheduleForm(stored), ...changes });
   }
 
-  plan(groupIds, plannedOn, fertilizerId = 'Liquid feed') {
-    return this.act(planFeeding, { groupIds, plannedOn, fertilizerId });
+  /** Answers the "Next feeding" sheet with a date or a shortcut. */
+  plan(groupIds, when, fertilizerId = 'Liquid feed', otherRounds = []) {
+    const [date, shortcut] = /^[a-z]/.test(when ?? '') ? [null, when] : [when, undefined];
+    const form = { fertilizerId, groupIds, date, otherRounds, wholeDay: otherRounds.length > 0 };
+    return this.act(moveNextFeeding, form, shortcut);
   }
 
-  /** `when` is a date or a delay. With no fertilizer, the whole group is put off. */
-  async putOff({ groupId, fertilizerId }, when) {
-    const pairs = (await this.garden.state()).duePairs.filter(
-      (pair) => !fertilizerId || pair.fertilizerId === fertilizerId,
-    );
-    const [date, delay] = /^\d/.test(when) ? [when, undefined] : [null, when];
-    return this.act(putOff, { pairs, groupIds: [groupId], date }, delay);
+  move({ groupId, fertilizerId }, when) {
+    return this.plan([groupId], when, fertilizerId);
   }
 
   /** Gives the feeding's id. */
@@ -212,8 +211,19 @@ export class Phone extends FakeFiles {
     return (await this.garden.state()).settings;
   }
 
+  async duePairs() {
+    return duePairsOn(await this.garden.state(), this.today);
+  }
+
+  async dueDate(groupId = 'Roses', fertilizerId = 'Liquid feed') {
+    const pairs = await this.duePairs();
+    return (
+      pairs.find((pair) => pair.groupId === groupId && pair.fertilizerId === fertilizerId)?.dueDate ?? null
+    );
+  }
+
   async dueSoon() {
-    return dueSoon((await this.garden.state()).duePairs, this.today);
+    return dueSoon(await this.duePairs(), this.today);
   }
 
   async rounds() {

@@ -10,11 +10,12 @@ interface SampleFertilizer {
   dosageAmount?: number;
   dosageUnit?: string;
   dosagePer?: string;
+  feedingMonths?: number[];
   notes?: string;
 }
 
 interface Sample {
-  groups: string[];
+  groups: (string | { name: string; feedingMonths?: number[]; pausedUntil?: string })[];
   fertilizers: SampleFertilizer[];
   feedings: { fertilizer: string; groups: string[]; date: string; note?: string }[];
   schedules?: object[];
@@ -34,13 +35,15 @@ export function backupOf({ groups, fertilizers, feedings, schedules = [], settin
   }));
   return {
     schemaVersion: 3,
-    groups: groups.map((name, index) => ({
-      id: name,
-      name,
-      color: colors[(3 * index) % 8],
-      plantCount: 4 + index,
-      ...STAMPS,
-    })),
+    groups: groups
+      .map((group) => (typeof group === 'string' ? { name: group } : group))
+      .map((group, index) => ({
+        id: group.name,
+        ...group,
+        color: colors[(3 * index) % 8],
+        plantCount: 4 + index,
+        ...STAMPS,
+      })),
     fertilizers: rows,
     feedingEvents: feedings.map(({ fertilizer, date, note }, index) => ({
       id: `feeding-${index}`,
