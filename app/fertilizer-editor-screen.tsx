@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { PhotoField } from '@/components/fertilizers/photo-field';
 import { EditorScreen } from '@/components/forms/editor-screen';
+import { MonthsField } from '@/components/forms/months-field';
+import { MonthsOutcome } from '@/components/forms/months-outcome';
 import { NeedsFields } from '@/components/forms/needs-fields';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,9 +17,11 @@ import { useDeletion } from '@/hooks/use-deletion';
 import { useForm } from '@/hooks/use-form';
 import { useLeaveEditor } from '@/hooks/use-leave-editor';
 import { saveFertilizer } from '@/lib/actions/fertilizers';
-import { toFertilizerForm } from '@/lib/forms';
+import type { PairRows } from '@/lib/due-date';
+import { checkForm, fertilizerForm, toFertilizerForm } from '@/lib/forms';
 import { FERTILIZER_TYPES, type Fertilizer } from '@/lib/model';
-import { isInUse } from '@/lib/schedule';
+import { haveNewMonths } from '@/lib/months-preview';
+import { isInUse, withOwnDate } from '@/lib/schedule';
 
 const BLANK: Omit<Fertilizer, 'id'> = {
   name: '',
@@ -54,11 +58,19 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
   const ownCycles = pairs.filter(({ cycleDays }) => cycleDays !== null).length;
   const ownDoses = pairs.filter(({ dosageAmount }) => dosageAmount !== null).length;
 
+  const checked = checkForm(fertilizerForm, values);
+  function edited(rows: PairRows): PairRows | null {
+    if (rows.fertilizer.id !== values.id) return null;
+    const saved = checked.ok ? checked.value : { ...rows.fertilizer, feedingMonths: values.feedingMonths };
+    return { ...rows, fertilizer: saved, schedule: withOwnDate(rows.schedule, saved) };
+  }
+
   return (
     <EditorScreen
       title={t(fertilizer ? 'fertilizer.edit' : 'fertilizer.add')}
       form={form}
       focusName={!fertilizer && !recovered}
+      foot={fertilizer && haveNewMonths(values, fertilizer) && <MonthsOutcome naming="group" edit={edited} />}
       actions={
         fertilizer && (
           <IconButton
@@ -85,6 +97,7 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
         cycleHint={ownCycles > 0 ? t('fertilizer.ownCycle', { count: ownCycles }) : t('fertilizer.cycleHint')}
         doseHint={ownDoses > 0 ? t('fertilizer.ownDose', { count: ownDoses }) : undefined}
       />
+      <MonthsField form={form} />
       <PhotoField
         form={values}
         savedPhoto={fertilizer?.photoUri ?? null}

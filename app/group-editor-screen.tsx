@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { EditorScreen } from '@/components/forms/editor-screen';
-import { ChoiceField } from '@/components/ui/choice-field';
+import { MonthsField } from '@/components/forms/months-field';
+import { MonthsOutcome } from '@/components/forms/months-outcome';
+import { ColorField } from '@/components/groups/color-field';
 import { TextField } from '@/components/ui/text-field';
 import { GROUP_COLORS } from '@/constants/tokens';
 import { useGarden, useGardenState } from '@/contexts/garden';
@@ -14,8 +16,7 @@ import { useLeaveEditor } from '@/hooks/use-leave-editor';
 import { saveGroup } from '@/lib/actions/groups';
 import { toGroupForm } from '@/lib/forms';
 import type { Group } from '@/lib/model';
-
-const COLOR_NAMES = Object.keys(GROUP_COLORS) as (keyof typeof GROUP_COLORS)[];
+import { haveNewMonths } from '@/lib/months-preview';
 
 /** It starts in the least used colour, so that colours tell groups apart. */
 function blankGroup(id: string, groups: Group[]): Group {
@@ -42,15 +43,26 @@ export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactE
   const { values, change, problem } = form;
 
   return (
-    <EditorScreen title={t(group ? 'group.edit' : 'group.add')} form={form} focusName={!group}>
-      <ChoiceField
-        label={t('group.color')}
-        options={COLOR_NAMES}
-        value={COLOR_NAMES.find((name) => GROUP_COLORS[name] === values.color.toUpperCase())}
-        onChange={(name) => change({ color: GROUP_COLORS[name] })}
-        labelOf={(name) => t(`color.${name}`)}
-        colorOf={(name) => GROUP_COLORS[name]}
-      />
+    <EditorScreen
+      title={t(group ? 'group.edit' : 'group.add')}
+      form={form}
+      focusName={!group}
+      foot={
+        group &&
+        haveNewMonths(values, group) && (
+          <MonthsOutcome
+            naming="fertilizer"
+            edit={(rows) =>
+              rows.group.id === group.id
+                ? { ...rows, group: { ...group, feedingMonths: values.feedingMonths } }
+                : null
+            }
+          />
+        )
+      }
+    >
+      <ColorField value={values.color} onChange={(color) => change({ color })} />
+      <MonthsField form={form} />
       <TextField
         label={t('group.plantCount')}
         value={values.plantCount}

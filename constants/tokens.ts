@@ -15,6 +15,7 @@ const light = {
   ring: '#A75809',
   rule: '#B1BCA9',
   brandOnInk: '#74D68A',
+  onSwatch: '#FFFFFF',
   drop: '#0E3D1D',
   veil: '#10150FA6',
 };
@@ -36,6 +37,7 @@ const dark: Palette = {
   ring: '#FFC53D',
   rule: '#4F5A4B',
   brandOnInk: '#1B6E35',
+  onSwatch: '#FFFFFF',
   drop: '#3A8A4E',
   veil: '#000000BF',
 };

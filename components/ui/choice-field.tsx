@@ -10,12 +10,11 @@ interface Props<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   labelOf: (value: Value) => string;
-  colorOf?: (value: Value) => string;
 }
 
 /** One of a few fixed options. */
 export function ChoiceField<Value extends string>(props: Props<Value>): ReactElement {
-  const { label, options, value, onChange, labelOf, colorOf } = props;
+  const { label, options, value, onChange, labelOf } = props;
   return (
     <Field label={label}>
       <Row wrap role="radiogroup" aria-label={label}>
@@ -24,7 +23,6 @@ export function ChoiceField<Value extends string>(props: Props<Value>): ReactEle
             key={option}
             role="radio"
             label={labelOf(option)}
-            color={colorOf?.(option)}
             selected={option === value}
             onPress={() => onChange(option)}
           />
