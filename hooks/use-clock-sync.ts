@@ -2,23 +2,17 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useGarden } from '@/contexts/garden';
-import { turnRemindersOn } from '@/lib/actions/reminders';
 import type { Garden } from '@/lib/garden';
 import { afterNextFrame } from '@/utils/next-frame';
 
 import { useNow } from './stores/now';
-import { usePermissionFlow } from './stores/permission';
 
 const MINUTE = 60_000;
 
 async function catchUp(garden: Garden): Promise<void> {
   useNow.setState(garden.clock());
-  const { awaitingPermission } = usePermissionFlow.getState();
-  usePermissionFlow.setState({ awaitingPermission: false });
   await afterNextFrame();
   await garden.rebuildReminders();
-  if (awaitingPermission && (await garden.reminders.getPermission()) === 'granted')
-    await turnRemindersOn(garden);
 }
 
 /** Reads the clock as each minute starts, since no event tells of a new day or zone. Returns its stop function. */

@@ -2,7 +2,7 @@ import type { Moment } from './clock';
 import type { Database, Reader } from './db/database';
 import { faultOf, StorageError } from './db/faults';
 import { storeNotificationIds } from './db/schedules';
-import { writeSettings } from './db/settings';
+import { followPermission } from './db/settings';
 import { readState } from './db/state';
 import type { Storage } from './db/storage';
 import { TABLE_NAMES, type TableName } from './db/tables';
@@ -87,7 +87,7 @@ export function createGarden(
     ...device,
     state,
     onReport: listeners.onReport,
-    switchOff: () => write(({ writer }) => writeSettings(writer, { remindersEnabled: false })),
+    followPermission: (granted) => write((transaction) => followPermission(transaction, granted)),
     storeIds: (ids) => database.transaction((sql) => storeNotificationIds(sql, ids)),
   });
 

@@ -19,8 +19,8 @@ export const PERS = ['litre', 'gallon', 'plant'] as const;
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 export const THEMES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['en', 'hi'] as const;
-/** What the Calendar asks until it gets an answer: two settings, and to unblock notifications. */
-export const OFFERS = ['remindersEnabled', 'followUps', 'unblock'] as const;
+/** The settings that the Calendar offers until it gets an answer. */
+export const OFFERS = ['remindersEnabled', 'followUps'] as const;
 
 export type FertilizerType = (typeof FERTILIZER_TYPES)[number];
 export type Unit = (typeof UNITS)[number];

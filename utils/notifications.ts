@@ -136,6 +136,7 @@ export function createReminders(): Reminders {
   };
 
   return {
+    hibernates: android,
     getPermission,
     requestPermission,
     setLabels,
@@ -154,7 +155,9 @@ export function createReminders(): Reminders {
       return requests.filter(({ identifier }) => dateOfReminder(identifier) !== null).map(reminderFrom);
     },
     async getDelivered() {
-      return (await Notifications.getPresentedNotificationsAsync()).map((shown) => shown.request.identifier);
+      return (await Notifications.getPresentedNotificationsAsync()).map((shown) =>
+        reminderFrom(shown.request),
+      );
     },
   };
 }

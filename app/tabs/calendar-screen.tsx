@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/tokens';
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
-import { markDueSoonRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
+import { markRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
 import { useDuePairs } from '@/hooks/use-due-pairs';
 import { useOpenDetail } from '@/hooks/use-open-detail';
@@ -87,8 +87,8 @@ function AboveDueSoon({
   const requested = useDueSoonRequest(({ reveal }) => reveal);
   useEffect(() => {
     if (!requested || !focused || height === 0) return;
-    onReveal(height);
-    markDueSoonRevealed();
+    onReveal(requested === 'dueSoon' ? height : 0);
+    markRevealed();
   }, [requested, focused, height, onReveal]);
   return (
     <Column style={styles.top} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>

@@ -18,7 +18,7 @@ export function DueSoonHeading({ empty }: { empty: boolean }): ReactElement {
         {t('due.heading')}
       </Text>
       {outdated && <Refusal>{t('due.outdated')}</Refusal>}
-      <StatusLine shows={(state) => !isUrgent(state)} />
+      <StatusLine shows={({ state }) => !isUrgent(state)} />
       {empty && <Text tone="inkMuted">{t('due.empty')}</Text>}
     </Column>
   );

@@ -26,7 +26,13 @@ export function GroupSchedules({ groupId }: { groupId: string }): ReactElement {
         {t('group.schedule')}
       </Text>
       {rows.length === 0 && <Text tone="inkMuted">{t('group.noSchedule')}</Text>}
-      {rows.some(({ due }) => due) && <StatusLine shows={(status) => status === 'off' || isUrgent(status)} />}
+      {rows.some(({ due }) => due) && (
+        <StatusLine
+          shows={(status) =>
+            status.state === 'next' ? status.mayHibernate : status.state === 'off' || isUrgent(status.state)
+          }
+        />
+      )}
       {rows.map((row) => (
         <ScheduleRow
           key={row.fertilizer.id}

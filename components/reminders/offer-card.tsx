@@ -6,7 +6,7 @@ import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/contexts/settings';
 import { useAction } from '@/hooks/use-action';
 import { useTurnRemindersOn } from '@/hooks/use-reminder-controls';
-import { declineOffers } from '@/lib/actions/reminders';
+import { declineOffer } from '@/lib/actions/reminders';
 
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -21,7 +21,7 @@ export function OfferCard({ offer }: Props): ReactElement {
   const { t, dates } = useLocale();
   const { reminderTime } = useSettings();
   const turnOn = useTurnRemindersOn();
-  const decline = useAction(declineOffers);
+  const decline = useAction(declineOffer);
   return (
     <Card variant="row" style={styles.card} testID="offer">
       <Text variant="strongDetail">{t(`offer.${offer}.body`, { time: dates.around(reminderTime) })}</Text>

@@ -6,12 +6,7 @@ import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { themedStyles } from '@/hooks/themed-styles';
 import { useAction } from '@/hooks/use-action';
-import {
-  useAllowInSystemSettings,
-  useReminderStatus,
-  useTurnRemindersOn,
-} from '@/hooks/use-reminder-controls';
-import { declineOffers } from '@/lib/actions/reminders';
+import { useReminderStatus, useTurnRemindersOn } from '@/hooks/use-reminder-controls';
 import { changeSettings } from '@/lib/actions/settings';
 import type { ReminderStatus } from '@/lib/reminders/status';
 
@@ -25,7 +20,7 @@ type Answer = [label: string, action: () => void];
 interface Line {
   icon: IconName;
   text: string;
-  detail?: string | false;
+  detail?: string;
   /** Set where the grower expects a reminder that will not come. */
   alarming?: boolean;
   mend?: Answer | false;
@@ -34,28 +29,33 @@ interface Line {
 
 interface Props {
   /** Leaves out the states that need no word in this place. */
-  shows?: (state: ReminderStatus['state']) => boolean;
+  shows?: (status: ReminderStatus) => boolean;
 }
 
 function useLine(status: ReminderStatus): Line {
   const { t, dates } = useLocale();
   const garden = useGarden();
   const turnOn = useTurnRemindersOn();
-  const allow = useAllowInSystemSettings();
+  const toSettings = useAction(async ({ reminders }) => reminders.openSystemSettings?.(), {
+    failure: 'status.deviceFailed',
+  });
   const change = useAction(changeSettings);
-  const decline = useAction(declineOffers);
+  const openSettings: Answer = [t('status.openSettings'), toSettings];
   const alarm = { icon: 'bell-alert', alarming: true } as const;
   const keepReminding: Answer = [t('status.keepReminding'), () => change({ followUps: true })];
 
   switch (status.state) {
     case 'next': {
-      const count = status.unreminded;
+      const { unreminded: count, mayHibernate } = status;
       const text = t('status.next', { when: dates.when(status.reminder) });
       return {
         icon: 'bell-check',
         text,
-        detail: count > 0 && t('status.unreminded', { count }),
-        mend: count > 0 && keepReminding,
+        detail: [count > 0 && t('status.unreminded', { count }), mayHibernate && t('status.hibernation')]
+          .filter(Boolean)
+          .join('\n'),
+        mend: mayHibernate ? openSettings : count > 0 && keepReminding,
+        other: mayHibernate && count > 0 && keepReminding,
       };
     }
     case 'idle':
@@ -65,9 +65,14 @@ function useLine(status: ReminderStatus): Line {
     case 'off':
       return { icon: 'bell-off-outline', text: t('status.off'), mend: [t('status.turnOn'), turnOn] };
     case 'blocked': {
-      const other: Answer = [t('status.dismiss'), () => decline('unblock', 'remindersEnabled')];
+      const other: Answer = [t('status.dismiss'), () => change({ remindersEnabled: false })];
       return garden.reminders.openSystemSettings
-        ? { ...alarm, other, text: t('status.blocked'), mend: [t('status.openSettings'), allow] }
+        ? {
+            ...alarm,
+            other,
+            text: t('status.blocked'),
+            mend: status.canAsk ? [t('status.allow'), turnOn] : openSettings,
+          }
         : { ...alarm, other, text: t('status.blockedInBrowser'), mend: [t('common.retry'), turnOn] };
     }
     case 'failed':
@@ -80,7 +85,7 @@ function useLine(status: ReminderStatus): Line {
 /** Says whether a reminder is coming, with the button that mends it if not. */
 export function StatusLine({ shows }: Props): ReactElement | null {
   const status = useReminderStatus();
-  return status && (shows?.(status.state) ?? true) ? <KnownStatus status={status} /> : null;
+  return status && (shows?.(status) ?? true) ? <KnownStatus status={status} /> : null;
 }
 
 function KnownStatus({ status }: { status: ReminderStatus }): ReactElement {

@@ -34,8 +34,8 @@ export function ReminderSection(): ReactElement {
       <Toggle
         label={t('settings.followUps')}
         hint={t('settings.followUpsHint')}
-        on={followUps}
-        onChange={(on) => change({ followUps: on })}
+        on={followUps && remindersEnabled}
+        onChange={(on) => (on ? turnOn(true) : change({ followUps: false }))}
         testID="follow-ups-switch"
       />
       <PickerField

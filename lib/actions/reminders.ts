@@ -1,4 +1,4 @@
-import { applySettings, setOffersAnswered } from '../db/settings';
+import { answerOffers, applySettings } from '../db/settings';
 import type { Garden } from '../garden';
 import { TRANSLATIONS } from '../i18n';
 import type { Offer } from '../model';
@@ -12,14 +12,9 @@ export const TEST_REMINDER_ID = 'test';
 export async function turnRemindersOn(garden: Garden, followUps?: boolean): Promise<boolean> {
   const granted = (await garden.reminders.requestPermission()) === 'granted';
   await garden.write(async (transaction) => {
-    const { writer } = transaction;
-    await applySettings(transaction, {
-      remindersEnabled: granted,
-      ...(followUps !== undefined && { followUps }),
-    });
-    if (followUps !== undefined) await setOffersAnswered(writer, ['followUps'], true);
-    // Whoever asks for reminders wants to hear that they are blocked.
-    await setOffersAnswered(writer, ['unblock'], false);
+    const answer = followUps !== undefined && { followUps };
+    await applySettings(transaction, { remindersEnabled: granted, awaitsPermission: !granted, ...answer });
+    await answerOffers(transaction.writer, answer ? ['remindersEnabled', 'followUps'] : ['remindersEnabled']);
   });
   // The refusal may have changed nothing stored, and the status must still learn of it.
   if (!granted) await garden.rebuildReminders();
@@ -40,6 +35,6 @@ export async function sendTestReminder(garden: Garden): Promise<boolean> {
   return true;
 }
 
-export function declineOffers(garden: Garden, ...offers: Offer[]): Promise<void> {
-  return garden.write(({ writer }) => setOffersAnswered(writer, offers, true));
+export function declineOffer(garden: Garden, offer: Offer): Promise<void> {
+  return garden.write(({ writer }) => answerOffers(writer, [offer]));
 }

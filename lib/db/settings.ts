@@ -1,26 +1,37 @@
 import type { Transaction } from '../garden';
-import type { Offer, Settings } from '../model';
+import type { GardenState } from '../garden-state';
+import { OFFERS, type Offer, type Settings } from '../model';
 import type { Writer } from './writer';
 
-const SWITCHES = ['remindersEnabled', 'followUps'] as const;
+type Changes = Partial<Settings & Pick<GardenState, 'awaitsPermission'>>;
 
-export async function writeSettings(writer: Writer, changes: Partial<Settings>): Promise<void> {
-  await writer.revise('settings', [{ id: 1 }], (rows) => rows.map((row) => ({ ...row, ...changes })));
+export async function writeSettings(writer: Writer, changes: Changes): Promise<void> {
+  // Setting the switch, either way, answers the warning about permission.
+  const answered = changes.remindersEnabled !== undefined && { awaitsPermission: false };
+  await writer.revise('settings', [{ id: 1 }], (rows) =>
+    rows.map((row) => ({ ...row, ...answered, ...changes })),
+  );
   // A grower who has found a switch is not offered it after turning it off again.
-  const found = SWITCHES.filter((offer) => changes[offer]);
-  if (found.length > 0) await setOffersAnswered(writer, found, true);
+  await answerOffers(
+    writer,
+    OFFERS.filter((offer) => changes[offer]),
+  );
 }
 
 /** As the grower changes them. An import, which keeps the file's values, does not pass here. */
-export function applySettings(
-  { writer, state, moment }: Transaction,
-  changes: Partial<Settings>,
-): Promise<void> {
-  const comesOn = SWITCHES.some((name) => changes[name] && !state.settings[name]);
+export function applySettings({ writer, state, moment }: Transaction, changes: Changes): Promise<void> {
+  const comesOn = OFFERS.some((name) => changes[name] && !state.settings[name]);
   return writeSettings(writer, { ...(comesOn && { remindingSince: moment.today }), ...changes });
 }
 
-export async function setOffersAnswered(writer: Writer, offers: Offer[], answered: boolean): Promise<void> {
+/** Reminders that the grower wants are on for as long as the system permits them. */
+export async function followPermission(transaction: Transaction, granted: boolean): Promise<void> {
+  const { settings, awaitsPermission } = transaction.state;
+  if (!settings.remindersEnabled && !awaitsPermission) return;
+  await applySettings(transaction, { remindersEnabled: granted, awaitsPermission: !granted });
+}
+
+export async function answerOffers(writer: Writer, offers: Offer[]): Promise<void> {
   const rows = offers.map((offer) => ({ offer }));
-  await writer.revise('answeredOffers', rows, () => (answered ? rows : []));
+  if (rows.length > 0) await writer.revise('answeredOffers', rows, () => rows);
 }

@@ -1,4 +1,4 @@
-import type { Message, Permission, Reminder, ReminderResponse, Reminders } from './reminders';
+import type { Delivered, Message, Permission, Reminder, ReminderResponse, Reminders } from './reminders';
 
 /** Reminders kept in arrays. Tests stand it in for the OS, and the web build adds timers to it. */
 export class MemoryReminders implements Reminders {
@@ -7,7 +7,7 @@ export class MemoryReminders implements Reminders {
   answer: 'granted' | 'denied' = 'granted';
   /** Nearest first. */
   pending: Reminder[] = [];
-  delivered: Message[] = [];
+  delivered: (Message & Delivered)[] = [];
   private readonly listeners = new Set<(response: ReminderResponse) => Promise<void>>();
 
   async getPermission(): Promise<Permission> {
@@ -36,8 +36,8 @@ export class MemoryReminders implements Reminders {
     return this.pending;
   }
 
-  async getDelivered(): Promise<string[]> {
-    return this.delivered.map(({ id }) => id);
+  async getDelivered(): Promise<Delivered[]> {
+    return this.delivered;
   }
 
   async dismiss(id: string): Promise<void> {
@@ -45,7 +45,7 @@ export class MemoryReminders implements Reminders {
   }
 
   async showNow(message: Message): Promise<void> {
-    this.delivered = [...this.delivered.filter(({ id }) => id !== message.id), message];
+    this.delivered = [...this.delivered.filter(({ id }) => id !== message.id), { digest: '', ...message }];
   }
 
   onResponse(listener: (response: ReminderResponse) => Promise<void>): () => void {

@@ -5,16 +5,16 @@ import type { Language } from '../model';
 import { createQueue } from '../queue';
 import { pairKey } from '../schedule';
 import type { Device } from '../services';
-import { remindedOn } from './days';
 import { planReminders, type Plan } from './plan';
 import { reconcile, type Scope, type Step } from './reconcile';
-import { dateOfReminder, type Labels, type Reminder, type Reminders } from './reminders';
+import type { Labels, Reminder, Reminders } from './reminders';
 import type { ReminderReport } from './status';
+import { outdatedInTray } from './tray';
 
 interface Context extends Pick<Device, 'reminders' | 'clock' | 'logError'> {
   state(): Promise<GardenState>;
-  /** Turns the setting off, once permission has been revoked. */
-  switchOff(): Promise<void>;
+  /** Turns reminders off once permission is revoked, and on again once it is back. */
+  followPermission(granted: boolean): Promise<void>;
   storeIds(idsByPair: Map<DuePair, string>): Promise<void>;
   onReport(report: ReminderReport): void;
 }
@@ -40,9 +40,9 @@ export function createRebuild(context: Context): (scope: Scope) => Promise<void>
     [waiting, waitingScope] = [null, 'changes'];
     let report: ReminderReport = { failed: true, pending: [] };
     try {
-      const state = await context.state();
-      if (state.settings.language !== labelledIn) await label(state.settings.language).catch(logError);
-      report = await rebuild(context, state, scope);
+      const { language } = (await context.state()).settings;
+      if (language !== labelledIn) await label(language).catch(logError);
+      report = await rebuild(context, scope);
     } catch (error) {
       logError(error);
     }
@@ -65,35 +65,47 @@ function labelsIn(language: Language): Labels {
   };
 }
 
-async function rebuild(context: Context, state: GardenState, scope: Scope): Promise<ReminderReport> {
+async function rebuild(context: Context, scope: Scope): Promise<ReminderReport> {
   const { reminders, clock, logError } = context;
-  const { settings } = state;
-  const permission = await reminders.getPermission();
-  const on = settings.remindersEnabled && permission === 'granted';
-  if (settings.remindersEnabled && !on) await context.switchOff();
-
-  // In this order, one that fires between the two calls is seen in the tray, and is not shown again.
-  const before = await readPending(reminders);
-  const delivered = (await reminders.getDelivered().catch(logError)) ?? [];
-  const plan = on ? planReminders(state, clock()) : null;
-  const steps = reconcile({ pending: before, delivered }, plan, scope);
-
   let failed = false;
-  for (const step of steps) {
-    try {
-      await carryOut(reminders, step);
-    } catch (error) {
+  /** Null where the call fails, which stops no other. */
+  const attempt = <Value>(call: Promise<Value>): Promise<Value | null> =>
+    call.catch((error: unknown) => {
       logError(error);
       failed = true;
-      if ('makesRoom' in step) break;
-    }
+      return null;
+    });
+
+  const permission = await attempt(reminders.getPermission());
+  const granted = permission === 'granted';
+  let state = await context.state();
+  if (permission !== null && (granted ? state.awaitsPermission : state.settings.remindersEnabled)) {
+    await context.followPermission(granted);
+    state = await context.state();
   }
-  const pending = steps.length > 0 ? await readPending(reminders) : before;
+
+  // In this order, one that fires between the two calls is seen in the tray, and is not shown again.
+  const before = await attempt(readPending(reminders));
+  const delivered = [...((await reminders.getDelivered().catch(logError)) ?? [])];
+  const moment = clock();
+  const plan = state.settings.remindersEnabled ? planReminders(state, moment) : null;
+  const steps = reconcile({ pending: before, delivered }, plan, scope, moment.now);
+
+  const notSet = new Set<string | undefined>();
+  for (const step of steps) {
+    if ('replacedBy' in step && notSet.has(step.replacedBy)) continue;
+    const done = (await attempt(carryOut(reminders, step))) !== null;
+    if (done && step.kind === 'showThenCancel') delivered.push(step.reminder);
+    if (!done && step.kind === 'schedule') notSet.add(step.reminder.id);
+    if (!done && 'makesRoom' in step) break;
+  }
+  const pending = (steps.length > 0 ? await attempt(readPending(reminders)) : before) ?? [];
 
   // The reminders are set by now, so a fault in this bookkeeping is no reason to say that they are not.
   await context.storeIds(nextIds(plan, pending)).catch(logError);
-  await clearTray(reminders, delivered, state).catch(logError);
-  return { failed, permission, pending, state };
+  for (const id of outdatedInTray(delivered, state)) await reminders.dismiss(id).catch(logError);
+  if (failed || permission === null) return { failed: true, pending };
+  return { failed, permission, hibernates: reminders.hibernates ?? false, pending, state };
 }
 
 async function readPending(reminders: Reminders): Promise<Reminder[]> {
@@ -122,12 +134,4 @@ function nextIds(plan: Plan | null, pending: Reminder[]): Map<DuePair, string> {
       if (!first.has(pairKey(pair))) first.set(pairKey(pair), [pair, id]);
   }
   return new Map(first.values());
-}
-
-/** A delivered reminder stays for as long as some pair still falls on its date. */
-async function clearTray(reminders: Reminders, delivered: string[], state: GardenState): Promise<void> {
-  for (const id of delivered) {
-    const date = dateOfReminder(id);
-    if (date !== null && remindedOn(state, date).pairs.length === 0) await reminders.dismiss(id);
-  }
 }

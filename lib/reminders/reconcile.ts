@@ -1,5 +1,5 @@
 import type { Plan } from './plan';
-import type { Reminder } from './reminders';
+import type { Delivered, Reminder } from './reminders';
 
 /** iOS keeps no more than this. */
 const MOST_PENDING = 64;
@@ -9,15 +9,15 @@ export type Scope = 'all' | 'changes';
 export type Step =
   | { kind: 'schedule'; reminder: Reminder }
   | { kind: 'showThenCancel'; reminder: Reminder }
-  /** `makesRoom` marks one that the next `schedule` depends on. */
-  | { kind: 'cancel'; id: string; makesRoom?: true }
+  /** The next `schedule` depends on one that `makesRoom`. One that `replacedBy` another waits for that to be set. */
+  | { kind: 'cancel'; id: string; makesRoom?: true; replacedBy?: string }
   | { kind: 'cancelAll' };
 
 /** What the system holds. */
 interface Held {
-  /** Nearest first. */
-  pending: Reminder[];
-  delivered: string[];
+  /** Nearest first. Null if it cannot be read. */
+  pending: Reminder[] | null;
+  delivered: Delivered[];
 }
 
 function isSame(first: Reminder, second: Reminder): boolean {
@@ -28,8 +28,14 @@ function isSame(first: Reminder, second: Reminder): boolean {
  * The calls that turn what the system holds into the plan, which is null while reminders are off. Stopped after
  * any of them, the nearest reminder of the old plan or the new one is pending or has been shown.
  */
-export function reconcile({ pending, delivered }: Held, plan: Plan | null, scope: Scope): Step[] {
-  if (plan === null) return pending.length > 0 ? [{ kind: 'cancelAll' }] : [];
+export function reconcile(
+  { pending, delivered }: Held,
+  plan: Plan | null,
+  scope: Scope,
+  now: number,
+): Step[] {
+  if (plan === null) return pending?.length === 0 ? [] : [{ kind: 'cancelAll' }];
+  if (pending === null) return plan.upcoming.map((reminder) => ({ kind: 'schedule', reminder }));
   const steps: Step[] = [];
   const held = new Map(pending.map((reminder) => [reminder.id, reminder]));
 
@@ -37,7 +43,7 @@ export function reconcile({ pending, delivered }: Held, plan: Plan | null, scope
   const missed = plan.passed.filter(({ id }) => held.has(id));
   for (const reminder of missed) {
     const { id } = reminder;
-    const show = reminder === missed.at(-1) && !delivered.includes(id);
+    const show = reminder === missed.at(-1) && !delivered.some((shown) => shown.id === id);
     steps.push(show ? { kind: 'showThenCancel', reminder } : { kind: 'cancel', id });
     held.delete(id);
   }
@@ -53,5 +59,11 @@ export function reconcile({ pending, delivered }: Held, plan: Plan | null, scope
     if (farthest !== undefined) steps.push({ kind: 'cancel', id: farthest, makesRoom: true });
     steps.push({ kind: 'schedule', reminder });
   }
-  return [...steps, ...unwanted.map((id): Step => ({ kind: 'cancel', id }))];
+  const nearestOld = pending.find(({ fireAt }) => fireAt > now)?.id;
+  const nearestNew = plan.upcoming[0]?.id;
+  const replacedBy = nearestNew === undefined || held.has(nearestNew) ? undefined : nearestNew;
+  return [
+    ...steps,
+    ...unwanted.map((id): Step => ({ kind: 'cancel', id, ...(id === nearestOld && { replacedBy }) })),
+  ];
 }

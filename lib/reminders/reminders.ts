@@ -24,8 +24,10 @@ export interface Reminder extends Message {
   digest: string;
 }
 
+export type Delivered = Pick<Reminder, 'id' | 'digest'>;
+
 /** What the grower did with a notification. */
-export interface ReminderResponse extends Pick<Reminder, 'id' | 'digest'> {
+export interface ReminderResponse extends Delivered {
   /** Null for a tap on the notification itself. */
   button: NotificationButton | null;
 }
@@ -34,6 +36,8 @@ export type Labels = Record<'channel' | 'channelDescription' | NotificationButto
 
 /** All that the app asks of the system's notifications. */
 export interface Reminders {
+  /** Whether the system drops the alarms of an app that is unused for months. */
+  readonly hibernates?: boolean;
   /** Never prompts. A blocked Android channel counts as denied. */
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<'granted' | 'denied'>;
@@ -43,8 +47,8 @@ export interface Reminders {
   /** Cancels what is pending. What was delivered stays in the tray. */
   cancelAll(): Promise<void>;
   getPending(): Promise<Reminder[]>;
-  /** The ids of the notifications in the tray. */
-  getDelivered(): Promise<string[]>;
+  /** What is in the tray. */
+  getDelivered(): Promise<Delivered[]>;
   dismiss(id: string): Promise<void>;
   showNow(message: Message | Reminder): Promise<void>;
   /** Reports each response, the one that launched the app included. Returns its stop function. */

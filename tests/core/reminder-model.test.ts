@@ -63,7 +63,7 @@ test("stopped after any call, a rebuild leaves the nearest reminder pending or s
 
     const [first] = model.reminders();
     if (first?.fireAt <= model.now && before.includes(first.id))
-      expect(await os.getDelivered()).toContain(first.id);
+      expect(os.delivered.map(({ id }) => id)).toContain(first.id);
     const shows = (calls) => calls.filter(({ method }) => method === 'showNow').length;
     shownLate += shows(states);
 

@@ -4,7 +4,7 @@ import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
 import { pressNotificationButton } from '@/lib/actions/notification-buttons';
 import { pause, resume } from '@/lib/actions/pauses';
-import { declineOffers, turnRemindersOn } from '@/lib/actions/reminders';
+import { declineOffer, turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
 
@@ -43,7 +43,7 @@ const WRITES = Object.entries({
   pause: (phone) => phone.act(pause, 'garden', '2026-04-01'),
   'accept the offer': (phone) => phone.act(turnRemindersOn, true),
   'change a setting': (phone) => phone.act(changeSettings, { followUps: true }),
-  'decline an offer': (phone) => phone.act(declineOffers, 'followUps'),
+  'decline an offer': (phone) => phone.act(declineOffer, 'followUps'),
   'import a backup': (phone) => phone.importFile(sampleGarden(phone.today)),
   'delete all data': (phone) => phone.act(deleteAllData),
 });

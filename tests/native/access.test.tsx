@@ -33,7 +33,7 @@ test('a sheet takes the focus, and hides the screen beneath from a screen reader
   await tap('remind-later');
   await waitFor(() =>
     expect(AccessibilityInfo.sendAccessibilityEvent.mock.lastCall).toMatchObject([
-      { props: { children: 'Remind me later' } },
+      { props: { children: 'Next feeding' } },
       'focus',
     ]),
   );
@@ -76,8 +76,8 @@ test("a double tap is told by the touches' own times and places", async () => {
     fireEvent.press(screen.getAllByTestId(testId)[0], { nativeEvent: { pageX: 200, pageY: 300, timestamp } });
   await touch('remind-later', 1000);
   await touch('later-skipRound', 1150);
-  expect(phone.schedule().remindOn).toBeNull();
+  expect(phone.schedule().plannedOn).toBeNull();
   await touch('later-tomorrow', 1400);
   await screen.findByTestId('undo');
-  expect(phone.schedule().remindOn).toBe('2026-03-11');
+  expect(phone.schedule().plannedOn).toBe('2026-03-11');
 });

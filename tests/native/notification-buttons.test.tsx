@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 const stored = () =>
   ['Aloe', 'Herbs', 'Roses'].map(
-    (group) => `${phone.schedule(group).lastFedDate} ${phone.schedule(group).remindOn}`,
+    (group) => `${phone.schedule(group).lastFedDate} ${phone.schedule(group).plannedOn}`,
   );
 
 test("both buttons open the app, and follow the app's language", async () => {
@@ -41,7 +41,7 @@ describe.each([
   { button: 'done', toast: 'Logged for 2 groups', result: '2026-03-11 null', lateResult: '2026-03-12 null' },
   {
     button: 'tomorrow',
-    toast: 'Put off to 12 Mar',
+    toast: 'Next due Thu 12 Mar.',
     result: '2026-02-25 2026-03-12',
     lateResult: '2026-02-25 2026-03-13',
   },
@@ -84,7 +84,7 @@ describe.each([
 
   test.each([
     ['fed', () => phone.feed(['Roses'])],
-    ['put off', () => phone.move(ROSES, 'inThreeDays')],
+    ['moved', () => phone.move(ROSES, 'inThreeDays')],
     ['added', () => phone.feed(['Aloe'], '2026-02-25')],
     ['deleted', () => phone.act(deleteGroup, 'Roses')],
     ['given another dose', () => phone.addFertilizer('Liquid feed', 14, { dosageAmount: '20' })],

@@ -114,7 +114,8 @@ export const categories = fallible({
 });
 
 export const presenter = fallible({
-  getPresentedNotificationsAsync: () => os.presented,
+  getPresentedNotificationsAsync: () =>
+    os.presented.map((shown) => ({ ...shown, request: asReadBack(shown.request) })),
   dismissNotificationAsync(id) {
     os.presented = os.presented.filter(({ request }) => request.identifier !== id);
   },

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { deleteGroup } from '@/lib/actions/groups';
 import { sendTestReminder, turnRemindersOn } from '@/lib/actions/reminders';
 import { changeSettings } from '@/lib/actions/settings';
 
@@ -134,7 +135,7 @@ if (android) {
     os.answer = os.permission;
     os.channels.get(CHANNEL).importance = 2;
     await phone.launch();
-    expect(phone.status).toEqual({ state: 'blocked' });
+    expect(phone.status).toEqual({ state: 'blocked', canAsk: false });
     expect((await phone.settings()).remindersEnabled).toBe(false);
     expect(await reminders.requestPermission()).toBe('denied');
   });
@@ -153,13 +154,36 @@ test('a test notification shows at once and is not pending', async () => {
   expect(await reminders.getPending()).toEqual([]);
 });
 
-test('a delivered reminder is dismissed once it is fed', async () => {
-  await phone.feed(['Roses'], '2026-02-24');
-  os.presented.push({ request: { identifier: 'due-2026-03-10', content: {} } });
-  await phone.launch();
-  expect(await reminders.getDelivered()).toEqual(['due-2026-03-10']);
-  await phone.feed(['Roses']);
-  expect(os.presented).toEqual([]);
+describe('the tray', () => {
+  const inTray = () => os.presented.map(({ request }) => request.identifier);
+
+  beforeEach(async () => {
+    await phone.act(changeSettings, { followUps: true });
+    await phone.feed('all', '2026-02-25');
+    phone.now = phone.zone.instantOf('2026-03-14', '09:00');
+    for (const day of [11, 12, 14]) os.deliver(`due-2026-03-${day}`);
+  });
+
+  test('keeps only the newest reminder', async () => {
+    await restart(phone);
+    expect(inTray()).toEqual(['due-2026-03-14']);
+  });
+
+  test('counts one that is shown late as the newest', async () => {
+    phone.now = phone.zone.instantOf('2026-03-18', '08:10');
+    await restart(phone);
+    expect(inTray()).toEqual(['due-2026-03-18']);
+  });
+
+  test.each([
+    ['fed', () => phone.feed(['Roses'])],
+    ['deleted', () => phone.act(deleteGroup, 'Roses')],
+    ['moved', () => phone.plan(['Roses'], 'tomorrow')],
+    ['given another dose', () => phone.editSchedule('Roses', { dosageAmount: '5' })],
+  ])('is empty once one of its groups is %s', async (_name, change) => {
+    await change();
+    expect(inTray()).toEqual([]);
+  });
 });
 
 test('the tap that launched the app is reported once, and so is each later one', async () => {

@@ -6,7 +6,6 @@ import { createRuntime } from '@/app/runtime';
 import { useConfirmStore } from '@/hooks/stores/confirm';
 import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { usePermissionFlow } from '@/hooks/stores/permission';
 import { useReminderReport } from '@/hooks/stores/reminder-report';
 import { useSheetStore } from '@/hooks/stores/sheet';
 import { useToastStore } from '@/hooks/stores/toast';
@@ -41,7 +40,6 @@ export async function openApp(phone) {
     useConfirmStore,
     useDueSoonRequest,
     useGalleryFilter,
-    usePermissionFlow,
     useReminderReport,
     useSheetStore,
     useToastStore,

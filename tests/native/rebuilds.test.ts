@@ -104,6 +104,28 @@ test('when one item fails, its old request stays, the rest are scheduled, and th
   expect([times(), phone.status.state]).toEqual([['18:00', '18:00'], 'next']);
 });
 
+const failing = (call) => (name) => name === call && Promise.reject(new Error('no service'));
+
+test('the only reminder stays on its old day until it can be set on its new one', async () => {
+  await phone.feed(['Roses'], '2026-03-01');
+  os.beforeCall = failing('scheduleNotificationAsync');
+  await phone.plan(['Roses'], '2026-03-20');
+  expect([pendingIds(), phone.status]).toEqual([['due-2026-03-15'], { state: 'failed' }]);
+  await restart(phone);
+  expect(pendingIds()).toEqual(['due-2026-03-20']);
+});
+
+test.each(['getAllScheduledNotificationsAsync', 'getPermissionsAsync'])(
+  'with %s failing, all is scheduled, and switching off cancels all',
+  async (call) => {
+    os.beforeCall = failing(call);
+    await phone.feed(['Roses']);
+    expect([pendingIds(), phone.status]).toEqual([['due-2026-03-24'], { state: 'failed' }]);
+    await phone.act(changeSettings, { remindersEnabled: false });
+    expect(pendingIds()).toEqual([]);
+  },
+);
+
 test('50 reminders replaced by 50 others all get through a system that keeps 64', async () => {
   for (const start of [1, 101]) {
     const fertilizers = Array.from({ length: 50 }, (_, index) => ({

@@ -60,7 +60,7 @@ test('the main flow, from a fresh install to a pending reminder and every other 
   await tap('remind-later', 'later-skipRound', 'day-2026-03-10');
   expect(await screen.findByTestId('feeding')).toHaveTextContent(/9:00 am.*Liquid feed · 10 ml.*Roses/);
   await tap('back', 'tab-groups', 'group-row');
-  expect(await screen.findByTestId('schedule-row')).toHaveTextContent(/Put off to 24 Mar/);
+  expect(await screen.findByTestId('schedule-row')).toHaveTextContent(/Next due Tue 24 Mar.*you chose it/);
   await tap('back', 'tab-settings', 'upcoming');
   expect(await screen.findByTestId('upcoming-2026-03-24')).toHaveTextContent(/Feeding due: Roses/);
   expect(phone.errors).toEqual([]);
@@ -131,6 +131,7 @@ test('an editor that Android killed behind the camera opens again as it was', as
     dosageUnit: 'g',
     dosagePer: null,
     cycleDays: '',
+    feedingMonths: null,
     notes: '',
   };
   phone.photoFiles.add('shot.jpg');
