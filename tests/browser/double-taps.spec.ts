@@ -3,13 +3,13 @@ import { expect, nurseryDue, storedRecords, test, TODAY } from './fixtures';
 
 /** Every control that opens, closes or moves something. */
 const JOURNEY = `
-  accept-offer next-month today remind-later close-sheet remind-later later-tomorrow undo round-done undo remind-later later-inThreeDays remind-later later-undo
+  accept-offer next-month today remind-later close-sheet remind-later later-tomorrow undo round-done undo remind-later later-inThreeDays remind-later back-to-cycle
   log-round field-unit close-menu change-groups change-fertilizer save
   due-row close-sheet remind-later stop-reminding log-feeding all-groups close-sheet cancel close-sheet confirm
   day-2026-03-08 edit-feeding save delete-feeding cancel delete-feeding confirm add-for-day sheet-add-group back
   close-sheet back day-2026-03-20 plan-feeding close-sheet back
-  tab-groups add-group back group-row history-row back log-for-group close-sheet edit-schedule cycle-7 save put-off-group
-  later-skipRound bring-back-group pair-switch edit-group save delete-group cancel delete-group confirm
+  tab-groups add-group back group-row history-row back log-for-group close-sheet edit-schedule cycle-7 save change-date
+  later-skipRound change-date open-pause leave-pause close-sheet pair-switch edit-group feeding-months month-7 save delete-group cancel delete-group confirm
   tab-fertilizers add-fertilizer back fertilizer-card delete-fertilizer confirm
   tab-settings follow-ups-switch upcoming reminder-help reminders-switch mend-reminders delete-all cancel tab-calendar`
   .trim()

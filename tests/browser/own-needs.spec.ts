@@ -54,7 +54,7 @@ for (const {
       await open('Succulents');
       await grower.tap('plan-feeding');
       await grower.choose('Seaweed');
-      await grower.find('field-plan').fill('2026-03-12');
+      await grower.find('field-later-date').fill('2026-03-12');
       await grower.tap('save', 'edit-schedule');
       await grower.find('field-cycle').fill('28');
       await grower.find('field-amount').fill('2');
@@ -69,15 +69,14 @@ for (const {
         `Seaweed ${full}: Roses, Tulips · Seaweed ${weak}: Succulents`,
       );
       await expect(
-        page.getByText(words.feeding.endsPlan.replace('{{groups}}', 'Succulents')),
+        page.getByText(words.feeding.answersEarly.replace('{{groups}}', 'Succulents')),
       ).toBeInViewport();
       await grower.tap('save');
       await expect(grower.find('toast')).toHaveText(words.feeding.logged_other.replace('{{count}}', '3'));
 
       await open('Tulips');
-      await grower.tap('put-off-group', 'later-skipRound', 'bring-back-group', 'put-off-group');
-      await grower.find('field-later-date').fill('2026-10-01');
-      await grower.tap('save', 'back', 'tab-fertilizers');
+      await grower.find('field-pause').fill('2026-10-01');
+      await grower.tap('back', 'tab-fertilizers');
       await grower.press(grower.find('fertilizer-card').last());
       await expect(page.getByText(words.fertilizer.ownCycle_one.replace('{{count}}', '1'))).toBeVisible();
 

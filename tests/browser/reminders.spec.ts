@@ -60,35 +60,39 @@ test('a tap scrolls "Due soon" into view, and the open draft can be finished', a
   await expect(grower.find('field-note')).toHaveValue('Half typed');
 });
 
-test('"Remind me later" moves the reminder and not the due date, and "Stop reminding" can be undone', async ({
+test('Later moves the due date or gives it back to the cycle, and "Stop reminding" can be undone', async ({
   grower,
   page,
 }) => {
   await grower.importBackup(fedOn('2026-02-18'));
   await grower.tap('accept-offer', 'remind-later', 'later-inThreeDays');
-  await expect(grower.find('due-row')).toHaveText('RosesPut off to 13 Mar');
+  await expect(grower.find('due-row')).toHaveText('RosesFri 13 Mar');
   await expect(grower.find('reminder-status')).toContainText('13 Mar');
 
   await grower.tap('remind-later');
   await grower.find('field-later-date').fill('9999-01-01');
   await grower.tap('save');
   await expect(
-    page.getByText('That is more than a year away. Choose 10 March 2027 or earlier.'),
+    page.getByText('That is more than a year away. Choose 13 March 2027 or earlier.'),
   ).toBeInViewport();
-  await grower.find('field-later-date').fill(TODAY);
+  await grower.find('field-later-date').fill('2026-03-09');
   await grower.tap('save');
-  await expect(page.getByText('Choose 11 March 2026 or later.')).toBeVisible();
-  await grower.find('field-later-date').fill('2026-04-20');
+  await expect(page.getByText('Choose 10 March 2026 or later.')).toBeVisible();
+  await grower.find('field-later-date').fill('2026-03-16');
   await grower.tap('save');
-  await expect(grower.find('reminder-status')).toContainText('20 Apr');
-  await grower.tap('remind-later', 'later-undo');
-  await expect(grower.find('due-row')).not.toContainText('Put off');
+  await expect(grower.find('reminder-status')).toContainText('16 Mar');
+  await grower.tap('remind-later', 'back-to-cycle');
+  await expect(grower.find('due-row')).toHaveText(/4 Mar.*Overdue/);
 
   await grower.tap('remind-later', 'stop-reminding');
   await expect(grower.find('due-row')).toHaveCount(0);
   await expect(grower.find('reminder-status')).toContainText(/Reminding is stopped.*Groups tab/);
-  await grower.tap('tab-groups', 'group-row', 'pair-switch', 'back', 'tab-calendar');
-  await expect(grower.find('due-row')).toHaveCount(1);
+  await grower.tap('tab-groups');
+  await expect(grower.find('group-row')).toContainText('Reminding is stopped');
+  await grower.tap('group-row');
+  await expect(grower.find('schedule-row')).not.toContainText('Next due');
+  await grower.tap('pair-switch', 'back', 'tab-calendar');
+  await expect(grower.find('due-row')).toHaveText('RosesTomorrow');
 });
 
 test('each state of the status line has the button that mends it', async ({ grower }) => {
@@ -104,9 +108,9 @@ test('each state of the status line has the button that mends it', async ({ grow
 
   await grower.find('field-reminder-time').fill('18:30');
   await grower.find('field-pause').fill('2026-09-16');
-  await expect(status).toContainText('paused until 16 September 2026');
-  await grower.tap('mend-reminders');
-  await expect(status).toContainText('Next reminder: Tomorrow, around 6:30 pm');
+  await expect(status).toContainText('Next reminder: Wed 16 Sep');
+  await grower.tap('resume');
+  await expect(status).toContainText('Next reminder: Today, around 6:30 pm');
 });
 
 test("the offer's main answer goes on reminding after a missed notification", async ({ grower, page }) => {
@@ -160,7 +164,7 @@ test('a late feeding with no reminder of its own is counted calmly, with "Keep r
     'Tue 17 Mar, around 8 am 1 late feeding has no reminder of its own.Keep reminding',
   );
   await grower.tap('mend-reminders');
-  await expect(grower.find('reminder-status')).toHaveText(/Fri 13 Mar, around 8 am$/);
+  await expect(grower.find('reminder-status')).toHaveText(/Tomorrow, around 8 am$/);
 });
 
 test('with reminders off, Group detail says that none will come, and can turn them on', async ({
@@ -173,20 +177,21 @@ test('with reminders off, Group detail says that none will come, and can turn th
   await expect(grower.find('reminder-status')).toHaveCount(0);
 });
 
-test('a pause quietens a late pair, and its hint names the reminder that really comes', async ({
+test("the garden's pause works with reminders off, and is in view on the Calendar", async ({
   grower,
   page,
 }) => {
   await grower.importBackup(fedOn('2026-02-20'));
-  await grower.tap('tab-settings', 'reminders-switch');
+  await grower.tap('tab-settings');
   await grower.find('field-pause').fill('9999-01-01');
   await expect(page.getByText(/^That is more than a year away/)).toBeVisible();
   await grower.find('field-pause').fill('2026-03-15');
   await grower.tap('tab-calendar');
-  await expect(grower.find('due-row')).toHaveText('Roses6 Mar');
-  await expect(grower.find('offer').or(grower.find('today-card'))).toHaveCount(0);
-  await grower.tap('due-row', 'save', 'tab-settings');
-  await expect(page.getByText('Next reminder: Tue 24 Mar, around 8 am')).toBeVisible();
+  await expect(grower.find('due-row')).toHaveText('RosesSun 15 Mar');
+  await expect(grower.find('today-card')).toHaveCount(0);
+  await expect(grower.find('resume')).toBeInViewport();
+  await grower.tap('resume');
+  await expect(grower.find('today-card')).toContainText('Due today');
 });
 
 test.describe(() => {
@@ -202,5 +207,10 @@ test.describe(() => {
     await page.reload();
     await expect(grower.find('reminder-status')).toContainText('Reminders are off');
     await expect(grower.find('offer')).toHaveCount(0);
+
+    await grower.find('calendar').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await grower.tap('mend-reminders');
+    await expect(grower.find('reminder-status')).toContainText('Notifications are blocked');
+    await expect(grower.find('reminder-status')).toBeInViewport({ ratio: 1 });
   });
 });

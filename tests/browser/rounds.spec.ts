@@ -32,13 +32,13 @@ test("a nursery's four rounds take four taps, and one takes the last back", asyn
   await expect(grower.find('feeding-count')).toHaveText('3');
 });
 
-test('two taps put off a round of any size, and one takes that back', async ({ grower }) => {
+test('two taps move a round of any size, and one takes that back', async ({ grower }) => {
   await grower.importBackup(nurseryDue(90, 1));
   const before = await storedRecords(grower);
   await grower.tap('tab-calendar', 'remind-later');
   await expect(grower.find('later-tomorrow')).toBeInViewport(WHOLE);
   await grower.tap('later-tomorrow');
-  await expect(grower.find('round')).toContainText('Bed 1, Bed 2, +88 morePut off to 11 Mar');
+  await expect(grower.find('round')).toContainText('Bed 1, Bed 2, +88 moreTomorrow');
   await grower.tap('undo');
   expect(await storedRecords(grower)).toEqual(before);
 });
@@ -48,7 +48,7 @@ test('a group that is skipped leaves the round', async ({ grower }) => {
   await grower.tap('remind-later');
   await grower.choose('Bed 1', 'Bed 2');
   await grower.tap('later-skipRound');
-  await expect(grower.find('round')).toHaveText([/Bed 1.*Bed 2.*Done/, /Bed 3Put off to 24 Mar$/]);
+  await expect(grower.find('round')).toHaveText([/Bed 1Due today.*Bed 2Due today.*Done/]);
   await grower.tap('log-round', 'save');
   await expect(grower.find('toast')).toHaveText('Logged for 2 groups');
 });
@@ -82,12 +82,17 @@ test('a ring marks each day that has a round, however far ahead, and its Day det
   grower,
 }) => {
   await grower.importBackup(sampleGarden(TODAY));
-  await expect(grower.find('due-mark')).toHaveCount(3);
+  await expect(grower.find('due-mark')).toHaveCount(5);
   await grower.tap('next-month');
-  await expect(grower.find('due-mark')).toHaveCount(1);
-  await expect(grower.find('day-2026-04-07')).toHaveAccessibleName('7 April 2026, 1 round to do');
+  await expect(grower.find('due-mark')).toHaveCount(5);
+  await expect(grower.find('day-2026-04-07')).toHaveAccessibleName(
+    '7 April 2026, 1 round to do, 1 round expected',
+  );
   await grower.tap('day-2026-04-07');
-  await expect(grower.find('round')).toContainText('Vermicompost · 2 handfuls');
+  await expect(grower.find('round')).toHaveText([
+    /^Vermicompost · 2 handfuls/,
+    /^ExpectedLiquid feed.*Roses, Tulsi$/,
+  ]);
   await expect(grower.find('plan-feeding')).toBeInViewport();
 });
 
