@@ -6,7 +6,7 @@ test('language and theme switch at once and last, and deleting all data keeps th
   page,
 }) => {
   await grower.tap('tab-settings');
-  await expect(page.getByText('Version 1.1.0')).toBeVisible();
+  await expect(page.getByText('Version 1.2.0')).toBeVisible();
   await grower.press(page.getByRole('radio', { name: 'Dark' }));
   await grower.press(page.getByRole('radio', { name: 'हिन्दी' }));
   await expect(grower.find('tab-groups')).toContainText('समूह');
