@@ -15,6 +15,8 @@ test.each([
   ['½', 0.5],
   ['1 1/2', 1.5],
   ['1½', 1.5],
+  ['1-1/2', 1.5],
+  ['1 - ½', 1.5],
   ['१ / ४', 0.25],
   ['⅓', 0.3333],
   ['0', 0],
@@ -34,9 +36,22 @@ test.each([
   ['1/0', 'notANumber'],
   ['½5', 'notANumber'],
   ['1 2', 'notANumber'],
+  ['5-15', 'range'],
+  ['2.5 – 5', 'range'],
+  ['1/2-1', 'range'],
+  ['5 to 15', 'range'],
   ['-1', 'negative'],
 ])('%j is refused as %s', (typed, refusal) => {
   expect(parseTypedNumber(typed)).toEqual({ ok: false, refusal });
+});
+
+test.each([
+  ['1/3', '⅓'],
+  ['2/3', '⅔'],
+  ['1 1/3', '1⅓'],
+  ['0.33', '0.33'],
+])('%j reads back as %j', (typed, shown) => {
+  expect(formatNumber(parseTypedNumber(typed).value)).toBe(shown);
 });
 
 test('any stored amount reads back from its field unchanged', () => {
