@@ -57,7 +57,10 @@ export function formatMix(
 ): string {
   const who =
     groups.length > FEW_GROUPS ? t('count.groups', { count: groups.length }) : nameGroups(t, groups);
-  return `${`${fertilizerName} ${formatDose(t, dose)}`.trim()}: ${who}`;
+  const amount = formatDose(t, dose);
+  if (amount === '') return `${fertilizerName}: ${who}`;
+  // "NPK 19 3 g" would read as one number.
+  return `${fertilizerName} ${/[\d०-९]$/.test(fertilizerName) ? `(${amount})` : amount}: ${who}`;
 }
 
 /** "Seaweed · 5 ml per litre" */

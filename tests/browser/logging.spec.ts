@@ -118,7 +118,7 @@ test('a round of 28 with two left out says who is in and who is not', async ({ g
   await grower.importBackup(nurseryDue(28, 1));
   await grower.tap('log-round', 'change-groups');
   await grower.choose('Bed 2', 'Bench 28');
-  await expect(page.getByText('Mix 0 10 ml: 26 groups')).toBeInViewport();
+  await expect(page.getByText('Mix 0 (10 ml): 26 groups')).toBeInViewport();
   await expect(page.getByText('Left out: Bed 2, Bench 28')).toBeInViewport();
 });
 

@@ -31,6 +31,12 @@ describe('the text', () => {
     ]);
   });
 
+  test('keeps a name that ends in a digit apart from its dose', async () => {
+    await phone.addFertilizer('NPK 19', 14, { dosageAmount: '3', dosageUnit: 'g' });
+    await phone.feed(['Roses'], phone.today, 'NPK 19');
+    expect(bodies()).toEqual(['NPK 19 (3 g): Roses']);
+  });
+
   test('names a pair whose own notification was missed', async () => {
     await phone.feed(['Herbs'], '2026-02-24');
     await phone.feed(['Roses'], '2026-02-27');
