@@ -6,6 +6,7 @@ import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { useLocale } from '@/contexts/locale';
 import { useTheme } from '@/contexts/theme';
 import { useNow } from '@/hooks/stores/now';
+import { earliest, latest } from '@/lib/dates';
 
 import type { PickerProps } from './picker-props';
 import { Touchable } from './touchable';
@@ -27,11 +28,13 @@ export function SystemPicker(props: PickerProps): ReactElement {
   const [dialog, setDialog] = useState<Dialog | null>(null);
 
   function open(): void {
-    const at = (day: string, clockTime: string): Date => new Date(zone.instantOf(day, clockTime));
+    const at = (date: string, clockTime: string): Date => new Date(zone.instantOf(date, clockTime));
+    // Unless its wheel moves, iOS confirms the date that it was given, even where the limits make it show another.
+    const day = earliest(latest(value ?? today, min), max);
     Keyboard.dismiss();
     setDialog({
       isVisible: true,
-      date: mode === 'date' ? at(value ?? min ?? today, '12:00') : at(today, value ?? time),
+      date: mode === 'date' ? at(day, '12:00') : at(today, value ?? time),
       minimumDate: min === undefined ? undefined : at(min, '00:00'),
       maximumDate: max === undefined ? undefined : at(max, '23:59'),
     });

@@ -73,6 +73,16 @@ test('iOS has no push entitlement or microphone, and every permission text in bo
   }
 });
 
+test('a right-to-left phone does not mirror the app', () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(android.strings.resources.string).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    }),
+  );
+});
+
 test('About shows the version of the package', () => {
   expect(appJson.expo.version).toBe(packageJson.version);
 });

@@ -192,3 +192,15 @@ describe('failures', () => {
     expect(await screen.findByTestId('due-row')).toHaveTextContent(/15 Mar/);
   });
 });
+
+test('a date dialog starts on a date that it can show', async () => {
+  const phone = await Phone.planted();
+  await phone.feed(['Roses']);
+  await openApp(phone);
+  await tap('day-2026-03-10', 'plan-feeding', 'all-groups', 'field-later-date');
+  const { value, minimumDate } = (await screen.findByTestId('system-dialog')).props;
+  expect([value, minimumDate]).toEqual([
+    new Date('2026-03-11T12:00+05:30'),
+    new Date('2026-03-11T00:00+05:30'),
+  ]);
+});
