@@ -1,13 +1,13 @@
 import type { Moment } from './clock';
 import type { NamedTable } from './db/groups-and-fertilizers';
 import { DEFAULT_MEASURE, doseKey, doseOf, isSameMeasure, type Measure } from './dose';
-import type { FeedingForm } from './forms';
+import { checkForm, feedingForm, type FeedingForm, type Problems } from './forms';
 import { schedulesFor, type GardenState } from './garden-state';
 import { groupBy } from './lists';
 import type { Dose, FedGroup, FeedingWithGroups, Fertilizer, LocalDate } from './model';
 import { formatNumber, parseTypedNumber } from './numbers';
 import { needsOf } from './schedule';
-import { chosenGroups, startingTargets, type Targets } from './targets';
+import { chosenGroups, startingTargets, targetProblems, type Targets } from './targets';
 
 /** What the Log Feeding sheet holds. `fertilizerId` is also null while the deleted one is chosen. */
 export interface FeedingDraft extends FeedingForm, Targets {
@@ -15,8 +15,10 @@ export interface FeedingDraft extends FeedingForm, Targets {
   id: string;
   /** The date of the feeding under edit, or null for a new one. */
   savedDate: LocalDate | null;
-  /** Null while untouched, as the amount is. */
-  measure: Measure | null;
+  /** The parts that the grower has set. The pairs fill in the others. */
+  measure: Partial<Measure>;
+  /** "Use this dose from now on" */
+  keepDose: boolean;
   deletedFertilizerName: string | null;
   deletedGroups: { name: string; selected: boolean }[];
 }
@@ -45,7 +47,8 @@ export function draftForNewFeeding(
     deletedFertilizerName: null,
     deletedGroups: [],
     amount: null,
-    measure: null,
+    measure: {},
+    keepDose: false,
     date: prefill.date ?? moment.today,
     time: moment.time,
     note: '',
@@ -65,7 +68,8 @@ export function draftForEdit(feeding: FeedingWithGroups): FeedingDraft {
       .filter(({ groupId }) => groupId === null)
       .map(({ groupName }) => ({ name: groupName, selected: true })),
     amount: formatNumber(feeding.amount),
-    measure: unit && { unit, per },
+    measure: unit ? { unit, per } : {},
+    keepDose: false,
     date,
     time,
     note,
@@ -121,9 +125,39 @@ export function portionsOf(draft: FeedingDraft, state: GardenState): [Portion, .
       usualPortion([{ groupId: id, groupName: name }], id),
     ),
   ]);
-  const measure = draft.measure ?? lead.measure;
+  const measure = { ...lead.measure, ...draft.measure };
   if (draft.amount === null && isSameMeasure(measure, lead.measure)) return [lead, ...others];
   const typed = parseTypedNumber(draft.amount ?? formatNumber(lead.dose.amount));
   const groups = [lead, ...others].flatMap((portion) => portion.groups);
   return [{ dose: doseOf(typed.ok ? typed.value : null, measure), measure, groups }];
+}
+
+/** An amount is typed for the unit beside it, so that stays too, once a fertilizer has given it a meaning. */
+export function typingAmount(amount: string, draft: FeedingDraft, state: GardenState): Partial<FeedingDraft> {
+  return { amount, ...(chosenFertilizer(draft, state) && { measure: portionsOf(draft, state)[0].measure }) };
+}
+
+/** The dose of a new feeding, where it differs from what one of the pairs usually gets. */
+export function changedDose(draft: FeedingDraft, state: GardenState): Dose | null {
+  if (draft.savedDate !== null || !chosenFertilizer(draft, state)) return null;
+  const [{ dose, groups }, ...others] = portionsOf(draft, state);
+  if (dose.amount === null || groups.length === 0 || others.length > 0) return null;
+  const usual = portionsOf({ ...draft, amount: null, measure: {} }, state);
+  return usual.some((portion) => doseKey(portion.dose) !== doseKey(dose)) ? dose : null;
+}
+
+export function feedingProblems(
+  draft: FeedingDraft,
+  state: GardenState,
+  today: LocalDate,
+): Problems<FeedingDraft> {
+  const form = checkForm(feedingForm, draft);
+  const hasFertilizer = chosenFertilizer(draft, state) !== undefined || draft.deletedFertilizerName !== null;
+  // A feeding keeps its own date where travel west has put that in the future.
+  const inFuture = draft.date > today && draft.date !== draft.savedDate;
+  return {
+    ...targetProblems(hasFertilizer, portionsOf(draft, state)[0].groups.length, state),
+    ...(inFuture && { date: 'futureDate' }),
+    ...(!form.ok && form.refusal),
+  };
 }

@@ -55,6 +55,11 @@ export function needsOf(fertilizer: Fertilizer, own?: Schedule): Needs {
   };
 }
 
+/** An own dose is stored whole, so that a new unit on the fertilizer cannot turn 2 ml into 2 kg. */
+export function ownDose({ amount, unit, per }: Dose): ScheduleChanges {
+  return { dosageAmount: amount, dosageUnit: unit, dosagePer: per };
+}
+
 function dateByCycle(schedule: Schedule, fertilizer: Fertilizer): LocalDate | null {
   const cycleDays = schedule.cycleDays ?? fertilizer.cycleDays;
   if (schedule.lastFedDate === null || cycleDays === null) return null;

@@ -10,13 +10,14 @@ import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { saveFeeding } from '@/lib/actions/feedings';
 import { latest } from '@/lib/dates';
-import { portionsOf, type FeedingDraft } from '@/lib/feeding-draft';
+import { changedDose, portionsOf, typingAmount, type FeedingDraft } from '@/lib/feeding-draft';
 import { formatPastName } from '@/lib/format';
 import { formatNumber } from '@/lib/numbers';
 
 import { DoseField } from '../forms/dose-field';
 import { FormSheet } from '../forms/form-sheet';
 import { TargetFields } from '../forms/target-fields';
+import { Checkbox } from '../ui/checkbox';
 import { Chip } from '../ui/chip';
 import { Row } from '../ui/layout';
 import { PickerField } from '../ui/picker-field';
@@ -71,9 +72,17 @@ export function FeedingSheet({ draft }: Props): ReactElement {
         measure={portions[0].measure}
         hint={portions.length > 1 ? t('feeding.splitHint') : undefined}
         problem={problem('amount')}
-        onAmount={(amount) => change({ amount })}
-        onMeasure={(measure) => change({ measure })}
+        onAmount={(amount) => change(typingAmount(amount, values, state))}
+        onMeasure={(picked) => change({ measure: { ...values.measure, ...picked } })}
       />
+      {changedDose(values, state) && (
+        <Checkbox
+          label={t('feeding.keepDose')}
+          checked={values.keepDose}
+          onChange={(keepDose) => change({ keepDose })}
+          testID="keep-dose"
+        />
+      )}
       <Row wrap style={styles.when}>
         <PickerField
           mode="date"

@@ -25,7 +25,8 @@ const KEYPAD = Platform.select<KeyboardTypeOptions>({
 
 interface MeasureProps {
   measure: Measure;
-  onMeasure: (measure: Measure) => void;
+  /** Told only of the part that was picked. */
+  onMeasure: (picked: Partial<Measure>) => void;
 }
 
 interface Props extends FieldProps, MeasureProps {
@@ -62,14 +63,14 @@ function MeasureMenu({ measure, onMeasure, onClose }: MeasureProps & { onClose: 
           label={t('dose.unit')}
           options={UNITS}
           value={measure.unit}
-          onChange={(unit) => onMeasure({ ...measure, unit })}
+          onChange={(unit) => onMeasure({ unit })}
           labelOf={(unit) => formatMeasure(t, { unit, per: null })}
         />
         <ChoiceField
           label={t('dose.per')}
           options={['none', ...PERS] as const}
           value={measure.per ?? 'none'}
-          onChange={(per) => onMeasure({ ...measure, per: per === 'none' ? null : per })}
+          onChange={(per) => onMeasure({ per: per === 'none' ? null : per })}
           labelOf={(per) => t(`per.${per}`)}
         />
       </FormScroll>

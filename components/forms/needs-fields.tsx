@@ -17,6 +17,7 @@ interface Props {
   doseLabel: string;
   cycleHint: string;
   doseHint?: string;
+  onUnitPicked?: () => void;
 }
 
 /** The cycle and the dose, as a fertilizer and a pair both have them. */
@@ -26,6 +27,7 @@ export function NeedsFields({
   doseLabel,
   cycleHint,
   doseHint,
+  onUnitPicked,
 }: Props): ReactElement {
   return (
     <>
@@ -42,7 +44,11 @@ export function NeedsFields({
         hint={doseHint}
         problem={problem('dosageAmount')}
         onAmount={(dosageAmount) => change({ dosageAmount })}
-        onMeasure={({ unit, per }) => change({ dosageUnit: unit, dosagePer: per })}
+        onMeasure={(picked) => {
+          const { unit, per } = { ...measure, ...picked };
+          change({ dosageUnit: unit, dosagePer: per });
+          if (picked.unit) onUnitPicked?.();
+        }}
       />
     </>
   );

@@ -1,15 +1,26 @@
 import { removeFeeding, writeFeeding } from '../db/feedings';
+import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
 import { duePairsOn } from '../due-pairs';
-import { chosenFertilizer, portionsOf, type FeedingDraft } from '../feeding-draft';
+import {
+  changedDose,
+  chosenFertilizer,
+  feedingProblems,
+  portionsOf,
+  type FeedingDraft,
+} from '../feeding-draft';
 import { checkForm, feedingForm, type Problems } from '../forms';
 import type { Garden, Transaction } from '../garden';
+import type { Dose, LocalDate } from '../model';
 import { accept, refuse, type Result } from '../result';
 import { gatherRounds, type Round } from '../rounds';
-import { targetProblems } from '../targets';
+import { ownDose } from '../schedule';
 
 export interface Logged {
   groupCount: number;
+  fertilizerName: string;
+  doses: Dose[];
+  date: LocalDate;
   replaced: Replaced;
 }
 
@@ -22,25 +33,32 @@ export function saveFeeding(
     const { writer, state, moment } = transaction;
     const fertilizer = chosenFertilizer(draft, state);
     const fertilizerName = fertilizer?.name ?? draft.deletedFertilizerName;
-    const portions = portionsOf(draft, state);
-    const groupCount = portions.reduce((sum, { groups }) => sum + groups.length, 0);
-
     const form = checkForm(feedingForm, draft);
-    // A feeding keeps its own date where travel west has put that in the future.
-    const inFuture = draft.date > moment.today && draft.date !== draft.savedDate;
-    const problems: Problems<FeedingDraft> = {
-      ...targetProblems(fertilizerName !== null, groupCount, state),
-      ...(inFuture && { date: 'futureDate' }),
-      ...(!form.ok && form.refusal),
-    };
+    const problems = feedingProblems(draft, state, moment.today);
     if (!form.ok || fertilizerName === null || Object.keys(problems).length > 0) return refuse(problems);
 
+    const portions = portionsOf(draft, state);
+    const groups = portions.flatMap((portion) => portion.groups);
     const shared = { ...form.value, fertilizerId: fertilizer?.id ?? null, fertilizerName };
-    for (const [index, { dose, groups }] of portions.entries()) {
+    for (const [index, portion] of portions.entries()) {
       const id = index === 0 ? draft.id : `${draft.id}-${index}`;
-      await writeFeeding(transaction, { ...shared, ...dose, id, groups });
+      await writeFeeding(transaction, { ...shared, ...portion.dose, id, groups: portion.groups });
     }
-    return accept({ groupCount, replaced: writer.replaced });
+    const kept = draft.keepDose && changedDose(draft, state);
+    if (kept && fertilizer) {
+      const pairs = groups.flatMap(({ groupId }) =>
+        groupId ? { groupId, fertilizerId: fertilizer.id } : [],
+      );
+      await revisePairs(transaction, pairs, () => ownDose(kept));
+    }
+    const doses = portions.map(({ dose }) => dose);
+    return accept({
+      groupCount: groups.length,
+      fertilizerName,
+      doses,
+      date: draft.date,
+      replaced: writer.replaced,
+    });
   });
 }
 
@@ -68,7 +86,13 @@ export async function writeRound(
     note: '',
     groups: pairs,
   });
-  return { groupCount: pairs.length, replaced: transaction.writer.replaced };
+  return {
+    groupCount: pairs.length,
+    fertilizerName,
+    doses: [dose],
+    date,
+    replaced: transaction.writer.replaced,
+  };
 }
 
 /** "Done". It logs only the pairs that the grower saw and that are still in that round of today. */

@@ -2,7 +2,7 @@
 import { addDays } from '../dates';
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
-import { isSameMeasure, type Measure } from '../dose';
+import { doseOf, isSameMeasure, type Measure } from '../dose';
 import { dueOn, timingOf } from '../due-date';
 import { chosenFertilizer } from '../feeding-draft';
 import { checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
@@ -10,7 +10,7 @@ import type { Garden } from '../garden';
 import { schedulesFor } from '../garden-state';
 import type { Fertilizer, Pair, Schedule } from '../model';
 import { accept, refuse, type Result } from '../result';
-import { choiceOf, needsOf, type ScheduleChanges } from '../schedule';
+import { choiceOf, needsOf, ownDose, type ScheduleChanges } from '../schedule';
 
 export function measureIn({ dosageUnit, dosagePer }: ScheduleForm, fertilizer: Fertilizer): Measure {
   return dosageUnit ? { unit: dosageUnit, per: dosagePer } : needsOf(fertilizer).measure;
@@ -32,10 +32,7 @@ export function checkScheduleForm(
   );
   if (dosageAmount === null && !untouched) return refuse({ dosageAmount: 'amountMissing' });
 
-  // An own dose is stored whole, so that a new unit on the fertilizer cannot turn 2 ml into 2 kg.
-  const own = dosageAmount === null ? null : measure;
-  const dose = { dosageAmount, dosageUnit: own?.unit ?? null, dosagePer: own?.per ?? null };
-  return accept({ ...dose, cycleDays });
+  return accept({ ...ownDose(doseOf(dosageAmount, measure)), cycleDays });
 }
 
 export function saveSchedule(
