@@ -27,10 +27,17 @@ export function useForm<Values, Saved, Args extends unknown[] = []>(
   draft: Draft<Values>,
   save: Save<Values, Saved, Args>,
   onSaved: (saved: Saved, values: Values) => void,
+  /** For problems that more than their own field can cause. Each is shown only while this still finds it. */
+  findProblems?: (values: Values) => Problems<Values>,
 ): Form<Values, Args> {
   const { t } = useLocale();
   const { store, change } = draft;
   const state = useStore(store);
+  const refused = Object.keys(state.problems).filter((field) => state.problems[field as keyof Values]);
+  const found = refused.length > 0 && findProblems ? findProblems(state.values) : state.problems;
+  const problems = Object.fromEntries(
+    refused.map((field) => [field, found[field as keyof Values]]),
+  ) as Problems<Values>;
 
   const submit = useAction((garden, ...args: Args) => save(garden, store.getState().values, ...args), {
     oneAtATime: true,
@@ -41,9 +48,9 @@ export function useForm<Values, Saved, Args extends unknown[] = []>(
   });
 
   function problem(field: keyof Values): string | undefined {
-    const key: Problem | undefined = state.problems[field];
+    const key: Problem | undefined = problems[field];
     return key && t(`problem.${key}`);
   }
 
-  return { ...state, change, problem, submit };
+  return { ...state, problems, change, problem, submit };
 }

@@ -1,11 +1,11 @@
 // The ways to move a pair's next feeding, worked out alike for the sheet's previews and for the write.
 import { addDays, earliest, latest, yearAfter } from './dates';
 import { cyclesOn, dueOn, timingOf, type PairRows } from './due-date';
-import type { DateRange } from './forms';
+import { checkDate, type DateRange, type Problems } from './forms';
 import { rowsOf, type GardenState } from './garden-state';
 import type { LocalDate, Pair, Schedule, Settings } from './model';
 import { choiceOf, chosenDateOf, NO_CHOICE, withOwnDate, type ScheduleChanges } from './schedule';
-import { chosenGroups, type Targets } from './targets';
+import { chosenGroups, targetProblems, type Targets } from './targets';
 
 export const SHORTCUTS = ['tomorrow', 'inThreeDays', 'skipRound'] as const;
 
@@ -43,6 +43,20 @@ export function choosableDates(pairs: PairRows[], settings: Settings, today: Loc
   );
   const lastFed = latest(addDays(today, -1), ...pairs.map(({ schedule }) => schedule.lastFedDate));
   return { min: addDays(lastFed, 1), max: yearAfter(earliest(first, ...others)) };
+}
+
+export function moveProblems(
+  form: NextFeedingForm,
+  state: GardenState,
+  today: LocalDate,
+): Problems<NextFeedingForm> {
+  const pairs = pairsIn(form, state);
+  const date = checkDate(form.date, choosableDates(pairs, state.settings, today));
+  const hasFertilizer = state.fertilizers.some(({ id }) => id === form.fertilizerId);
+  return {
+    ...targetProblems(hasFertilizer, pairs.length || chosenGroups(form.groupIds, state.groups).length, state),
+    ...(!date.ok && { date: date.refusal }),
+  };
 }
 
 function changesFor(

@@ -10,7 +10,13 @@ import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { saveFeeding } from '@/lib/actions/feedings';
 import { latest } from '@/lib/dates';
-import { changedDose, portionsOf, typingAmount, type FeedingDraft } from '@/lib/feeding-draft';
+import {
+  changedDose,
+  feedingProblems,
+  portionsOf,
+  typingAmount,
+  type FeedingDraft,
+} from '@/lib/feeding-draft';
 import { formatPastName } from '@/lib/format';
 import { formatNumber } from '@/lib/numbers';
 
@@ -34,10 +40,15 @@ export function FeedingSheet({ draft }: Props): ReactElement {
   const today = useToday();
   const toasts = useResultToasts();
   const editing = draft.store.getState().original.savedDate !== null;
-  const form = useForm(draft, saveFeeding, (logged) => {
-    closeSheet();
-    toasts.logged(logged, editing ? t('feeding.updated') : undefined);
-  });
+  const form = useForm(
+    draft,
+    saveFeeding,
+    (logged) => {
+      closeSheet();
+      toasts.logged(logged, editing ? t('feeding.updated') : undefined);
+    },
+    (values) => feedingProblems(values, state, today),
+  );
   const { values, original, change, problem, submit } = form;
   const { date, deletedGroups } = values;
   const portions = portionsOf(values, state);

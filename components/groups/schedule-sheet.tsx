@@ -23,12 +23,20 @@ import { Text } from '../ui/text';
 export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactElement | null {
   const toasts = useResultToasts();
   const { t, dates } = useLocale();
-  const form = useForm(draft, saveSchedule, (replaced) => {
-    closeSheet();
-    toasts.undoable(t('schedule.saved'), replaced);
-  });
-  const { values } = form;
   const state = useGardenState();
+  const form = useForm(
+    draft,
+    saveSchedule,
+    (replaced) => {
+      closeSheet();
+      toasts.undoable(t('schedule.saved'), replaced);
+    },
+    (typed) => {
+      const checked = checkScheduleForm(typed, state);
+      return checked.ok ? {} : checked.refusal;
+    },
+  );
+  const { values } = form;
   const today = useToday();
   const fertilizer = chosenFertilizer(values, state);
   const group = state.groups.find(({ id }) => id === values.groupId);
@@ -37,7 +45,7 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
   const stored = schedulesFor(state.schedules, fertilizer.id)(group.id);
   const usual = needsOf(fertilizer);
   const follow = (value: string): string => t('schedule.follow', { fertilizer: fertilizer.name, value });
-  const changes = checkScheduleForm(values, stored, fertilizer);
+  const changes = checkScheduleForm(values, state);
   const schedule = withOwnDate({ ...stored, ...(changes.ok && changes.value) }, fertilizer);
   const timing = timingOf({ schedule, group, fertilizer }, state.settings);
   const due = dueOn(timing, today);

@@ -13,7 +13,7 @@ import { moveNextFeeding } from '@/lib/actions/next-feeding';
 import type { PairRows } from '@/lib/due-date';
 import { formatNextDue } from '@/lib/format';
 import type { LocalDate } from '@/lib/model';
-import { outcomeOf, pairsIn, type NextFeedingForm } from '@/lib/next-feeding';
+import { moveProblems, outcomeOf, pairsIn, type NextFeedingForm } from '@/lib/next-feeding';
 
 import { FormSheet } from '../forms/form-sheet';
 import { Remark } from '../forms/remark';
@@ -29,13 +29,19 @@ import { PauseChoices } from './pause-choices';
 export function NextFeedingSheet({ draft }: { draft: Draft<NextFeedingForm> }): ReactElement {
   const { t } = useLocale();
   const state = useGardenState();
+  const today = useToday();
   const toasts = useResultToasts();
   const { stop } = usePairControls(closeSheet);
   const [pausing, setPausing] = useState(false);
-  const form = useForm(draft, moveNextFeeding, (moved) => {
-    closeSheet();
-    toasts.moved(moved);
-  });
+  const form = useForm(
+    draft,
+    moveNextFeeding,
+    (moved) => {
+      closeSheet();
+      toasts.moved(moved);
+    },
+    (values) => moveProblems(values, state, today),
+  );
   const { planning, wholeDay, date } = form.values;
   const pairs = pairsIn(form.values, state);
   const running = pairs.map(({ schedule }) => schedule).filter(({ enabled }) => enabled);

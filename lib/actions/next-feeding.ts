@@ -1,12 +1,11 @@
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
 import type { PairRows } from '../due-date';
-import { chosenFertilizer } from '../feeding-draft';
-import { checkDate, type Problems } from '../forms';
+import type { Problems } from '../forms';
 import type { Garden, Transaction } from '../garden';
 import type { LocalDate } from '../model';
 import {
-  choosableDates,
+  moveProblems,
   outcomeOf,
   pairsIn,
   type Move,
@@ -15,7 +14,6 @@ import {
 } from '../next-feeding';
 import { accept, refuse, type Result } from '../result';
 import { pairKey } from '../schedule';
-import { chosenGroups, targetProblems } from '../targets';
 
 export interface Moved {
   /** The due dates that the pairs now have, the earliest first. */
@@ -42,14 +40,10 @@ export function moveNextFeeding(
 ): Promise<Result<Moved, Problems<NextFeedingForm>>> {
   return garden.write(async (transaction) => {
     const { state, moment } = transaction;
-    const pairs = pairsIn(form, state);
-    const date = checkDate(form.date, choosableDates(pairs, state.settings, moment.today));
-    const move = shortcut ?? (date.ok && { on: date.value });
-    if (move && pairs.length > 0) return accept(await writeMove(transaction, pairs, move));
-    const groupCount = pairs.length || chosenGroups(form.groupIds, state.groups).length;
-    return refuse({
-      ...targetProblems(chosenFertilizer(form, state) !== undefined, groupCount, state),
-      ...(!shortcut && !date.ok && { date: date.refusal }),
-    });
+    const { date, ...ofTargets } = moveProblems(form, state, moment.today);
+    const move = shortcut ?? (form.date !== null && !date && { on: form.date });
+    if (!move || Object.keys(ofTargets).length > 0)
+      return refuse({ ...ofTargets, ...(!shortcut && date && { date }) });
+    return accept(await writeMove(transaction, pairsIn(form, state), move));
   });
 }

@@ -7,8 +7,8 @@ import { dueOn, timingOf } from '../due-date';
 import { chosenFertilizer } from '../feeding-draft';
 import { checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
 import type { Garden } from '../garden';
-import { schedulesFor } from '../garden-state';
-import type { Fertilizer, Pair, Schedule } from '../model';
+import { schedulesFor, type GardenState } from '../garden-state';
+import type { Fertilizer, Pair } from '../model';
 import { accept, refuse, type Result } from '../result';
 import { choiceOf, needsOf, ownDose, type ScheduleChanges } from '../schedule';
 
@@ -19,9 +19,11 @@ export function measureIn({ dosageUnit, dosagePer }: ScheduleForm, fertilizer: F
 /** What the pair's editor changes, for its preview and for Save. */
 export function checkScheduleForm(
   form: ScheduleForm,
-  stored: Schedule,
-  fertilizer: Fertilizer,
+  state: GardenState,
 ): Result<ScheduleChanges, Problems<ScheduleForm>> {
+  const fertilizer = chosenFertilizer(form, state);
+  if (!fertilizer) return refuse({ fertilizerId: 'fertilizerMissing' });
+  const stored = schedulesFor(state.schedules, fertilizer.id)(form.groupId);
   const checked = checkForm(scheduleForm, form);
   if (!checked.ok) return checked;
   const { cycleDays, dosageAmount } = checked.value;
@@ -41,12 +43,9 @@ export function saveSchedule(
 ): Promise<Result<Replaced, Problems<ScheduleForm>>> {
   return garden.write(async (transaction) => {
     const { writer, state } = transaction;
-    const fertilizer = chosenFertilizer(form, state);
-    if (!fertilizer) return refuse({ fertilizerId: 'fertilizerMissing' });
-    const stored = schedulesFor(state.schedules, fertilizer.id)(form.groupId);
-    const changes = checkScheduleForm(form, stored, fertilizer);
+    const changes = checkScheduleForm(form, state);
     if (!changes.ok) return changes;
-    await revisePairs(transaction, [stored], () => changes.value);
+    await revisePairs(transaction, [form], () => changes.value);
     return accept(writer.replaced);
   });
 }
