@@ -25,7 +25,12 @@ export function FeedingCard({ feeding, onEdit }: Props): ReactElement {
   const remove = useAction(deleteFeeding, {
     onDone(replaced) {
       dropParkedEditOf(feeding.id);
-      toasts.undoable(t('feeding.deleted'), replaced);
+      toasts.undoable(
+        t('feeding.deleted'),
+        replaced,
+        'deleted',
+        joinFacts(feeding.fertilizerName, formatDose(t, feeding)),
+      );
     },
   });
   const which = { fertilizer: feeding.fertilizerName, time: dates.time(feeding.time) };

@@ -45,7 +45,7 @@ export function FeedingSheet({ draft }: Props): ReactElement {
     saveFeeding,
     (logged) => {
       closeSheet();
-      toasts.logged(logged, editing ? t('feeding.updated') : undefined);
+      toasts.logged(logged, editing ? 'updated' : 'logged');
     },
     (values) => feedingProblems(values, state, today),
   );

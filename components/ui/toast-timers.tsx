@@ -13,7 +13,7 @@ function useToastTimer(kind: ToastKind): void {
   const toast = useToastStore((toasts) => toasts[kind]);
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility([toast.message, toast.detail].filter(Boolean).join('. '));
     const hide = (): void => void (useToastStore.getState()[kind] === toast && hideToast(kind));
     let timer = setTimeout(async () => {
       if (await isScreenReaderOn().catch(logError)) timer = setTimeout(hide, EXTRA_WITH_SCREEN_READER_MS);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MOTION_MS, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { MOTION_MS, RADIUS, ROW_TEXT_SCALE, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { createPile } from '@/hooks/stores/overlays';
 import { useToastStore, type Toast } from '@/hooks/stores/toast';
@@ -32,27 +32,30 @@ export function ToastSlot(): ReactElement {
   );
 }
 
-function Banner({ message, tone, onUndo }: Toast): ReactElement {
+function Banner({ message, detail, tone, onUndo }: Toast): ReactElement {
   const styles = useStyles();
   const { t } = useLocale();
+  const textTone = tone === 'ink' ? 'page' : 'onDanger';
   return (
     <SlideIn distance={SPACE.snug} duration={MOTION_MS.quick} style={[styles.banner, styles[tone]]}>
-      <Text
-        role="alert"
-        testID="toast"
-        variant="strongDetail"
-        tone={tone === 'ink' ? 'page' : 'onDanger'}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+      {/* At the start of the line: its end is where the floating button was. */}
       {onUndo && (
         <Touchable onPress={onUndo} testID="undo" style={styles.undo}>
-          <Text variant="label" tone="brandOnInk">
+          <Text variant="label" tone="brandOnInk" maxFontSizeMultiplier={ROW_TEXT_SCALE}>
             {t('common.undo')}
           </Text>
         </Touchable>
       )}
+      <View role="alert" testID="toast" style={styles.message}>
+        <Text variant="strongDetail" tone={textTone}>
+          {message}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="detail" tone={textTone} numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
     </SlideIn>
   );
 }
@@ -69,7 +72,12 @@ const useStyles = themedStyles((palette) =>
     },
     ink: { backgroundColor: palette.ink },
     danger: { backgroundColor: palette.danger },
-    message: { flex: 1, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.snug },
-    undo: { justifyContent: 'center', paddingHorizontal: SPACE.gutter },
+    message: { flex: 1, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.hair },
+    undo: {
+      justifyContent: 'center',
+      paddingHorizontal: SPACE.snug + SPACE.hair,
+      borderRightWidth: 1,
+      borderColor: palette.inkMuted,
+    },
   }),
 );

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 export interface Toast {
   id: number;
   message: string;
+  /** A second line. */
+  detail?: string;
   tone: 'ink' | 'danger';
   onUndo?: () => void;
 }
@@ -14,12 +16,12 @@ export const useToastStore = create<Record<ToastKind, Toast | null>>(() => ({ pl
 
 let lastId = 0;
 
-export function showToast(message: string, tone: Toast['tone'] = 'ink'): void {
-  useToastStore.setState({ plain: { id: ++lastId, message, tone } });
+export function showToast(message: string, tone: Toast['tone'] = 'ink', detail?: string): void {
+  useToastStore.setState({ plain: { id: ++lastId, message, detail, tone } });
 }
 
-export function showUndoToast(message: string, onUndo: () => void): void {
-  useToastStore.setState({ plain: null, undoable: { id: ++lastId, message, tone: 'ink', onUndo } });
+export function showUndoToast(message: string, onUndo: () => void, detail?: string): void {
+  useToastStore.setState({ plain: null, undoable: { id: ++lastId, message, detail, tone: 'ink', onUndo } });
 }
 
 export function hideToast(kind: ToastKind): void {

@@ -23,7 +23,12 @@ async function replaceGroups(
     for (const { groupId, fertilizerId } of [...stored, ...rows]) {
       if (groupId !== null && fertilizerId !== null) pairs.push({ groupId, fertilizerId });
     }
-    return rows;
+    // History shows live names, so a rename since is no reason to write.
+    const names = new Map(stored.map(({ groupId, groupName }) => [groupId, groupName]));
+    return rows.map((row) => ({
+      ...row,
+      groupName: (row.groupId && names.get(row.groupId)) ?? row.groupName,
+    }));
   });
   if (changed) await refreshLastFed(transaction, pairs);
   return changed;
@@ -35,9 +40,10 @@ export async function writeFeeding(
 ): Promise<void> {
   const { writer, moment } = transaction;
   const at = timestamp(moment);
-  const changed = await writer.revise('feedingEvents', [feeding], ([stored]) => [
-    stamped(feeding, stored, at),
-  ]);
+  const changed = await writer.revise('feedingEvents', [feeding], ([stored]) => {
+    const { fertilizerName } = stored?.fertilizerId === feeding.fertilizerId ? stored : feeding;
+    return [stamped({ ...feeding, fertilizerName }, stored, at)];
+  });
   const rows = groups.map((group) => eventGroupRow(feeding, group));
   if ((await replaceGroups(transaction, feeding.id, rows)) && !changed) {
     await writer.revise('feedingEvents', [feeding], (stored) =>

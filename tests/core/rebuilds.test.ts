@@ -69,6 +69,13 @@ test.each([
   expect([phone.changes, getPending.mock.calls, phone.connection.dump()]).toEqual([[], [], before]);
 });
 
+test('a feeding saved as it was after a rename is no write', async () => {
+  const id = await phone.feed('all');
+  await phone.addGroup('Red roses', { id: 'Roses' });
+  await phone.addFertilizer('Seaweed', 14, { id: 'Liquid feed' });
+  expect((await phone.edit(id, {})).value.replaced).toEqual([]);
+});
+
 test('screens are told only of the tables that changed', async () => {
   phone.changes = [];
   await phone.act(changeSettings, { theme: 'dark' });
