@@ -13,7 +13,7 @@ import { useFeedingsOn } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
 import { useDuePairs } from '@/hooks/use-due-pairs';
-import { useRoundActions } from '@/hooks/use-round-actions';
+import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
 import { useSheets } from '@/hooks/use-sheets';
 import { roundsOn } from '@/lib/forecast';
 
@@ -25,15 +25,17 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
   const feedings = useFeedingsOn(date);
   const today = useToday();
   const { next, expected } = roundsOn(useDuePairs(), today, date);
+  const rounds = useRoundsWithHeld(next).filter(({ workDay }) => workDay === date);
   const future = date > today;
   return (
     <Screen title={dates.full(date)} onBack={navigation.goBack}>
+      {/* Rounds come first, so that the feeding which Done adds does not move them under the finger. */}
       <List
         spacing="gutter"
         initialNumToRender={3}
         data={
           feedings
-            ? [...feedings, ...next, ...expected.map((round) => ({ key: `expected ${round.key}`, round }))]
+            ? [...rounds, ...feedings, ...expected.map((round) => ({ key: `expected ${round.key}`, round }))]
             : []
         }
         renderItem={({ item }) => {

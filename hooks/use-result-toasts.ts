@@ -7,6 +7,7 @@ import type { Moved } from '@/lib/actions/next-feeding';
 import type { Replaced } from '@/lib/db/writer';
 import { formatDose, formatNextDue, joinFacts } from '@/lib/format';
 
+import { releaseAllRounds } from './stores/held-rounds';
 import { showToast, showUndoToast } from './stores/toast';
 import { useAction } from './use-action';
 
@@ -25,7 +26,9 @@ export function useResultToasts(): ResultToasts {
   const { clock, logError } = useGarden();
   const undo = useAction(
     async (garden, replaced: Replaced, change: Change, detail?: string) => {
-      if (await garden.undo(replaced)) showToast(t(`undone.${change}`), 'ink', detail);
+      if (!(await garden.undo(replaced))) return;
+      releaseAllRounds();
+      showToast(t(`undone.${change}`), 'ink', detail);
     },
     { oneAtATime: true },
   );

@@ -1,8 +1,10 @@
 import { useLocale } from '@/contexts/locale';
 import { logRound } from '@/lib/actions/feedings';
 import type { DuePair } from '@/lib/due-pairs';
-import type { Round } from '@/lib/rounds';
+import type { Garden } from '@/lib/garden';
+import { withRounds, type Round } from '@/lib/rounds';
 
+import { holdRound, releaseRound, showAsLogged, useHeldRounds } from './stores/held-rounds';
 import { showToast } from './stores/toast';
 import { useAction } from './use-action';
 import { useResultToasts } from './use-result-toasts';
@@ -19,14 +21,36 @@ export function useRoundActions(): RoundActions {
   const { t } = useLocale();
   const sheets = useSheets();
   const toasts = useResultToasts();
-  const done = useAction(logRound, {
-    oneAtATime: true,
-    onDone: (result) => (result.ok ? toasts.logged(result.value) : showToast(t('due.outdated'))),
-  });
+  async function logAndHold(garden: Garden, round: Round): Promise<void> {
+    holdRound(round);
+    const result = await logRound(garden, round).catch((error: unknown) => {
+      releaseRound(round);
+      return Promise.reject(error);
+    });
+    if (result.ok) {
+      showAsLogged(round);
+      toasts.logged(result.value);
+    } else {
+      releaseRound(round);
+      showToast(t('due.outdated'));
+    }
+  }
+  const done = useAction(logAndHold, { oneAtATime: true });
   return {
     done,
     later: sheets.moveRound,
     open: (pairs) =>
       sheets.log({ fertilizerId: pairs[0]?.fertilizerId, groupIds: pairs.map(({ groupId }) => groupId) }),
   };
+}
+
+/** The rounds, with those that were just logged still in their places. */
+export function useRoundsWithHeld(rounds: Round[]): Round[] {
+  const { held } = useHeldRounds();
+  return held.length === 0
+    ? rounds
+    : withRounds(
+        rounds,
+        held.map(({ round }) => round),
+      );
 }

@@ -59,3 +59,8 @@ export function gatherRounds(duePairs: DuePair[], today: LocalDate): Round[] {
     })
     .sort(compareRounds);
 }
+
+/** In order. One of `added` takes the place of a round with its key. */
+export function withRounds(rounds: Round[], added: Round[]): Round[] {
+  return [...new Map([...rounds, ...added].map((round) => [round.key, round])).values()].sort(compareRounds);
+}

@@ -20,7 +20,7 @@ import { markRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
 import { useDuePairs } from '@/hooks/use-due-pairs';
 import { useOpenDetail } from '@/hooks/use-open-detail';
-import { useRoundActions } from '@/hooks/use-round-actions';
+import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
 import { isPaused } from '@/lib/due-date';
 import { dueSoon, gatherRounds, type Round } from '@/lib/rounds';
 
@@ -38,7 +38,7 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
   const { schedules, latestFeedingDate, settings } = useGardenState();
   const list = useRef<FlatList<Round>>(null);
 
-  const rounds = gatherRounds(dueSoon(duePairs, today), today);
+  const rounds = useRoundsWithHeld(gatherRounds(dueSoon(duePairs, today), today));
   const [first, ...others] = rounds.filter(({ workDay }) => workDay === today);
   const started = latestFeedingDate !== null || schedules.some(({ nextDueDate }) => nextDueDate !== null);
 
@@ -60,7 +60,7 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
               {isPaused(settings.pausedUntil, today) && (
                 <PauseField target="garden" label={t('pause.garden')} pausedUntil={settings.pausedUntil} />
               )}
-              {first && <TodayCard round={first} others={others.length} actions={actions} />}
+              {first && <TodayCard key={first.key} round={first} others={others.length} actions={actions} />}
               <Notice />
               <MonthGrid onOpenDay={open.day} />
             </AboveDueSoon>

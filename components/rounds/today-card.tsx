@@ -15,6 +15,7 @@ import { Tag } from '../ui/tag';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { RoundButtons, type RoundProps } from './round-buttons';
+import { RoundSlot } from './round-slot';
 
 interface Props extends RoundProps {
   /** How many more rounds today has. */
@@ -26,31 +27,38 @@ export function TodayCard({ round, others, actions }: Props): ReactElement {
   const { t } = useLocale();
   const daysLate = daysBetween(round.dueDate, round.workDay);
   return (
-    <Card style={styles.card} testID="today-card">
-      {/* It is yellow in both themes, so what it holds always takes the light one's colours. */}
-      <ThemeContext value={THEME_OF.light}>
-        <Row wrap style={styles.head}>
-          {daysLate > 0 ? (
-            <Tag variant="danger" label={t('due.late', { count: daysLate })} />
-          ) : (
-            <Tag variant="due" label={t('due.due')} />
-          )}
-          {others > 0 && (
-            <Touchable onPress={revealDueSoon} style={styles.more} testID="more-rounds">
-              <Text variant="label">{t('due.moreToDo', { total: others })}</Text>
-              <Icon name="chevron-down" size={20} />
-            </Touchable>
-          )}
-        </Row>
-        <Text role="heading" variant="heading" verbatim>
-          {formatRoundTitle(t, round)}
-        </Text>
-        <Text variant="detail" numberOfLines={2}>
-          {nameGroups(t, round.pairs)}
-        </Text>
-        <RoundButtons round={round} actions={actions} />
-      </ThemeContext>
-    </Card>
+    <RoundSlot round={round} testID="today-card">
+      <Card style={styles.card}>
+        {/* It is yellow in both themes, so what it holds always takes the light one's colours. */}
+        <ThemeContext value={THEME_OF.light}>
+          <Row wrap style={styles.head}>
+            {daysLate > 0 ? (
+              <Tag variant="danger" label={t('due.late', { count: daysLate })} />
+            ) : (
+              <Tag variant="due" label={t('due.due')} />
+            )}
+            {others > 0 && (
+              <Touchable onPress={revealDueSoon} style={styles.more} testID="more-rounds">
+                <Text variant="label">{t('due.moreToDo', { total: others })}</Text>
+                <Icon name="chevron-down" size={20} />
+              </Touchable>
+            )}
+          </Row>
+          <Touchable onPress={() => actions.open(round.pairs)} testID="log-round">
+            <Row>
+              <Text variant="heading" verbatim>
+                {formatRoundTitle(t, round)}
+              </Text>
+              <Icon name="pencil" size={18} />
+            </Row>
+            <Text variant="detail" numberOfLines={2}>
+              {nameGroups(t, round.pairs)}
+            </Text>
+          </Touchable>
+          <RoundButtons round={round} actions={actions} />
+        </ThemeContext>
+      </Card>
+    </RoundSlot>
   );
 }
 
@@ -65,5 +73,5 @@ const styles = StyleSheet.create({
   },
   head: { justifyContent: 'space-between', zIndex: 1 },
   // A whole touch target, in a line as low as the tag.
-  more: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', marginVertical: -12 },
+  more: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', marginTop: -16, marginBottom: -8 },
 });

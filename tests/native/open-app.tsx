@@ -6,6 +6,7 @@ import { createRuntime } from '@/app/runtime';
 import { useConfirmStore } from '@/hooks/stores/confirm';
 import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
+import { useHeldRounds } from '@/hooks/stores/held-rounds';
 import { useReminderReport } from '@/hooks/stores/reminder-report';
 import { useSheetStore } from '@/hooks/stores/sheet';
 import { useToastStore } from '@/hooks/stores/toast';
@@ -40,6 +41,7 @@ export async function openApp(phone) {
     useConfirmStore,
     useDueSoonRequest,
     useGalleryFilter,
+    useHeldRounds,
     useReminderReport,
     useSheetStore,
     useToastStore,
