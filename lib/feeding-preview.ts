@@ -1,19 +1,21 @@
 import { latest } from './dates';
 import type { OtherFeedings } from './db/history';
-import { dueOn, timingOf } from './due-date';
+import { dueOn, isPaused, isResting, timingOf } from './due-date';
 import type { FeedingDraft } from './feeding-draft';
 import { schedulesFor, type GardenState } from './garden-state';
 import type { Fertilizer, Group, LocalDate } from './model';
 import { chosenDateOf, withOwnDate } from './schedule';
 import { chosenGroups } from './targets';
 
+/** The ways in which a group can be out of the round of feedings. */
+export const RESTS = ['paused', 'stopped', 'resting'] as const;
+
 /** What saving the sheet would do to the chosen groups. */
-interface FeedingPreview {
+interface FeedingPreview extends Record<(typeof RESTS)[number] | 'alreadyFed' | 'answeredEarly', Group[]> {
   /** Each once, the earliest first. */
   dueDates: LocalDate[];
-  stopped: Group[];
-  alreadyFed: Group[];
-  answeredEarly: Group[];
+  /** Why a group that is not stopped would have no due date. */
+  undated: 'noCycle' | 'noSharedMonth' | null;
 }
 
 /** Until `others` has been read, the schedules stand in for it. They are right for a new feeding of today. */
@@ -26,24 +28,37 @@ export function previewFeeding(
 ): FeedingPreview {
   const scheduleOf = schedulesFor(state.schedules, fertilizer.id);
   const othersOf = new Map(others?.map((other) => [other.groupId, other]));
-  const dueDates = new Set<LocalDate>();
-  const preview: Omit<FeedingPreview, 'dueDates'> = { stopped: [], alreadyFed: [], answeredEarly: [] };
+  const preview: FeedingPreview = {
+    dueDates: [],
+    undated: null,
+    paused: [],
+    stopped: [],
+    resting: [],
+    alreadyFed: [],
+    answeredEarly: [],
+  };
 
   for (const group of chosenGroups(draft.groupIds, state.groups)) {
     const before = scheduleOf(group.id);
     const other = othersOf.get(group.id);
-    const lastFedDate = latest(draft.date, (other ?? before).lastFedDate);
-    const after = withOwnDate({ ...before, lastFedDate }, fertilizer);
+    const after = withOwnDate(
+      { ...before, lastFedDate: latest(draft.date, (other ?? before).lastFedDate) },
+      fertilizer,
+    );
+    const timing = timingOf({ schedule: after, group, fertilizer }, state.settings);
+    const due = dueOn(timing, today);
     const fedThatDay = other
       ? other.countOnDate > 0
       : draft.savedDate === null && before.lastFedDate === draft.date;
 
-    const due = dueOn(timingOf({ schedule: after, group, fertilizer }, state.settings), today);
-    if (due) dueDates.add(due.dueDate);
-    if (!after.enabled) preview.stopped.push(group);
+    if (after.enabled && due) preview.dueDates.push(due.dueDate);
+    if (after.enabled && !due) preview.undated = timing.cycleDays === null ? 'noCycle' : 'noSharedMonth';
+    if (isPaused(group.pausedUntil, today)) preview.paused.push(group);
+    else if (!after.enabled) preview.stopped.push(group);
+    else if (isResting(timing.months, draft.date)) preview.resting.push(group);
     if (fedThatDay) preview.alreadyFed.push(group);
     if (chosenDateOf(after) === null && (chosenDateOf(before) ?? '') > today)
       preview.answeredEarly.push(group);
   }
-  return { ...preview, dueDates: [...dueDates].sort() };
+  return { ...preview, dueDates: [...new Set(preview.dueDates)].sort() };
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
@@ -9,7 +8,6 @@ import { closeSheet } from '@/hooks/stores/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { saveFeeding } from '@/lib/actions/feedings';
-import { latest } from '@/lib/dates';
 import {
   changedDose,
   feedingProblems,
@@ -25,17 +23,16 @@ import { FormSheet } from '../forms/form-sheet';
 import { TargetFields } from '../forms/target-fields';
 import { Checkbox } from '../ui/checkbox';
 import { Chip } from '../ui/chip';
-import { Row } from '../ui/layout';
-import { PickerField } from '../ui/picker-field';
 import { TextField } from '../ui/text-field';
 import { FeedingOutcome } from './feeding-outcome';
+import { WhenField } from './when-field';
 
 interface Props {
   draft: Draft<FeedingDraft>;
 }
 
 export function FeedingSheet({ draft }: Props): ReactElement {
-  const { t, dates } = useLocale();
+  const { t } = useLocale();
   const state = useGardenState();
   const today = useToday();
   const toasts = useResultToasts();
@@ -49,15 +46,16 @@ export function FeedingSheet({ draft }: Props): ReactElement {
     },
     (values) => feedingProblems(values, state, today),
   );
-  const { values, original, change, problem, submit } = form;
-  const { date, deletedGroups } = values;
+  const { values, change, problem, submit } = form;
+  const { deletedGroups } = values;
   const portions = portionsOf(values, state);
 
   return (
     <FormSheet
+      tall
       title={t(editing ? 'feeding.edit' : 'feeding.log')}
       draft={draft}
-      foot={<FeedingOutcome draft={values} original={original} portions={portions} />}
+      foot={portions[0].groups.length > 0 && <FeedingOutcome form={form} portions={portions} />}
       onSave={submit}
     >
       <TargetFields form={form} deletedFertilizerName={values.deletedFertilizerName}>
@@ -94,28 +92,7 @@ export function FeedingSheet({ draft }: Props): ReactElement {
           testID="keep-dose"
         />
       )}
-      <Row wrap style={styles.when}>
-        <PickerField
-          mode="date"
-          label={t('feeding.date')}
-          value={date}
-          shown={date === today ? `${dates.near(date)}, ${dates.short(date)}` : dates.withWeekday(date)}
-          max={latest(today, values.savedDate)}
-          onChange={(chosen) => change({ date: chosen })}
-          problem={problem('date')}
-          style={styles.date}
-          testID="field-date"
-        />
-        <PickerField
-          mode="time"
-          label={t('feeding.time')}
-          value={values.time}
-          shown={dates.time(values.time)}
-          onChange={(time) => change({ time })}
-          problem={problem('time')}
-          testID="field-time"
-        />
-      </Row>
+      <WhenField form={form} />
       <TextField
         multiline
         label={t('feeding.note')}
@@ -127,8 +104,3 @@ export function FeedingSheet({ draft }: Props): ReactElement {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  when: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 160 },
-});

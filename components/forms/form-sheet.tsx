@@ -17,6 +17,7 @@ interface Props<Values> {
   children: ReactNode;
   title: string;
   verbatim?: boolean;
+  tall?: boolean;
   draft: Draft<Values>;
   /** What stays in view beside Save, such as what saving will do. */
   foot?: ReactNode;

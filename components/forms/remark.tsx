@@ -7,7 +7,15 @@ import type { Group } from '@/lib/model';
 import { Text } from '../ui/text';
 
 interface Props {
-  wording: 'leftOut' | 'alreadyFed' | 'answersEarly' | 'switchesOn' | 'replacesDueDate';
+  wording:
+    | 'paused'
+    | 'stopped'
+    | 'resting'
+    | 'leftOut'
+    | 'alreadyFed'
+    | 'answersEarly'
+    | 'switchesOn'
+    | 'replacesDueDate';
   groups: Group[];
 }
 

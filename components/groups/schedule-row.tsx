@@ -43,7 +43,7 @@ export function ScheduleRow({
 
   function why(): string {
     if (!enabled) return t('group.stopped');
-    if (timing.months?.length === 0) return t('months.noneShared');
+    if (timing.months?.length === 0) return t('feeding.noSharedMonth');
     return t(due ? `reason.${due.reason}` : 'schedule.noDate');
   }
 

@@ -53,7 +53,7 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
   function preview(): string {
     if (!schedule.enabled) return t('group.stopped');
     if (due) return formatNextDue(t, dates, [due.dueDate]);
-    return t(timing.months?.length === 0 ? 'months.noneShared' : 'schedule.notDue');
+    return t(timing.months?.length === 0 ? 'feeding.noSharedMonth' : 'schedule.notDue');
   }
 
   return (

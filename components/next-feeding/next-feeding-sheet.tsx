@@ -51,6 +51,7 @@ export function NextFeedingSheet({ draft }: { draft: Draft<NextFeedingForm> }): 
 
   return (
     <FormSheet
+      tall={planning}
       title={t('next.title')}
       draft={draft}
       foot={
@@ -117,7 +118,7 @@ function Result({
     <>
       <Remark wording="replacesDueDate" groups={replaced.map(({ group }) => group)} />
       <Text variant="strongDetail" testID="next-due">
-        {formatNextDue(t, dates, dueDates) || t('months.noneShared')}
+        {formatNextDue(t, dates, dueDates) || t('feeding.noSharedMonth')}
       </Text>
     </>
   );

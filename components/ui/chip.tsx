@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function Chip({ label, selected, color, style, ...props }: Props): ReactElement {
-  const styles = useStyles();
+  const styles = useChipStyles();
   return (
     <Touchable
       {...props}
@@ -29,22 +29,21 @@ export function Chip({ label, selected, color, style, ...props }: Props): ReactE
       style={[styles.frame, selected ? styles.selected : color === undefined && styles.unmarked, style]}
     >
       {/* The tick takes the swatch's place, so that choosing a chip does not move its neighbours. */}
-      {selected ? (
-        <Icon name="check" tone="onBrand" size={SWATCH_SIZE} />
-      ) : (
-        color !== undefined && <Swatch color={color} />
-      )}
-      <Text variant="strongDetail" tone={selected ? 'onBrand' : 'ink'}>
-        {label}
-      </Text>
+      {selected ? <Icon name="check" size={SWATCH_SIZE} /> : color !== undefined && <Swatch color={color} />}
+      <Text variant="strongDetail">{label}</Text>
     </Touchable>
   );
 }
 
-const useStyles = themedStyles((palette) =>
+export const useChipStyles = themedStyles((palette) =>
   StyleSheet.create({
-    frame: { ...controlFrame(palette), gap: SPACE.hair, paddingHorizontal: SPACE.snug },
+    frame: {
+      ...controlFrame(palette),
+      gap: SPACE.hair,
+      paddingHorizontal: SPACE.snug,
+      borderColor: palette.rule,
+    },
     unmarked: { paddingHorizontal: SPACE.snug + (SWATCH_SIZE + SPACE.hair) / 2 },
-    selected: { backgroundColor: palette.brand },
+    selected: { borderColor: palette.brand, backgroundColor: palette.tint },
   }),
 );

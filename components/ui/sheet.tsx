@@ -16,15 +16,21 @@ interface Props {
   title: string;
   /** Set where the title holds the grower's own words. */
   verbatim?: boolean;
+  /** Keeps one height, so that nothing moves under the finger as the sheet's content grows. */
+  tall?: boolean;
   onClose: () => void;
 }
 
-export function Sheet({ children, title, verbatim, onClose }: Props): ReactElement {
+export function Sheet({ children, title, verbatim, tall, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useLocale();
   return (
     <Overlay label={title} placement="bottom" onDismiss={onClose}>
-      <SlideIn distance={2 * SPACE.roomy} duration={MOTION_MS.steady} style={styles.panel}>
+      <SlideIn
+        distance={2 * SPACE.roomy}
+        duration={MOTION_MS.steady}
+        style={[styles.panel, tall && styles.tall]}
+      >
         <Row style={styles.head}>
           <OverlayTitle verbatim={verbatim}>{title}</OverlayTitle>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} testID="close-sheet" />
@@ -45,6 +51,7 @@ const useStyles = themedStyles((palette) =>
       borderColor: palette.brand,
       backgroundColor: palette.page,
     },
+    tall: { height: 720 },
     head: {
       justifyContent: 'space-between',
       paddingLeft: SPACE.gutter,

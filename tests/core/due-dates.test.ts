@@ -128,7 +128,10 @@ test("the sheet's preview is what saving gives", async () => {
   const roses = [{ name: 'Roses' }];
   expect(await preview(await phone.draft(['Roses'], '2026-03-05'))).toEqual({
     dueDates: ['2026-03-24'],
+    undated: null,
+    paused: [],
     stopped: [],
+    resting: [],
     alreadyFed: [],
     answeredEarly: [],
   });
@@ -140,9 +143,13 @@ test("the sheet's preview is what saving gives", async () => {
 
   await phone.act(switchPairs, [ROSES], false);
   expect(await preview({ ...(await phone.openEdit(newest)), date: '2026-03-05' })).toMatchObject({
-    dueDates: ['2026-03-19'],
+    dueDates: [],
     stopped: roses,
   });
+  await phone.act(switchPairs, [ROSES], true);
+  expect((await preview({ ...(await phone.openEdit(newest)), date: '2026-03-05' })).dueDates).toEqual([
+    '2026-03-19',
+  ]);
   expect((await preview(await phone.openEdit(newest))).alreadyFed).toEqual([]);
 
   await phone.plan(['Roses'], '2026-10-01');
