@@ -23,8 +23,7 @@ import { FERTILIZER_TYPES, type Fertilizer } from '@/lib/model';
 import { haveNewMonths } from '@/lib/months-preview';
 import { isInUse, withOwnDate } from '@/lib/schedule';
 
-const BLANK: Omit<Fertilizer, 'id'> = {
-  name: '',
+const BLANK: Omit<Fertilizer, 'id' | 'name'> = {
   type: 'liquid',
   dosageAmount: null,
   dosageUnit: 'ml',
@@ -36,12 +35,13 @@ const BLANK: Omit<Fertilizer, 'id'> = {
 };
 
 export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'>): ReactElement {
-  const { fertilizer, recovered, fromSheet } = route.params;
+  const { fertilizer, recovered, name = '', fromSheet } = route.params;
   const { t } = useLocale();
   const { newId } = useGarden();
   const [draft] = useState(() =>
-    createDraft(toFertilizerForm(fertilizer ?? { ...BLANK, id: newId() }), recovered),
+    createDraft(toFertilizerForm(fertilizer ?? { ...BLANK, id: newId(), name }), recovered),
   );
+  const [unitIsSet, setUnitIsSet] = useState(Boolean(fertilizer ?? recovered));
   const leave = useLeaveEditor(draft, fromSheet);
   const remove = useDeletion('fertilizers', leave);
   const form = useForm(draft, saveFertilizer, ({ id }) => {
@@ -87,12 +87,15 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
         label={t('fertilizer.type')}
         options={FERTILIZER_TYPES}
         value={values.type}
-        onChange={(type) => change({ type })}
+        onChange={(type) =>
+          change({ type, ...(!unitIsSet && { dosageUnit: type === 'liquid' ? 'ml' : 'g' }) })
+        }
         labelOf={(type) => t(`type.${type}`)}
       />
       <NeedsFields
         form={form}
         measure={{ unit: values.dosageUnit, per: values.dosagePer }}
+        onUnitPicked={() => setUnitIsSet(true)}
         doseLabel={t('fertilizer.dosage')}
         cycleHint={ownCycles > 0 ? t('fertilizer.ownCycle', { count: ownCycles }) : t('fertilizer.cycleHint')}
         doseHint={ownDoses > 0 ? t('fertilizer.ownDose', { count: ownDoses }) : undefined}

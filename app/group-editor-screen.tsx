@@ -19,22 +19,22 @@ import type { Group } from '@/lib/model';
 import { haveNewMonths } from '@/lib/months-preview';
 
 /** It starts in the least used colour, so that colours tell groups apart. */
-function blankGroup(id: string, groups: Group[]): Group {
+function blankGroup(id: string, name: string, groups: Group[]): Group {
   const uses = (preset: string): number =>
     groups.filter(({ color }) => color.toUpperCase() === preset).length;
   const color = Object.values(GROUP_COLORS).reduce(
     (best, preset) => (uses(preset) < uses(best) ? preset : best),
     GROUP_COLORS.green,
   );
-  return { id, name: '', color, plantCount: null, notes: '', feedingMonths: null, pausedUntil: null };
+  return { id, name, color, plantCount: null, notes: '', feedingMonths: null, pausedUntil: null };
 }
 
 export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactElement {
-  const { group, fromSheet } = route.params;
+  const { group, name = '', fromSheet } = route.params;
   const { t } = useLocale();
   const { newId } = useGarden();
   const { groups } = useGardenState();
-  const [draft] = useState(() => createDraft(toGroupForm(group ?? blankGroup(newId(), groups))));
+  const [draft] = useState(() => createDraft(toGroupForm(group ?? blankGroup(newId(), name, groups))));
   const leave = useLeaveEditor(draft, fromSheet);
   const form = useForm(draft, saveGroup, ({ id }) => {
     if (fromSheet) chooseInParkedSheet('group', id);

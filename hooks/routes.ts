@@ -6,8 +6,10 @@ import type { Fertilizer, Group, LocalDate } from '@/lib/model';
 
 export type TabRoutes = Record<'calendar' | 'groups' | 'fertilizers' | 'settings', undefined>;
 
-/** Set when the Log Feeding sheet opened the editor, and so comes back after it. */
-interface FromSheet {
+interface EditorParams {
+  /** What a new record starts with: the name that was searched for. */
+  name?: string;
+  /** Set when a sheet opened the editor, and so comes back after it. */
   fromSheet?: boolean;
 }
 
@@ -16,8 +18,8 @@ export type StackRoutes = {
   calendarOverEditor: undefined;
   dayDetail: { date: LocalDate };
   groupDetail: { id: string };
-  groupEditor: FromSheet & { group?: Group };
-  fertilizerEditor: FromSheet & { fertilizer?: Fertilizer; recovered?: FertilizerForm };
+  groupEditor: EditorParams & { group?: Group };
+  fertilizerEditor: EditorParams & { fertilizer?: Fertilizer; recovered?: FertilizerForm };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

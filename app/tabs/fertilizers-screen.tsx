@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AddButton } from '@/components/add-button';
 import { FertilizerCard } from '@/components/fertilizers/fertilizer-card';
 import { GalleryFilter } from '@/components/fertilizers/gallery-filter';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -26,10 +27,11 @@ export function FertilizersScreen(): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const columns = fontScale < ONE_COLUMN_FONT_SCALE ? 2 : 1;
   const cardWidth = (Math.min(width, MAX_CONTENT_WIDTH) - SPACE.gutter) / columns - SPACE.gutter;
-  const open = (fertilizer?: Fertilizer): void => stack.navigate('fertilizerEditor', { fertilizer });
+  const open = (fertilizer: Fertilizer): void => stack.navigate('fertilizerEditor', { fertilizer });
+  const add = (): void => stack.navigate('fertilizerEditor', { name: search });
 
   return (
-    <Screen title={t('tabs.fertilizers')} actions={<AddButton record="fertilizer" onPress={open} />}>
+    <Screen title={t('tabs.fertilizers')} actions={<AddButton record="fertilizer" onPress={add} />}>
       {fertilizers.length > 0 && <GalleryFilter />}
       <List
         filter={`${type} ${search}`}
@@ -49,7 +51,9 @@ export function FertilizersScreen(): ReactElement {
             <EmptyState
               icon="sack"
               message={t(fertilizers.length === 0 ? 'fertilizer.empty' : 'fertilizer.noMatch')}
-            />
+            >
+              <Button variant="slim" icon="plus" label={t('fertilizer.add')} onPress={add} />
+            </EmptyState>
           </View>
         }
         contentContainerStyle={styles.grid}

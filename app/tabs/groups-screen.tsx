@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AddButton } from '@/components/add-button';
 import { LogButton } from '@/components/feeding/log-button';
 import { GroupRow } from '@/components/groups/group-row';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -27,7 +28,7 @@ export function GroupsScreen(): ReactElement {
   function add(): void {
     // A search left on would hide the new group.
     setTyped('');
-    stack.navigate('groupEditor', {});
+    stack.navigate('groupEditor', { name: search });
   }
 
   return (
@@ -43,7 +44,9 @@ export function GroupsScreen(): ReactElement {
         data={searchByName(groups, search)}
         renderItem={({ item }) => <GroupRow group={item} onOpen={open} />}
         ListEmptyComponent={
-          <EmptyState icon="sprout" message={t(groups.length === 0 ? 'group.empty' : 'common.noMatch')} />
+          <EmptyState icon="sprout" message={t(groups.length === 0 ? 'group.empty' : 'common.noMatch')}>
+            <Button variant="slim" icon="plus" label={t('group.add')} onPress={add} />
+          </EmptyState>
         }
       />
       <LogButton />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
+import { useSheets } from '@/hooks/use-sheets';
 
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -11,28 +12,18 @@ import { EmptyState } from '../ui/empty-state';
 export function FirstSteps(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
+  const sheets = useSheets();
   const { groups, fertilizers } = useGardenState();
+  const missing = groups.length === 0 ? 'group' : fertilizers.length === 0 && 'fertilizer';
   return (
-    <EmptyState
-      icon="watering-can"
-      message={t(groups.length > 0 && fertilizers.length > 0 ? 'calendar.readyToLog' : 'calendar.empty')}
-    >
-      {groups.length === 0 && (
-        <Button
-          variant="slim"
-          icon="plus"
-          label={t('group.add')}
-          onPress={() => stack.navigate('groupEditor', {})}
-        />
-      )}
-      {groups.length > 0 && fertilizers.length === 0 && (
-        <Button
-          variant="slim"
-          icon="plus"
-          label={t('fertilizer.add')}
-          onPress={() => stack.navigate('fertilizerEditor', {})}
-        />
-      )}
+    <EmptyState icon="watering-can" message={t(missing ? 'calendar.empty' : 'calendar.readyToLog')}>
+      <Button
+        variant="slim"
+        icon="plus"
+        label={t(missing ? `${missing}.add` : 'feeding.log')}
+        onPress={() => (missing ? stack.navigate(`${missing}Editor`, {}) : sheets.log({}))}
+        testID="first-step"
+      />
     </EmptyState>
   );
 }

@@ -8,16 +8,17 @@ import { Button } from '../ui/button';
 
 interface Props {
   record: 'group' | 'fertilizer';
+  name: string;
 }
 
 /** Leads to an editor. The sheet comes back afterwards, with the new record chosen. */
-export function AddFromSheet({ record }: Props): ReactElement {
+export function AddFromSheet({ record, name }: Props): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
 
   function visitEditor(): void {
     parkSheet();
-    stack.navigate(`${record}Editor`, { fromSheet: true });
+    stack.navigate(`${record}Editor`, { fromSheet: true, name });
   }
 
   return (

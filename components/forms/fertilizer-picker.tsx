@@ -11,6 +11,9 @@ import { AddFromSheet } from './add-from-sheet';
 import { NameChips } from './name-chips';
 import { SummaryRow } from './summary-row';
 
+/** In letters: about five rows. The fertilizers come first in a sheet, and must not push the groups out of view. */
+const ROOM_ABOVE_GROUPS = 160;
+
 interface Props {
   value: string | null;
   /** The deleted fertilizer of a feeding under edit, which a null `value` then stands for. */
@@ -68,7 +71,8 @@ export function FertilizerPicker({ value, deletedName, problem, onChange }: Prop
             />
           )
         }
-        trailing={<AddFromSheet record="fertilizer" />}
+        room={ROOM_ABOVE_GROUPS}
+        trailing={(search) => <AddFromSheet record="fertilizer" name={search} />}
       />
       {notes}
     </Field>

@@ -79,7 +79,7 @@ export function GroupPicker({
               {children}
             </>
           )}
-          trailing={!closed && <AddFromSheet record="group" />}
+          trailing={(search) => !closed && <AddFromSheet record="group" name={search} />}
         />
       );
     }
@@ -102,7 +102,7 @@ export function GroupPicker({
             onPress={() => toggle(group)}
           />
         ))}
-        {!closed && <Button {...opener} variant="slim" icon="plus" label={t('common.more')} />}
+        {!closed && <Button {...opener} variant="link" icon="plus" label={t('common.more')} />}
       </Row>
     );
   }

@@ -1,7 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { searchByName } from '@/lib/names';
 
@@ -13,6 +11,8 @@ import { Text } from '../ui/text';
 
 /** Of a long list, only these are drawn until the rest are asked for. */
 const FIRST_FEW = 3;
+/** A chip's frame is about as wide as this many letters. */
+const LETTERS_PER_FRAME = 6;
 
 interface Named {
   id: string;
@@ -31,11 +31,25 @@ interface Props<Item> {
   onPress: (item: Item) => void;
   /** Chips that come before the names. `matches` is null while no filter is typed. */
   leading?: (matches: Item[] | null) => ReactNode;
-  trailing?: ReactNode;
+  /** Given the typed filter. */
+  trailing?: (search: string) => ReactNode;
+  /** How many letters' worth of chips may be drawn unasked. */
+  room?: number;
 }
 
 export function NameChips<Item extends Named>(props: Props<Item>): ReactElement {
-  const { role, label, filterLabel, items, isSelected, pinnedIds, onPress, leading, trailing } = props;
+  const {
+    role,
+    label,
+    filterLabel,
+    items,
+    isSelected,
+    pinnedIds,
+    onPress,
+    leading,
+    trailing,
+    room = Infinity,
+  } = props;
   const { t } = useLocale();
   const [search, setSearch] = useState('');
   const [expanded, setExpanded] = useState(false);
@@ -44,35 +58,9 @@ export function NameChips<Item extends Named>(props: Props<Item>): ReactElement 
 
   const matches = searchByName(items, search);
   const inSight = new Set([...pinnedIds, ...tappedIds]);
-  const whole = expanded || matches.length <= LONG_LIST;
+  const letters = matches.reduce((sum, { name }) => sum + name.length + LETTERS_PER_FRAME, 0);
+  const whole = expanded || (matches.length <= LONG_LIST && letters <= room);
   const shown = matches.filter(({ id }, index) => whole || index < FIRST_FEW || inSight.has(id));
-
-  const chips = (
-    <Row wrap role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
-      {leading?.(matches === items ? null : matches)}
-      {shown.map((item) => (
-        <Chip
-          key={item.id}
-          role={role}
-          label={item.name}
-          color={item.color}
-          selected={isSelected(item)}
-          onPress={() => {
-            setTappedIds([...tappedIds, item.id]);
-            onPress(item);
-          }}
-        />
-      ))}
-      {shown.length < matches.length && (
-        <Button
-          variant="link"
-          label={t('common.showAll', { total: matches.length })}
-          onPress={() => setExpanded(true)}
-        />
-      )}
-      {trailing}
-    </Row>
-  );
 
   return (
     <Column>
@@ -82,19 +70,31 @@ export function NameChips<Item extends Named>(props: Props<Item>): ReactElement 
           {t('common.noMatch')}
         </Text>
       )}
-      {/* The fertilizers come first in a sheet, and must not push the groups out of view. */}
-      {role === 'radio' && !expanded ? (
-        <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.capped}>
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+
+      <Row wrap role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
+        {leading?.(matches === items ? null : matches)}
+        {shown.map((item) => (
+          <Chip
+            key={item.id}
+            role={role}
+            label={item.name}
+            color={item.color}
+            selected={isSelected(item)}
+            onPress={() => {
+              setTappedIds([...tappedIds, item.id]);
+              onPress(item);
+            }}
+          />
+        ))}
+        {shown.length < matches.length && (
+          <Button
+            variant="link"
+            label={t('common.showAll', { total: matches.length })}
+            onPress={() => setExpanded(true)}
+          />
+        )}
+        {trailing?.(search)}
+      </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // Part of a third row shows that there is more.
-  capped: { maxHeight: 2.5 * (TOUCH_TARGET + SPACE.snug) },
-});
