@@ -20,7 +20,7 @@ const KIT_MAY_USE = [
   'constants/',
   'contexts/(theme|locale)$',
   'hooks/(themed-styles|stores/(confirm|now|overlays|toast))$',
-  'utils/(back-button|log|screen-reader)$',
+  'utils/(back-button|keyboard|log|screen-reader)$',
   'lib/dates$',
 ];
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, STROKE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
+import { useKeyboardIsUp } from '@/utils/keyboard';
 
 import { PlainToastSlot, ToastSlot } from './toast';
 
@@ -16,10 +17,14 @@ interface Props {
 export function ActionBar({ children, inSheet = false }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // The keyboard covers the home bar, and leaves the fields no room to spare.
+  const typing = useKeyboardIsUp();
   return (
     <>
-      {inSheet ? <PlainToastSlot /> : <ToastSlot />}
-      <View style={[styles.bar, { paddingBottom: bottom + SPACE.gutter }]}>{children}</View>
+      {inSheet || typing ? <PlainToastSlot /> : <ToastSlot />}
+      <View style={[styles.bar, { paddingBottom: typing ? SPACE.snug : bottom + SPACE.gutter }]}>
+        {children}
+      </View>
     </>
   );
 }

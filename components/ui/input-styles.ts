@@ -17,7 +17,7 @@ export const useInputStyles = themedStyles((palette) =>
     },
     typed: { fontFamily: FONT.plain, fontSize: TYPE_SIZE.body, color: palette.ink },
     sharesRow: { flexGrow: 1, width: 2 * TOUCH_TARGET },
-    multiline: { maxHeight: 3 * TOUCH_TARGET, textAlignVertical: 'top' },
+    multiline: { maxHeight: 2 * TOUCH_TARGET, textAlignVertical: 'top' },
     refused: { borderColor: palette.danger },
   }),
 );

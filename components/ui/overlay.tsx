@@ -6,6 +6,7 @@ import { MAX_CONTENT_WIDTH, SPACE } from '@/constants/tokens';
 import { useIsTopOverlay } from '@/hooks/stores/overlays';
 import { themedStyles } from '@/hooks/themed-styles';
 import { onBackButton } from '@/utils/back-button';
+import { useKeyboardIsUp } from '@/utils/keyboard';
 
 import { acceptTap } from './double-tap';
 import { Layer } from './layer';
@@ -22,6 +23,7 @@ interface Props {
 export function Overlay({ children, label, placement, onDismiss }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const gap = useKeyboardIsUp() ? 0 : SPACE.gutter;
   const covered = !useIsTopOverlay();
   const dismiss = useEffectEvent(() => onDismiss?.());
 
@@ -38,7 +40,7 @@ export function Overlay({ children, label, placement, onDismiss }: Props): React
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.area, styles[placement], { paddingTop: top + SPACE.gutter }]}
+        style={[styles.area, styles[placement], { paddingTop: top + gap }]}
       >
         <View
           role="dialog"

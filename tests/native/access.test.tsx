@@ -1,6 +1,6 @@
 // The keyboard, screen readers and thumbs, as React Native reports them on a phone.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { Phone } from '../support/phone';
 import { openApp, tap } from './open-app';
@@ -38,6 +38,17 @@ test('a sheet takes the focus, and hides the screen beneath from a screen reader
     ]),
   );
   expect(screen.queryByTestId('today-card')).toBeNull();
+});
+
+test("while the keyboard is up, a sheet's foot is Save alone", async () => {
+  const keyboard = (event) =>
+    act(() => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300, screenY: 340 } }));
+  await tap('log-round');
+  await screen.findByTestId('next-due');
+  await keyboard('keyboardDidShow');
+  expect([screen.queryByTestId('next-due'), screen.getAllByTestId('save').length]).toEqual([null, 1]);
+  await keyboard('keyboardDidHide');
+  await screen.findByTestId('next-due');
 });
 
 test("a field's refusal is announced at each try, and so is an import's", async () => {
