@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type FlatList } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { DueSoonHeading } from '@/components/calendar/due-soon-heading';
 import { FirstSteps } from '@/components/calendar/first-steps';
@@ -19,6 +19,7 @@ import { useLocale } from '@/contexts/locale';
 import { markRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
 import { useDuePairs } from '@/hooks/use-due-pairs';
+import { useHeaderUnderButton } from '@/hooks/use-header-under-button';
 import { useOpenDetail } from '@/hooks/use-open-detail';
 import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
 import { isPaused } from '@/lib/due-date';
@@ -41,6 +42,7 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
   const rounds = useRoundsWithHeld(gatherRounds(dueSoon(duePairs, today), today));
   const [first, ...others] = rounds.filter(({ workDay }) => workDay === today);
   const started = latestFeedingDate !== null || schedules.some(({ nextDueDate }) => nextDueDate !== null);
+  const button = useHeaderUnderButton(first !== undefined);
 
   return (
     <Screen onBack={onBack}>
@@ -50,11 +52,13 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
         spacing="gutter"
         testID="calendar"
         contentContainerStyle={styles.list}
+        onLayout={button.onListLayout}
+        onScroll={button.onScroll}
         data={rounds}
         initialNumToRender={1}
         renderItem={({ item }) => <RoundCard round={item} actions={actions} />}
         ListHeaderComponent={
-          <>
+          <View onLayout={button.onHeaderLayout}>
             <AboveDueSoon onReveal={(offset) => list.current?.scrollToOffset({ offset, animated: false })}>
               {!started && <FirstSteps />}
               {isPaused(settings.pausedUntil, today) && (
@@ -65,10 +69,10 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
               <MonthGrid onOpenDay={open.day} />
             </AboveDueSoon>
             {started && <DueSoonHeading empty={rounds.length === 0} />}
-          </>
+          </View>
         }
       />
-      <LogButton />
+      <LogButton shrunk={button.covered} />
     </Screen>
   );
 }
@@ -98,6 +102,7 @@ function AboveDueSoon({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: 0 },
+  // Narrower margins than elsewhere give each day of the grid a full touch target on a 360-point phone.
+  list: { paddingTop: 0, paddingHorizontal: SPACE.snug },
   top: { paddingTop: SPACE.snug, paddingBottom: SPACE.gutter },
 });

@@ -105,8 +105,7 @@ const styles = StyleSheet.create({
   month: { minWidth: 162, flexGrow: 1000 },
   // The month takes the spare room beside them, so these spread out only on a line of their own.
   controls: { flexGrow: 1, justifyContent: 'space-between' },
-  // Wider than the page's gutter, which gives each day a full touch target on a 360-point phone.
-  grid: { gap: 0, padding: 0, marginHorizontal: -SPACE.snug },
+  grid: { gap: 0, padding: 0 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: SPACE.hair, textAlign: 'center', letterSpacing: 0 },
   // The margin stands for a day's border, so that the columns line up.

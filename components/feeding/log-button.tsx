@@ -1,23 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { SPACE } from '@/constants/tokens';
+import { ROW_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { resumeSheet, useSheetStore } from '@/hooks/stores/sheet';
 import { useSheets } from '@/hooks/use-sheets';
 
 import { Button } from '../ui/button';
 
+interface Props {
+  /** Set where its label would cover something. */
+  shrunk?: boolean;
+}
+
 /** The floating button. It brings back a sheet that was set aside. */
-export function LogButton(): ReactElement | null {
+export function LogButton({ shrunk = false }: Props): ReactElement | null {
   const { t } = useLocale();
   const sheets = useSheets();
   const parked = useSheetStore((state) => state.parked?.kind);
+  const { fontScale } = useWindowDimensions();
   if (!useIsFocused()) return null;
   const resume = parked === 'feeding' ? 'feeding.resume' : 'feeding.resumeOther';
   return (
     <Button
+      iconOnly={shrunk || fontScale > ROW_TEXT_SCALE}
       icon={parked ? 'pencil' : 'plus'}
       label={t(parked ? resume : 'feeding.log')}
       onPress={parked ? resumeSheet : () => sheets.log({})}

@@ -13,6 +13,8 @@ type Variant = 'filled' | 'destructive' | 'outlined' | 'slim' | 'slimDestructive
 
 interface Props {
   label: string;
+  /** Leaves the label to screen readers. */
+  iconOnly?: boolean;
   onPress: () => void;
   variant?: Variant;
   icon?: IconName;
@@ -36,6 +38,7 @@ export function Button({
   label,
   variant = 'filled',
   icon,
+  iconOnly = false,
   spokenLabel,
   style,
   ...props
@@ -45,14 +48,22 @@ export function Button({
   return (
     <Touchable
       {...props}
-      aria-label={spokenLabel}
-      style={[styles.frame, slim ? styles.flat : styles.raised, styles[variant], style]}
+      aria-label={iconOnly ? label : spokenLabel}
+      style={[
+        styles.frame,
+        slim ? styles.flat : styles.raised,
+        styles[variant],
+        iconOnly && styles.flat,
+        style,
+      ]}
       pressedStyle={slim ? undefined : styles.sunk}
     >
       {icon && <Icon name={icon} tone={TONES[variant]} size={20} />}
-      <Text variant="label" tone={TONES[variant]} style={styles.label}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text variant="label" tone={TONES[variant]} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

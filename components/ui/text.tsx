@@ -5,6 +5,7 @@ import { FONT, LINE_HEIGHT, TITLE_TEXT_SCALE, TYPE_SIZE, type Palette } from '@/
 import { useLocale } from '@/contexts/locale';
 
 import { useToneStyles } from './tone-styles';
+import { unbroken } from './unbroken';
 
 type Variant = keyof typeof variants;
 
@@ -24,6 +25,7 @@ export function Text({
   tone = 'ink',
   verbatim = false,
   style,
+  children,
   ...props
 }: Props): ReactElement {
   const tones = useToneStyles();
@@ -35,7 +37,9 @@ export function Text({
       maxFontSizeMultiplier={variant === 'title' ? TITLE_TEXT_SCALE : undefined}
       {...props}
       style={[variants[variant], capitals && styles.capitals, tones[tone], style]}
-    />
+    >
+      {typeof children === 'string' && /\d/.test(children) ? unbroken(children) : children}
+    </NativeText>
   );
 }
 
