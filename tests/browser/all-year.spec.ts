@@ -1,16 +1,8 @@
 // The jobs of a whole year, each within its count of taps on a small phone.
 import { backupOf } from '../support/sample-backup';
-import { expect, fedOn, nurseryDue, shownNotifications, skipTo, test, TODAY } from './fixtures';
+import { expect, fedOn, nurseryDue, shownNotifications, skipTo, tapInView, test, TODAY } from './fixtures';
 
 test.use({ viewport: { width: 360, height: 640 } });
-
-/** Taps with no scrolling in between. */
-async function tapInView(grower, ...testIds) {
-  for (const testId of testIds) {
-    await expect(grower.find(testId).first()).toBeInViewport({ ratio: 0.99 });
-    await grower.tap(testId);
-  }
-}
 
 test('a skipped round takes two taps, leaves "Due soon", and is not late on its day', async ({
   grower,

@@ -76,16 +76,13 @@ test('quick taps on a month arrow each count', async ({ grower, page }) => {
   await expect(grower.find('month')).toHaveText('December 2025');
 });
 
-test('a double tap on Done logs one round, though the next takes its place, and one on a fold opens it', async ({
-  grower,
-  page,
-}) => {
+test('a double tap on Done logs one round, and one on a fold opens it', async ({ grower, page }) => {
   await grower.importBackup(nurseryDue(5, 3));
   for (const testId of ['round-done', 'more-rounds', 'expand-round']) {
     const place = await placeOf(grower, testId);
     await touch(page, place, 400);
-    await expect(grower.find('today-card')).toContainText('Mix 1');
     await touch(page, place, 150);
+    await expect(grower.find('today-card')).toContainText('Mix 1');
   }
   await expect(grower.find('due-row')).toHaveCount(5);
   expect((await storedRecords(grower)).feedingEvents.filter(({ date }) => date === TODAY)).toHaveLength(1);

@@ -111,3 +111,11 @@ export async function storedRecords(grower) {
   const varying = ['id', 'eventId', 'time', 'createdAt', 'updatedAt', 'exportedAt'];
   return JSON.parse(await exported(grower), (key, value) => (varying.includes(key) ? undefined : value));
 }
+
+/** Taps with no scrolling in between. */
+export async function tapInView(grower, ...testIds) {
+  for (const testId of testIds) {
+    await expect(grower.find(testId).first()).toBeInViewport({ ratio: 0.99 });
+    await grower.tap(testId);
+  }
+}
