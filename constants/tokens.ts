@@ -77,7 +77,7 @@ export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
 /** How far large text may grow where seven days or four tabs must share one row. */
 export const ROW_TEXT_SCALE = 1.2;
-/** Titles start large, and past this they would break inside a word. */
+/** Past this a title would break inside a word, and a toast would fill a small screen. */
 export const TITLE_TEXT_SCALE = 1.5;
 
 export function hardShadow(palette: Palette): string {

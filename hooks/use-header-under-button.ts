@@ -3,8 +3,8 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 
-/** How far up from the list's end the floating button reaches. */
-const BUTTON_REACH = SPACE.gutter + TOUCH_TARGET;
+/** How far up from the list's end the floating button reaches, less the blank edge of a header. */
+const BUTTON_REACH = SPACE.gutter + TOUCH_TARGET - SPACE.section;
 
 interface HeaderUnderButton {
   covered: boolean;

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { isUrgent } from '@/lib/reminders/status';
@@ -13,7 +15,7 @@ export function DueSoonHeading({ empty }: { empty: boolean }): ReactElement {
   const { t } = useLocale();
   const outdated = useDueSoonRequest((request) => request.outdated);
   return (
-    <Column gap="hair">
+    <Column gap="hair" style={styles.heading}>
       <Text role="heading" variant="title" testID="due-heading">
         {t('due.heading')}
       </Text>
@@ -23,3 +25,7 @@ export function DueSoonHeading({ empty }: { empty: boolean }): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACE.hair, paddingBottom: SPACE.snug },
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import type { Form } from '@/hooks/use-form';
 import { MONTHS, type Group } from '@/lib/model';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 export function MonthsField({ form: { values, problem, change } }: Props): ReactElement {
-  const { t, dates } = useLocale();
+  const { t, dates, language } = useLocale();
   const [open, setOpen] = useState(false);
   const chosen = values.feedingMonths ?? MONTHS;
   const label = t('months.label');
@@ -47,7 +48,7 @@ export function MonthsField({ form: { values, problem, change } }: Props): React
                 label={dates.monthName(month)}
                 selected={chosen.includes(month)}
                 onPress={() => toggle(month)}
-                style={styles.month}
+                style={[styles.month, language === 'hi' && styles.longMonth]}
                 testID={`month-${month}`}
               />
             ))}
@@ -62,7 +63,8 @@ export function MonthsField({ form: { values, problem, change } }: Props): React
 }
 
 const styles = StyleSheet.create({
-  months: { paddingVertical: 4 },
-  // Four to a row, or three where the names are longer.
+  months: { paddingVertical: SPACE.hair },
   month: { flexGrow: 1, minWidth: '23%' },
+  // Hindi's names are written out, so three fill a row.
+  longMonth: { minWidth: '31%' },
 });

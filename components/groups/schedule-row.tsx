@@ -90,7 +90,7 @@ const useStyles = themedStyles((palette) =>
     name: {
       flexGrow: 1,
       flexShrink: 1,
-      flexBasis: 140,
+      flexBasis: 110,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.snug,

@@ -35,7 +35,7 @@ export function RoundCard({ round, actions }: RoundProps): ReactElement {
       <Row wrap gap="none" style={styles.head}>
         <Touchable onPress={() => actions.open(pairs)} style={styles.title} testID="log-round">
           <Text variant="strong">{title}</Text>
-          <Icon name="pencil" tone="brand" size={16} />
+          {urged && <Icon name="pencil" tone="brand" size={16} />}
         </Touchable>
         {!urged && (
           <Button
@@ -96,6 +96,7 @@ const useStyles = themedStyles((palette) =>
       flexGrow: 1,
       flexShrink: 1,
       flexBasis: 180,
+      paddingVertical: SPACE.hair,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.snug,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
-import type { Text as NativeText } from 'react-native';
+import { StyleSheet, type Text as NativeText } from 'react-native';
 
-import { TITLE_TEXT_SCALE } from '@/constants/tokens';
+import { SPACE, TITLE_TEXT_SCALE } from '@/constants/tokens';
 import { moveFocusTo } from '@/utils/screen-reader';
 
 import { Text } from './text';
@@ -24,8 +24,13 @@ export function OverlayTitle(props: Props): ReactElement {
       {...props}
       ref={heading}
       role="heading"
+      style={styles.title}
       variant="heading"
       maxFontSizeMultiplier={TITLE_TEXT_SCALE}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingVertical: SPACE.hair },
+});

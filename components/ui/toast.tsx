@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MOTION_MS, RADIUS, ROW_TEXT_SCALE, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { MOTION_MS, RADIUS, SPACE, TITLE_TEXT_SCALE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { createPile } from '@/hooks/stores/overlays';
 import { useToastStore, type Toast } from '@/hooks/stores/toast';
@@ -41,17 +41,17 @@ function Banner({ message, detail, tone, onUndo }: Toast): ReactElement {
       {/* At the start of the line: its end is where the floating button was. */}
       {onUndo && (
         <Touchable onPress={onUndo} testID="undo" style={styles.undo}>
-          <Text variant="label" tone="brandOnInk" maxFontSizeMultiplier={ROW_TEXT_SCALE}>
+          <Text variant="label" tone="brandOnInk" maxFontSizeMultiplier={TITLE_TEXT_SCALE}>
             {t('common.undo')}
           </Text>
         </Touchable>
       )}
       <View role="alert" testID="toast" style={styles.message}>
-        <Text variant="strongDetail" tone={textTone}>
+        <Text variant="strongDetail" tone={textTone} maxFontSizeMultiplier={TITLE_TEXT_SCALE}>
           {message}
         </Text>
         {detail !== undefined && (
-          <Text variant="detail" tone={textTone} numberOfLines={2}>
+          <Text variant="detail" tone={textTone} maxFontSizeMultiplier={TITLE_TEXT_SCALE} numberOfLines={1}>
             {detail}
           </Text>
         )}

@@ -39,7 +39,7 @@ function take({ group, amount, unit, per, ...plain }, draft, state) {
   return per === undefined ? plain : { measure: { ...draft.measure, per } };
 }
 
-const namesIn = (groups) => groups.map(({ groupName }) => groupName);
+const namesIn = (groups) => groups.map(({ groupName }) => groupName).sort();
 
 test('what is saved is what the sheet showed, and nothing that the grower set changes by itself', async () => {
   const seen = { saved: 0, kept: 0 };

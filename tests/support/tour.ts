@@ -60,14 +60,15 @@ export async function tour(
   await visit('delete-all', ['delete-all'], 'confirm');
 }
 
-/** Does to the page what a phone's 200% text setting does. Days, tabs and titles stop where they do there. */
+/** Does to the page what a phone's 200% text setting does. Days, tabs, titles and toasts stop where they do there. */
 export async function enlargeText(grower: Grower): Promise<void> {
   await grower.page.evaluate(`
     for (const element of document.querySelectorAll('[dir="auto"]:not([data-enlarged])')) {
       const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
       if (!fontFamily.includes('Poppins')) continue;
       const inRow = element.closest('[role="tab"], [data-testid^="day-"], [data-testid="weekdays"]');
-      const scale = inRow ? ${ROW_TEXT_SCALE} : fontSize === '${TYPE_SIZE.title}px' ? ${TITLE_TEXT_SCALE} : 2;
+      const capped = fontSize === '${TYPE_SIZE.title}px' || element.closest('[data-testid="toast"], [data-testid="undo"]');
+      const scale = inRow ? ${ROW_TEXT_SCALE} : capped ? ${TITLE_TEXT_SCALE} : 2;
       element.dataset.enlarged = '';
       element.style.fontSize = parseFloat(fontSize) * scale + 'px';
       element.style.lineHeight = parseFloat(lineHeight) * scale + 'px';
