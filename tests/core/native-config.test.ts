@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { compileModsAsync } from 'expo/config-plugins';
 
@@ -8,6 +9,7 @@ import nativeEn from '../../constants/locales/native-en.json';
 import nativeHi from '../../constants/locales/native-hi.json';
 import packageJson from '../../package.json';
 import withOfflineRelease from '../../plugins/with-offline-release';
+import withReleaseSigning from '../../plugins/with-release-signing';
 import { scratchFolder } from '../support/scratch';
 
 const scratch = scratchFolder();
@@ -47,6 +49,52 @@ test('Android release builds lose INTERNET', async () => {
   expect(readFileSync(scratch('android/app/src/release/AndroidManifest.xml'), 'utf8')).toContain(
     '<uses-permission android:name="android.permission.INTERNET" tools:node="remove" />',
   );
+});
+
+describe('the generated Android project', () => {
+  const template = () =>
+    String(
+      execFileSync('tar', ['-xzO', '-f', '-', 'package/android/app/build.gradle'], {
+        input: readFileSync(path.join(path.dirname(require.resolve('expo/package.json')), 'template.tgz')),
+      }),
+    );
+
+  async function generatedFrom(buildScript) {
+    const file = scratch('signing/android/app/build.gradle');
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, buildScript);
+    await compileModsAsync(withReleaseSigning({ name: 'app', slug: 'app' }), {
+      projectRoot: scratch('signing'),
+      platforms: ['android'],
+    });
+    return readFileSync(file, 'utf8');
+  }
+
+  test("signs a release with the builder's key, and leaves debug builds alone", async () => {
+    expect(appJson.expo.plugins).toContain('./plugins/with-release-signing');
+    const generated = await generatedFrom(template());
+    expect(generated.startsWith(template())).toBe(true);
+    const added = generated.slice(template().length);
+    expect(added).toContain('android.buildTypes.release.signingConfig = android.signingConfigs.create(');
+    expect(added).not.toMatch(/(buildTypes|signingConfigs)\.debug/);
+    for (const field of ['storePassword', 'keyAlias', 'keyPassword']) {
+      expect(added).toMatch(new RegExp(`${field} = releaseKey\\.RELEASE_\\w+\\n`));
+    }
+  });
+
+  test('stops a release without a key, and takes no secret from the environment into a file', async () => {
+    jest.replaceProperty(process, 'env', { ...process.env, RELEASE_KEY_PASSWORD: 'open sesame' });
+    const generated = await generatedFrom(template());
+    expect(generated).toMatch(
+      /:preReleaseBuild[^]*throw new GradleException\("A release needs your own signing key/,
+    );
+    expect(generated).not.toContain('open sesame');
+  });
+
+  test('is the same when it is generated again', async () => {
+    const once = await generatedFrom(template());
+    expect(await generatedFrom(once)).toBe(once);
+  });
 });
 
 test('Android has a notification icon, and updates are off', () => {
