@@ -17,11 +17,12 @@ const setAsideFolder = (): Directory => new Directory(Paths.document, 'photos-se
 const formBehindPicker = (): File => new File(Paths.cache, 'form-behind-picker.json');
 
 /** Puts a small copy into the photo folder under a new name, and deletes the picker's cached one. */
-async function keep({ uri }: ImagePicker.ImagePickerAsset): Promise<string> {
-  const name = `${randomUUID()}.jpg`;
+async function keep(asset: ImagePicker.ImagePickerAsset): Promise<string> {
+  const small = await shrinkPhoto(asset);
+  const name = `${randomUUID()}.${small.extension}`;
   folder().create({ idempotent: true, intermediates: true });
-  await new File(await shrinkPhoto(uri)).move(new File(folder(), name));
-  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  await new File(small.uri).move(new File(folder(), name));
+  if (asset.uri.startsWith(Paths.cache.uri)) new File(asset.uri).delete();
   return name;
 }
 

@@ -37,10 +37,10 @@ export const photos: Photos = {
     const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
     if (!asset) return refuse('cancelled');
-    const objectUrl = await shrinkPhoto(asset.uri).finally(() => URL.revokeObjectURL(asset.uri));
-    const name = randomUUID();
-    await write(IN_USE, name, await (await fetch(objectUrl)).blob());
-    URL.revokeObjectURL(objectUrl);
+    const small = await shrinkPhoto(asset).finally(() => URL.revokeObjectURL(asset.uri));
+    const name = `${randomUUID()}.${small.extension}`;
+    await write(IN_USE, name, await (await fetch(small.uri)).blob());
+    URL.revokeObjectURL(small.uri);
     return accept(name);
   },
 

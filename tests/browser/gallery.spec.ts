@@ -96,6 +96,18 @@ test('a large photo is stored at 1,600 px, and the editor shows it uncropped', a
   await expect(page.locator('img')).toHaveCSS('object-fit', 'contain');
 });
 
+test('a transparent picture stays transparent', async ({ grower, page }) => {
+  await grower.tap('tab-fertilizers', 'add-fertilizer');
+  await grower.chooseFile('choose-photo', 'logo.png', readFileSync('assets/splash-icon.png'), 'image/png');
+  const cornerOpacity = await page.locator('img').evaluate(async (image) => {
+    await image.decode();
+    const canvas = new OffscreenCanvas(1, 1).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    return canvas.getImageData(0, 0, 1, 1).data[3];
+  });
+  expect(cornerOpacity).toBe(0);
+});
+
 test('a search after scrolling shows its first matches', async ({ grower, page }) => {
   await grower.importBackup(nurseryDue(1, 40));
   await grower.tap('tab-fertilizers');

@@ -14,7 +14,10 @@ import { photos } from '@/utils/photos';
 import { Phone } from '../support/phone';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -38,9 +41,15 @@ beforeEach(() => {
   ImageManipulator.manipulate.mockImplementation((uri, { maxWidth, maxHeight }) => ({
     release() {},
     async renderAsync() {
-      const copy = new File(Paths.cache, 'small.jpg');
-      await copy.write(`${await new File(uri).text()} within ${maxWidth} by ${maxHeight}`);
-      return { release() {}, saveAsync: async () => ({ uri: copy.uri }) };
+      const content = `${await new File(uri).text()} within ${maxWidth} by ${maxHeight}`;
+      return {
+        release() {},
+        async saveAsync({ format }) {
+          const copy = new File(Paths.cache, 'small');
+          await copy.write(`${content} as ${format}`);
+          return { uri: copy.uri };
+        },
+      };
     },
   }));
   for (const folder of [Paths.cache, Paths.document]) folder.list().forEach((entry) => entry.delete());
@@ -51,12 +60,21 @@ test('a photo is scaled down as it is decoded, and kept in app storage under a b
   const { value: name } = await photos.add('library', form);
   expect(name).toMatch(/^[\w-]{36}\.jpg$/);
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ quality: 1 }));
-  expect(await new File(await photos.locate(name)).text()).toBe('content within 1600 by 1600');
+  expect(await new File(await photos.locate(name)).text()).toBe('content within 1600 by 1600 as jpeg');
   expect(cacheFiles()).toEqual([]);
   expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   await photos.remove(name);
   await photos.remove(name);
   expect(await photos.list()).toEqual([]);
+});
+
+test('a picture that may be transparent is kept as a PNG', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(await picked('label.PNG'));
+  const { value: name } = await photos.add('library', form);
+  expect([name.slice(-4), await new File(await photos.locate(name)).text()]).toEqual([
+    '.png',
+    'content within 1600 by 1600 as png',
+  ]);
 });
 
 test('a denied camera, a cancelled picker and an unreadable source leave no file', async () => {
