@@ -6,7 +6,9 @@ import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useNow } from '@/hooks/stores/now';
 import { useReminderReport } from '@/hooks/stores/reminder-report';
 import { hideToast } from '@/hooks/stores/toast';
-import { diagnose } from '@/lib/actions/recovery';
+import { diagnose, readSettingsLeft } from '@/lib/actions/recovery';
+import type { Backup } from '@/lib/backup/format';
+import { salvageSettings } from '@/lib/backup/salvage';
 import { firstOfMonth } from '@/lib/dates';
 import type { StorageFault } from '@/lib/db/faults';
 import { createGarden, type Garden } from '@/lib/garden';
@@ -22,8 +24,8 @@ export type Failure = StorageFault | 'cannotOpen' | 'crash';
 type Stage =
   | { name: 'starting' }
   | { name: 'running'; garden: Garden }
-  /** `settings` are the last that were read, if any were. */
-  | { name: 'failed'; failure: Failure; settings?: Settings };
+  /** `settings` hold only values that keep their rules, since a garbled theme would leave the screen blank. */
+  | { name: 'failed'; failure: Failure; settings?: Backup['settings'] };
 
 /** All that outlives the screens. Android can mount those again in mid-write, so make one for the process. */
 export interface Runtime {
@@ -39,10 +41,12 @@ export function createRuntime(services: Services): Runtime {
   const stage = createStore<Stage>(() => ({ name: 'starting' }));
   const queryClient = createQueryClient();
 
-  async function fail(error: unknown, otherwise: Failure, settings?: Settings): Promise<Stage> {
+  async function fail(error: unknown, otherwise: Failure, known?: Settings): Promise<Stage> {
     const failure = (await diagnose(services, error)) ?? otherwise;
     if (failure !== 'otherTab') services.logError(error);
-    return { name: 'failed', failure, settings };
+    if (known) return { name: 'failed', failure, settings: salvageSettings([known]) };
+    const left = failure === 'damaged' && (await readSettingsLeft(services).catch(services.logError));
+    return { name: 'failed', failure, settings: left || undefined };
   }
 
   function crash(error: unknown): void {

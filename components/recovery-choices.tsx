@@ -33,8 +33,7 @@ export function RecoveryChoices({ services, onRecovered }: Props): ReactElement 
       exportWhatIsLeft(services, onProgress),
     );
     if (!exported) return setRescued(t('recovery.nothingLeft'));
-    const parts = exported.incomplete.map((table) => t(`recovery.part.${table}`)).join('; ');
-    setRescued(contentsOf(exported.backup) + (parts && `\n${t('recovery.incomplete', { parts })}`));
+    setRescued(`${contentsOf(exported.backup)}\n${t('recovery.check')}`);
     if (exported.overImportLimit) showToast(t('backup.exportTooLarge'), 'danger');
   }
 

@@ -1,6 +1,7 @@
 import type { Moment } from './clock';
+import { readCheckedState } from './db/checks';
 import type { Database, Reader } from './db/database';
-import { faultOf, StorageError } from './db/faults';
+import { faultOf } from './db/faults';
 import { storeNotificationIds } from './db/schedules';
 import { followPermission } from './db/settings';
 import { readState } from './db/state';
@@ -20,14 +21,13 @@ export interface Transaction {
 }
 
 /** The grower's data and the device around it. It offers no way to write that skips the reminders. */
-export interface Garden extends Device, Pick<Storage, 'eraseTraces'> {
+export interface Garden extends Device, Pick<Storage, 'eraseTraces' | 'readSetAside'> {
   state(): Promise<GardenState>;
   read: Database['read'];
   /** The one write path: a transaction and, if it changed anything, fresh screens and fresh reminders. */
   write<Value>(change: (transaction: Transaction) => Promise<Value>): Promise<Value>;
   /** Puts back what the grower's latest write replaced. Says false for any earlier write. */
   undo(replaced: Replaced): Promise<boolean>;
-  reportDamage(): void;
   /** Schedules every reminder again, since Android's list does not prove that an alarm is armed. */
   rebuildReminders(): Promise<void>;
 }
@@ -52,7 +52,8 @@ export function createGarden(
   let latestWrite: Replaced | null = null;
 
   async function freshState(reader: Reader): Promise<GardenState> {
-    if (known === null || outdated.size > 0) known = await readState(reader, [...outdated].sort(), known);
+    if (known === null) known = await readCheckedState(reader);
+    else if (outdated.size > 0) known = await readState(reader, [...outdated].sort(), known);
     outdated.clear();
     return known;
   }
@@ -94,10 +95,10 @@ export function createGarden(
   return {
     ...device,
     eraseTraces: storage.eraseTraces,
+    readSetAside: storage.readSetAside,
     state,
     read,
     write,
-    reportDamage: () => listeners.onDamage(new StorageError('damaged')),
     rebuildReminders: () => rebuild('all'),
     undo: (replaced) =>
       write(async ({ writer }) => {

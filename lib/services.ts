@@ -15,6 +15,9 @@ export interface Photos {
   remove(name: string): Promise<void>;
   /** Copies a photo of a damaged database to where only `clearSetAside` deletes it. */
   setAside(name: string): Promise<void>;
+  listSetAside(): Promise<string[]>;
+  /** Copies a photo that was set aside back among those in use. */
+  bringBack(name: string): Promise<void>;
   clearSetAside(): Promise<void>;
   /** An address that an image view can show. */
   locate(name: string): Promise<string>;

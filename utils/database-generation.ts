@@ -1,12 +1,22 @@
 import { Directory, Paths } from 'expo-file-system';
 
-/** Holds an empty folder for each database that was set aside. Unlike a file's text, that is never half written. */
-const markers = (): Directory => new Directory(Paths.document, 'generations');
+// Markers are empty folders. Unlike a file's text, those are never half written.
+const generations = (): Directory => new Directory(Paths.document, 'generations');
+const used = (): Directory => new Directory(Paths.document, 'database-made');
 
 export function readGeneration(): number {
-  return markers().exists ? markers().list().length : 0;
+  const started = generations().exists ? generations().list() : [];
+  return Math.max(0, ...started.map(({ name }) => Number(name)).filter(Number.isInteger));
 }
 
 export function startGeneration(generation: number): void {
-  new Directory(markers(), String(generation)).create({ intermediates: true });
+  new Directory(generations(), String(generation)).create({ intermediates: true });
+}
+
+export function isMarkedUsed(): boolean {
+  return used().exists;
+}
+
+export function markUsed(): void {
+  used().create({ idempotent: true });
 }

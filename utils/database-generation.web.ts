@@ -1,9 +1,18 @@
-const KEY = 'databaseGeneration';
+const GENERATION = 'databaseGeneration';
+const USED = 'databaseMade';
 
 export function readGeneration(): number {
-  return Number(localStorage.getItem(KEY));
+  return Number(localStorage.getItem(GENERATION));
 }
 
 export function startGeneration(generation: number): void {
-  localStorage.setItem(KEY, String(generation));
+  localStorage.setItem(GENERATION, String(generation));
+}
+
+export function isMarkedUsed(): boolean {
+  return localStorage.getItem(USED) !== null;
+}
+
+export function markUsed(): void {
+  localStorage.setItem(USED, '');
 }

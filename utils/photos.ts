@@ -16,6 +16,13 @@ const folder = (): Directory => new Directory(Paths.document, 'photos');
 const setAsideFolder = (): Directory => new Directory(Paths.document, 'photos-set-aside');
 const formBehindPicker = (): File => new File(Paths.cache, 'form-behind-picker.json');
 
+const namesIn = (place: Directory): string[] => (place.exists ? place.list() : []).map(({ name }) => name);
+
+async function copy(name: string, from: Directory, to: Directory): Promise<void> {
+  to.create({ idempotent: true });
+  await new File(from, name).copy(new File(to, name), { overwrite: true });
+}
+
 /** Puts a small copy into the photo folder under a new name, and deletes the picker's cached one. */
 async function keep(asset: ImagePicker.ImagePickerAsset): Promise<string> {
   const small = await shrinkPhoto(asset);
@@ -59,12 +66,11 @@ export const photos: Photos = {
     return { ...form, photoUri: photo ?? form.photoUri };
   },
 
-  list: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
+  list: async () => namesIn(folder()),
   locate: async (name) => new File(folder(), name).uri,
-  async setAside(name) {
-    setAsideFolder().create({ idempotent: true });
-    await new File(folder(), name).copy(new File(setAsideFolder(), name), { overwrite: true });
-  },
+  setAside: (name) => copy(name, folder(), setAsideFolder()),
+  listSetAside: async () => namesIn(setAsideFolder()),
+  bringBack: (name) => copy(name, setAsideFolder(), folder()),
   async clearSetAside() {
     if (setAsideFolder().exists) setAsideFolder().delete();
   },

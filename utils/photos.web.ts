@@ -15,8 +15,8 @@ async function folder(name: string): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
 }
 
-async function read(name: string): Promise<File> {
-  return (await (await folder(IN_USE)).getFileHandle(name)).getFile();
+async function read(folderName: string, name: string): Promise<File> {
+  return (await (await folder(folderName)).getFileHandle(name)).getFile();
 }
 
 async function write(folderName: string, name: string, photo: Blob): Promise<void> {
@@ -47,14 +47,14 @@ export const photos: Photos = {
   list: async () => Array.fromAsync((await folder(IN_USE)).keys()),
 
   async locate(name) {
-    const url = objectUrls.get(name) ?? URL.createObjectURL(await read(name));
+    const url = objectUrls.get(name) ?? URL.createObjectURL(await read(IN_USE, name));
     objectUrls.set(name, url);
     return url;
   },
 
-  async setAside(name) {
-    await write(SET_ASIDE, name, await read(name));
-  },
+  setAside: async (name) => write(SET_ASIDE, name, await read(IN_USE, name)),
+  listSetAside: async () => Array.fromAsync((await folder(SET_ASIDE)).keys()),
+  bringBack: async (name) => write(IN_USE, name, await read(SET_ASIDE, name)),
 
   async clearSetAside() {
     const setAside = await folder(SET_ASIDE);

@@ -8,7 +8,9 @@ import {
 import type { Connection } from '@/lib/db/database';
 import type { DatabaseFiles } from '@/lib/db/storage';
 
-import { readGeneration, startGeneration } from './database-generation';
+import { isMarkedUsed, markUsed, readGeneration, startGeneration } from './database-generation';
+import { makeRoomBeside } from './database-room';
+import { photos } from './photos';
 import { claimStorage } from './storage-lock';
 
 function connectionTo(database: SQLiteDatabase): Connection {
@@ -48,8 +50,12 @@ function connectionTo(database: SQLiteDatabase): Connection {
 export const databaseFiles: DatabaseFiles = {
   readGeneration,
   startGeneration,
+  markUsed,
+  // Earlier releases left no mark, but their photos tell the same.
+  wasUsed: async () => isMarkedUsed() || (await photos.list()).length > 0,
   async open(name) {
     await claimStorage();
+    await makeRoomBeside(readGeneration());
     return connectionTo(await openDatabaseAsync(name));
   },
   async remove(name) {

@@ -4,11 +4,12 @@ import { BATCH_SIZE, type OnProgress } from '../backup/progress';
 import { fitToPhone, restoreBackup } from '../backup/restore';
 import { serializeBackup, type BackupSource } from '../backup/serialize';
 import { timestamp } from '../clock';
+import { checkNamesDiffer, checkRows, checkWholeFile, readCheckedState } from '../db/checks';
 import { countRows, readInBatches } from '../db/whole-tables';
 import type { Garden } from '../garden';
 import type { Result } from '../result';
 import type { Device } from '../services';
-import { deleteUnusedPhotos } from './photos';
+import { bringBackPhotos, deleteUnusedPhotos } from './photos';
 
 export interface Exported {
   /** The file is written all the same, so that the records can always leave the phone. */
@@ -24,24 +25,25 @@ export async function shareBackup(
   return { overImportLimit: content.length > MAX_BACKUP_BYTES };
 }
 
+/** A damaged database gives no file. The grower must learn of it now, and not when the file is needed. */
 export async function exportBackup(garden: Garden, onProgress: OnProgress): Promise<Exported> {
-  const { settings } = await garden.state();
+  onProgress(0);
   const content = await garden.read(async (reader) => {
+    await checkWholeFile(reader);
+    const state = await readCheckedState(reader);
+    checkNamesDiffer(state);
     const source: BackupSource = {
-      settings,
+      settings: state.settings,
       rowCount: await countRows(reader, LIST_NAMES),
-      readList: (table, take) => readInBatches(reader, table, BATCH_SIZE, take),
+      readList: (table, take) =>
+        readInBatches(reader, table, BATCH_SIZE, (rows) => {
+          checkRows(table, rows);
+          take(rows);
+        }),
     };
-    return serializeBackup(source, timestamp(garden.clock()), (done) => onProgress(done / 2));
+    return serializeBackup(source, timestamp(garden.clock()), onProgress);
   });
-  // SQLite does not notice a garbled value. The grower must learn of it now, and not when the file is needed.
-  const readBack = await parseBackup({ size: content.length, read: async () => content }, (done) =>
-    onProgress((1 + done) / 2),
-  );
-  onProgress(1);
-  const exported = await shareBackup(garden, content);
-  if (!readBack.ok && !exported.overImportLimit) garden.reportDamage();
-  return exported;
+  return shareBackup(garden, content);
 }
 
 /** Null if the grower picked no file. */
@@ -70,6 +72,7 @@ export async function countPhotosLost(garden: Garden, backup: Backup): Promise<n
 
 export async function importBackup(garden: Garden, backup: Backup, onProgress: OnProgress): Promise<void> {
   const fitted = await fitToPhone(garden, backup, (await garden.state()).fertilizers);
+  await bringBackPhotos(garden, fitted.fertilizers);
   await garden.write(({ writer, moment }) => restoreBackup(writer, fitted, moment.today, onProgress));
   await deleteUnusedPhotos(garden);
 }

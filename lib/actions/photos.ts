@@ -1,6 +1,7 @@
 import type { FertilizerForm } from '../forms';
 import type { Garden } from '../garden';
 import type { Fertilizer } from '../model';
+import type { Device } from '../services';
 
 /**
  * Deletes the photo files that no saved fertilizer shows, of those that `mayGo`. It never rejects: a file
@@ -19,6 +20,13 @@ export async function deleteUnusedPhotos(
   }
 }
 
+/** Fetches those of the fertilizers' photos that were set aside with a damaged database. */
+export async function bringBackPhotos({ photos }: Device, fertilizers: Fertilizer[]): Promise<void> {
+  const wanted = new Set(fertilizers.map(({ photoUri }) => photoUri));
+  for (const name of await photos.list()) wanted.delete(name);
+  for (const name of await photos.listSetAside()) if (wanted.has(name)) await photos.bringBack(name);
+}
+
 export interface InterruptedEditor {
   fertilizer?: Fertilizer;
   recovered: FertilizerForm;
@@ -27,8 +35,11 @@ export interface InterruptedEditor {
 /** Clears up after the last run, and gives back an editor that Android killed behind the camera. */
 export async function recoverFromLastRun(garden: Garden): Promise<InterruptedEditor | null> {
   const recovered = await garden.photos.recover?.();
-  await deleteUnusedPhotos(garden, (name) => name !== recovered?.photoUri);
-  if (!recovered) return null;
   const { fertilizers } = await garden.state();
-  return { fertilizer: fertilizers.find(({ id }) => id === recovered.id), recovered };
+  const files = new Set([null, ...(await garden.photos.list())]);
+  // A garbled file name passes every check, and makes its photo look like a stray.
+  if (fertilizers.every(({ photoUri }) => files.has(photoUri))) {
+    await deleteUnusedPhotos(garden, (name) => name !== recovered?.photoUri);
+  }
+  return recovered ? { fertilizer: fertilizers.find(({ id }) => id === recovered.id), recovered } : null;
 }

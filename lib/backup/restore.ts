@@ -1,34 +1,44 @@
 import { insertRows } from '../db/bulk-statements';
+import { readRemnants } from '../db/damaged-tables';
 import type { Sql } from '../db/database';
 import { eventGroupRow } from '../db/feedings';
 import { listPairsEverFed, readLastFedDates } from '../db/schedules';
 import { writeSettings } from '../db/settings';
+import type { Storage } from '../db/storage';
 import type { StoredRow } from '../db/tables';
 import { replaceRecords } from '../db/whole-tables';
 import type { Writer } from '../db/writer';
-import { byId } from '../lists';
+import { byId, groupBy } from '../lists';
 import type { Feeding, Fertilizer, LocalDate, Schedule } from '../model';
 import { withNameKey } from '../names';
 import { blankSchedule, completedChoice, pairKey, withOwnDate } from '../schedule';
 import type { Device } from '../services';
 import type { Backup, ListName } from './format';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
+import { salvagePhotos } from './salvage';
 
 /** The backup as it holds on this phone: with the photos that are here, and reminders only if permitted. */
 export async function fitToPhone(
-  { photos, reminders }: Device,
+  { photos, reminders, readSetAside }: Device & Pick<Storage, 'readSetAside'>,
   backup: Backup,
-  fertilizersHere: Fertilizer[],
+  fertilizersHere: Pick<Fertilizer, 'id' | 'photoUri'>[],
 ): Promise<Backup> {
-  const files = new Set<string | null | undefined>(await photos.list());
-  const here = byId(fertilizersHere);
+  const setAside = await photos.listSetAside();
+  const files = new Set<string | null>([...(await photos.list()), ...setAside]);
+  // A damaged file also knows the photos that were taken after the backup was made.
+  const damaged =
+    setAside.length === 0 ? [] : await readSetAside((file) => readRemnants(file, ['fertilizers']));
+  const earlier = salvagePhotos(damaged.reverse().flatMap(({ fertilizers }) => fertilizers));
+  const withPhoto = groupBy(
+    [...fertilizersHere, ...earlier, ...backup.fertilizers].filter(({ photoUri }) => files.has(photoUri)),
+    ({ id }) => id,
+  );
   const permitted = (await reminders.getPermission()) === 'granted';
   return {
     ...backup,
     fertilizers: backup.fertilizers.map((fertilizer) => ({
       ...fertilizer,
-      photoUri:
-        [here.get(fertilizer.id)?.photoUri, fertilizer.photoUri].find((name) => files.has(name)) ?? null,
+      photoUri: withPhoto.get(fertilizer.id)?.[0].photoUri ?? null,
     })),
     settings: { ...backup.settings, remindersEnabled: backup.settings.remindersEnabled && permitted },
   };

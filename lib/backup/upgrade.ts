@@ -22,7 +22,7 @@ const LATER_FIELDS: [version: number, table: ListName | 'settings', columns: str
 /** Before version 3, a pair's reminder could be put off to a day of its own. */
 type OlderSchedule = Schedule & { remindOn?: LocalDate | null };
 
-const OLDER_SCHEDULE = row({ ...TABLES.schedules.columns, remindOn: orNull(fields.date) });
+export const OLDER_SCHEDULE = row({ ...TABLES.schedules.columns, remindOn: orNull(fields.date) });
 
 export function rowSchemaOf(table: ListName, version: number): v.GenericSchema {
   return table === 'schedules' && version < 3 ? OLDER_SCHEDULE : ROW_SCHEMAS[table];

@@ -10,8 +10,8 @@ export class StorageError extends Error {
 // Each driver wraps SQLite's errors in its own way, and all keep its wording.
 const WORDINGS: [StorageFault, RegExp][] = [
   ['damaged', /disk image is malformed|malformed database schema|not a database|unsupported file format/],
-  // The version was checked on opening, so the schema can only have been damaged.
-  ['damaged', /no such (table|column)|has no column named/],
+  // A garbled header, and garbled values: the only JSON that the app binds comes from JSON.stringify.
+  ['damaged', /readonly database|malformed JSON|JSON cannot hold BLOB/],
   ['locked', /database (table )?is locked/],
   ['full', /disk is full/],
 ];

@@ -1,12 +1,11 @@
 import { DEFAULT_SETTINGS, type Language, type LocalDate } from '../model';
 import { completedChoice } from '../schedule';
 import { insertRows } from './bulk-statements';
-import { onlyRow, type Connection, type Database, type Sql } from './database';
+import { checkDefinitions, checkStateTables, readCheckedState, requireSound } from './checks';
+import { onlyRow, type Database, type Reader, type Sql } from './database';
 import { StorageError } from './faults';
 import { MIGRATIONS } from './migrations';
 import { revisePairs } from './schedules';
-import { readState } from './state';
-import { TABLE_NAMES } from './tables';
 import { createWriter } from './writer';
 
 const CONNECTION_SETTINGS = `
@@ -14,50 +13,66 @@ const CONNECTION_SETTINGS = `
   PRAGMA page_size = 16384;
   -- 32 MB. The default 2 MB cannot hold the pages that a large import keeps coming back to.
   PRAGMA cache_size = -32000;
-  PRAGMA foreign_keys = ON;
-  PRAGMA journal_mode = WAL`;
+  PRAGMA foreign_keys = ON`;
 
-async function readVersion(connection: Connection): Promise<number> {
-  const { version, entries } = await onlyRow<{ version: number; entries: number }>(
-    connection,
-    'SELECT user_version AS version, (SELECT count(*) FROM sqlite_schema) AS entries FROM pragma_user_version',
+const READY_FOR_WRITES = `
+  -- Merges the log that earlier releases kept. SQLite takes a damaged frame for a log's end, and says nothing.
+  PRAGMA journal_mode = DELETE;
+  -- Changes nothing, and fails where a garbled header forbids writes.
+  DELETE FROM settings WHERE false`;
+
+export async function isBlank(reader: Reader): Promise<boolean> {
+  return (await reader.all('SELECT 1 FROM pragma_page_count WHERE page_count = 0')).length > 0;
+}
+
+async function readVersion(reader: Reader): Promise<number> {
+  const { version, tables } = await onlyRow<{ version: number; tables: string }>(
+    reader,
+    `SELECT user_version AS version,
+       (SELECT json_group_object(name, sql) FROM sqlite_schema WHERE type = 'table') AS tables
+     FROM pragma_user_version`,
   );
-  if (version === MIGRATIONS.length || (version === 0 && entries === 0)) return version;
+  if (version === 0 && (await isBlank(reader))) return version;
+  const definitions: Partial<Record<string, string>> = JSON.parse(tables);
+  if (version <= MIGRATIONS.length) checkDefinitions(definitions);
   // Only a damaged header disagrees with the settings. It must not be migrated, or wait for an update.
-  const agreeing = await connection.all('SELECT 1 FROM settings WHERE schemaVersion = ?', [version]);
-  if (agreeing.length === 0) throw new StorageError('damaged');
+  const [settings] = definitions.settings
+    ? await reader.all<{ schemaVersion?: number }>('SELECT * FROM settings')
+    : [];
+  requireSound(settings?.schemaVersion === version);
   return version;
 }
 
-async function completeChosenDates(sql: Sql, today: LocalDate): Promise<void> {
-  const state = await readState(sql, TABLE_NAMES, null);
+async function migrate(sql: Sql, version: number, language: Language, today: LocalDate): Promise<void> {
+  const schemaVersion = MIGRATIONS.length;
+  // A script that rewrites a damaged table could leave it looking sound.
+  if (version > 0) await checkStateTables(sql);
+  for (const script of MIGRATIONS.slice(version)) await sql.exec(script);
+  if (version === 0) {
+    await insertRows(sql, 'settings', [
+      { ...DEFAULT_SETTINGS, id: 1, language, schemaVersion, awaitsPermission: false },
+    ]);
+  }
+  const state = await readCheckedState(sql);
   await revisePairs({ writer: createWriter(sql), state }, state.schedules, (schedule, fertilizer) =>
     completedChoice(schedule, fertilizer, today),
   );
+  await sql.run('UPDATE settings SET schemaVersion = ?', [schemaVersion]);
+  await sql.exec(`PRAGMA user_version = ${schemaVersion}`);
 }
 
-/** Brings the database up to date. If that fails, it throws and the file stays as it was. */
+/** Brings the database up to date. If that fails, it throws and the records stay as they were. */
 export async function prepareDatabase(
   database: Database,
   deviceLanguage: Language,
   today: LocalDate,
 ): Promise<void> {
-  const version = await database.maintain(readVersion);
-  const schemaVersion = MIGRATIONS.length;
-  if (version > schemaVersion) throw new StorageError('newerVersion');
+  const version = await database.read(readVersion);
+  if (version > MIGRATIONS.length) throw new StorageError('newerVersion');
 
   await database.maintain((connection) => connection.exec(CONNECTION_SETTINGS));
-  if (version === schemaVersion) return;
-
-  await database.transaction(async (sql) => {
-    for (const script of MIGRATIONS.slice(version)) await sql.exec(script);
-    if (version === 0) {
-      await insertRows(sql, 'settings', [
-        { ...DEFAULT_SETTINGS, id: 1, language: deviceLanguage, schemaVersion, awaitsPermission: false },
-      ]);
-    }
-    await completeChosenDates(sql, today);
-    await sql.run('UPDATE settings SET schemaVersion = ?', [schemaVersion]);
-    await sql.exec(`PRAGMA user_version = ${schemaVersion}`);
-  });
+  if (version < MIGRATIONS.length) {
+    await database.transaction((sql) => migrate(sql, version, deviceLanguage, today));
+  }
+  await database.maintain((connection) => connection.exec(READY_FOR_WRITES));
 }

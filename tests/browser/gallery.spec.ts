@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { backupOf, sampleGarden } from '../support/sample-backup';
-import { deleteAllData, expect, nurseryDue, test, TODAY } from './fixtures';
+import { deleteAllData, expect, exported, nurseryDue, test, TODAY } from './fixtures';
 
 const PICTURE = readFileSync('assets/notification-icon.png');
 
@@ -17,6 +17,17 @@ async function choosePhoto(grower) {
   await grower.chooseFile('choose-photo', 'bag.png', PICTURE, 'image/png');
   await expect.poll(() => photoFiles(grower.page)).toHaveLength(count + 1);
   await grower.find('remove-photo').waitFor();
+}
+
+async function loseDatabase(page, appUrl) {
+  await page.goto(`${appUrl}metadata.json`);
+  // Tried again until the closed page's worker has let go of the files.
+  await expect(() =>
+    page.evaluate(async () =>
+      (await navigator.storage.getDirectory()).removeEntry('expo-sqlite', { recursive: true }),
+    ),
+  ).toPass();
+  await page.goto(appUrl);
 }
 
 test('the gallery is searched by name and filtered by type', async ({ grower, page }) => {
@@ -106,6 +117,26 @@ test('a transparent picture stays transparent', async ({ grower, page }) => {
     return canvas.getImageData(0, 0, 1, 1).data[3];
   });
   expect(cornerOpacity).toBe(0);
+});
+
+test('a database that has gone is damage, and its photos come back with a later import', async ({
+  grower,
+  page,
+  appUrl,
+  loggedErrors,
+}) => {
+  await grower.addFertilizer('Compost', '', '');
+  await grower.tap('fertilizer-card');
+  await choosePhoto(grower);
+  await grower.tap('save');
+  const backup = JSON.parse(await exported(grower));
+  await loseDatabase(page, appUrl);
+  await grower.tap('start-afresh', 'confirm');
+  await expect.poll(() => photoFiles(page)).toEqual([]);
+  await grower.importBackup(backup);
+  await grower.tap('tab-fertilizers');
+  await expect(grower.find('fertilizer-card').locator('img')).toHaveJSProperty('naturalWidth', 96);
+  expect(loggedErrors.splice(0)).toEqual([expect.stringContaining('damaged')]);
 });
 
 test('a search after scrolling shows its first matches', async ({ grower, page }) => {

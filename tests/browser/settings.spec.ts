@@ -62,56 +62,98 @@ test.describe(() => {
   });
 });
 
+/** Runs with the app closed. Gives how many stored files hold `text`, and overwrites it with `replacement`. */
+async function inFiles(page, text, replacement = text) {
+  const appUrl = new URL('/', page.url()).href;
+  await page.goto(`${appUrl}metadata.json`);
+  const count = await page.evaluate(
+    async ([wanted, data]) => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      let found = 0;
+      for await (const handle of folder.values()) {
+        const position = new TextDecoder('latin1')
+          .decode(await (await handle.getFile()).arrayBuffer())
+          .indexOf(wanted);
+        if (position === -1) continue;
+        found++;
+        if (data === wanted) continue;
+        const writable = await handle.createWritable({ keepExistingData: true });
+        await writable.write({ type: 'write', position, data });
+        await writable.close();
+      }
+      return found;
+    },
+    [text, replacement],
+  );
+  await page.goto(appUrl);
+  return count;
+}
+
+/** Tried again until the closed page's worker has let go of the file. */
+function garble(page, text, replacement) {
+  return expect(async () => expect(await inFiles(page, text, replacement)).toBe(1)).toPass();
+}
+
 test('a damaged database is named, and is kept once a backup has been restored', async ({
   grower,
   page,
-  appUrl,
   loggedErrors,
 }) => {
   await grower.importBackup(fedOn('2026-03-01'));
   const backup = await exported(grower);
-
-  /** Runs with the app closed. Gives how many stored files hold `text`, and overwrites it with `replacement`. */
-  async function inFiles(text, replacement = text) {
-    await page.goto(`${appUrl}metadata.json`);
-    const count = await page.evaluate(
-      async ([wanted, data]) => {
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-        let found = 0;
-        for await (const handle of folder.values()) {
-          const position = new TextDecoder('latin1')
-            .decode(await (await handle.getFile()).arrayBuffer())
-            .indexOf(wanted);
-          if (position === -1) continue;
-          found++;
-          if (data === wanted) continue;
-          const writable = await handle.createWritable({ keepExistingData: true });
-          await writable.write({ type: 'write', position, data });
-          await writable.close();
-        }
-        return found;
-      },
-      [text, replacement],
-    );
-    await page.goto(appUrl);
-    return count;
-  }
-
-  // Tried again until the closed page's worker has let go of the file.
-  await expect(async () => expect(await inFiles('SQLite format 3', 'Damaged on disk')).toBe(1)).toPass();
+  await garble(page, 'SQLite format 3', 'Damaged on disk');
   await expect(page.getByText('The file with your records is damaged')).toBeVisible();
   await grower.tap('export-backup');
   await expect(page.getByText('No record in the damaged file can be read.')).toBeVisible();
   await grower.chooseFile('restore-backup', 'backup.json', backup);
   await grower.tap('confirm');
   await expect(grower.find('due-row')).toContainText('Roses');
-  expect(await inFiles('Damaged on disk')).toBe(1);
+  expect(await inFiles(page, 'Damaged on disk')).toBe(1);
   await expect(grower.find('due-row')).toContainText('Roses');
 
   await deleteAllData(grower);
-  expect(await inFiles('Damaged on disk')).toBe(0);
+  expect(await inFiles(page, 'Damaged on disk')).toBe(0);
   expect(loggedErrors.splice(0)).toEqual([expect.stringContaining('not a database')]);
 });
+
+test('a seventh recovery works, and every damaged file is still there', async ({
+  grower,
+  page,
+  loggedErrors,
+}) => {
+  for (let recovery = 0; recovery < 7; recovery++) {
+    await garble(page, 'SQLite format 3', 'Damaged on disk');
+    await grower.tap('start-afresh', 'confirm');
+    await grower.addGroup('Roses');
+    await expect(grower.find('group-row')).toHaveCount(1);
+  }
+  expect(await inFiles(page, 'Damaged on disk')).toBe(7);
+  await deleteAllData(grower);
+  expect(await inFiles(page, 'Damaged on disk')).toBe(0);
+  expect(loggedErrors.splice(0)).toEqual(Array(7).fill(expect.stringContaining('not a database')));
+});
+
+for (const [what, text, garbled, background] of [
+  ['time', '08:00darkhi', '08;00darkhi', 'rgb(16, 21, 15)'],
+  ['theme', 'darkhi', 'daskhi', 'rgb(255, 255, 255)'],
+]) {
+  test(`a garbled ${what} leads to a rescue, in the settings that still read`, async ({
+    grower,
+    page,
+    loggedErrors,
+  }) => {
+    await grower.importBackup(fedOn('2026-03-01'));
+    await grower.tap('tab-settings');
+    await grower.choose('Dark', 'हिन्दी');
+    await expect(grower.find('tab-groups')).toContainText('समूह');
+    await garble(page, text, garbled);
+    await expect(page.getByText('आपके रिकॉर्ड की फ़ाइल ख़राब हो गई है')).toBeVisible();
+    await expect(page.locator('body')).toHaveCSS('background-color', background);
+    await grower.tap('export-backup');
+    await expect(page.getByText(/1 समूह[^]*जाँच लें/)).toBeVisible();
+    expect(loggedErrors.splice(0)).toEqual([expect.stringContaining('damaged')]);
+  });
+}
 
 test('a long import shows its progress', async ({ grower, page }) => {
   await grower.tap('tab-settings');

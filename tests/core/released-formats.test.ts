@@ -1,5 +1,5 @@
 // The fixtures are what each release stored. They never change: every later release must open them whole.
-import { copyFileSync, readFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { MIGRATIONS } from '@/lib/db/migrations';
@@ -45,6 +45,20 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('version %i', (version) =
     await expectRecordsOf(version, phone);
     const schemaOf = ({ connection }) => connection.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
     expect(await schemaOf(phone)).toEqual(await schemaOf(await Phone.start()));
+  });
+
+  test('its records that are still in the log open whole, and move into the main file', async () => {
+    const running = new NodeConnection(copyOfVersion(version));
+    const rows = running.dump().feedingEvents;
+    await running.exec(`PRAGMA journal_mode = WAL; CREATE TEMP TABLE kept AS SELECT * FROM feedingEvents;
+      DELETE FROM feedingEvents; PRAGMA wal_checkpoint(TRUNCATE); INSERT INTO feedingEvents SELECT * FROM kept`);
+    const file = scratch(`killed-${version}.db`);
+    for (const suffix of ['', '-wal']) copyFileSync(running.sqlite.name + suffix, file + suffix);
+
+    await expectRecordsOf(version, await Phone.start({ file, permission: 'granted' }));
+    copyFileSync(file, `${file}.alone`);
+    expect(new NodeConnection(`${file}.alone`).dump().feedingEvents).toMatchObject(rows);
+    expect(existsSync(`${file}-wal`)).toBe(false);
   });
 
   test('its backup imports whole', async () => {
@@ -133,6 +147,8 @@ test.each(['fails', 'is killed'])(
 
       const after = new NodeConnection(file);
       expect([after.dump(), after.sqlite.pragma('user_version', { simple: true })]).toEqual([original, 1]);
+      // A second connection would keep the log from being merged.
+      for (const connection of [after, phone.connection]) await connection.close();
       await expectRecordsOf(1, await Phone.start({ file, permission: 'granted' }));
     }
   },

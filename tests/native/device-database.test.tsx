@@ -1,7 +1,7 @@
 // The app's real root and SQLite adapter, with better-sqlite3 standing in for expo-sqlite's native half.
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { opened } from 'expo-sqlite';
 
 import { databaseFiles } from '@/utils/sqlite';
@@ -68,10 +68,24 @@ test('a failed statement reports its own cause, and can be run again', async () 
   expect(await connection.all('SELECT 1 AS one')).toEqual([{ one: 1 }]);
 });
 
-test('each database that is set aside starts a new generation', () => {
-  for (const generation of [1, 2]) {
-    expect(databaseFiles.readGeneration()).toBe(generation - 1);
+test('the latest generation is the one in use, even past one that was skipped', () => {
+  const generations = [databaseFiles.readGeneration()];
+  for (const generation of [1, 2, 10]) {
     databaseFiles.startGeneration(generation);
+    generations.push(databaseFiles.readGeneration());
   }
-  expect(databaseFiles.readGeneration()).toBe(2);
+  expect(generations).toEqual([0, 1, 2, 10]);
+});
+
+test("the app's mark, or an earlier release's photos, show that a database has been here", async () => {
+  const clear = () => Paths.document.list().forEach((entry) => entry.delete());
+  clear();
+  expect(await databaseFiles.wasUsed()).toBe(false);
+  databaseFiles.markUsed();
+  databaseFiles.markUsed();
+  expect(await databaseFiles.wasUsed()).toBe(true);
+  clear();
+  new Directory(Paths.document, 'photos').create();
+  await new File(Paths.document, 'photos', 'bag.jpg').write('content');
+  expect(await databaseFiles.wasUsed()).toBe(true);
 });

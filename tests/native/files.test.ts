@@ -113,15 +113,17 @@ test('an export is shared as a file, and stays until the next one', async () => 
   expect(cacheFiles()).toEqual([]);
 });
 
-test('a photo that is set aside is kept out of sight until that folder is cleared', async () => {
+test('a photo that is set aside can be brought back until that folder is cleared', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(await picked('bag.jpg'));
   const { value: name } = await photos.add('library', form);
   await photos.setAside(name);
   await photos.remove(name);
   const kept = new File(Paths.document, 'photos-set-aside', name);
   expect([await photos.list(), kept.exists]).toEqual([[], true]);
+  await photos.bringBack(name);
+  expect([await photos.list(), await photos.listSetAside()]).toEqual([[name], [name]]);
   await photos.clearSetAside();
-  expect(kept.exists).toBe(false);
+  expect([await photos.list(), await photos.listSetAside()]).toEqual([[name], []]);
 });
 
 test('a 2 GB video is refused by its size, with no copy asked for and nothing read', async () => {

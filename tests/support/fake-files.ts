@@ -20,6 +20,8 @@ export class FakeFiles {
         list: async () => [...this.photoFiles],
         remove: async (name) => void this.photoFiles.delete(name),
         setAside: async (name) => void this.photosSetAside.add(name),
+        listSetAside: async () => [...this.photosSetAside],
+        bringBack: async (name) => void this.photoFiles.add(name),
         clearSetAside: async () => this.photosSetAside.clear(),
         locate: async (name) => `file:///photos/${name}`,
       },

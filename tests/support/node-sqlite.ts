@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
-import { rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 
 import BetterSqlite from 'better-sqlite3';
 
 import type { Connection, SqlValue } from '@/lib/db/database';
-import type { DatabaseFiles } from '@/lib/db/storage';
+import { fileName, type DatabaseFiles } from '@/lib/db/storage';
 
 export class NodeConnection implements Connection {
   readonly sqlite: BetterSqlite.Database;
@@ -56,24 +56,33 @@ export class NodeConnection implements Connection {
   }
 }
 
-/** The first database is `file`, and those that replace it lie beside it. */
+/** The first database is `file`. Those that replace it lie beside it, as does the mark that it was used. */
 export class NodeFiles implements DatabaseFiles {
-  /** The one that was opened last. Opening a file again shares its connection, as expo-sqlite does. */
-  connection: NodeConnection;
+  private readonly connections = new Map<string, NodeConnection>();
+  private readonly inMemory: boolean;
   private generation = 0;
+  private used = false;
 
   constructor(private readonly file: string) {
-    this.connection = new NodeConnection(file);
+    this.inMemory = file === ':memory:';
+    this.connections.set(fileName(0), new NodeConnection(file));
+  }
+
+  /** The latest connection to the file in use. */
+  get connection(): NodeConnection {
+    return this.connections.get(fileName(this.generation)) as NodeConnection;
   }
 
   private pathOf(name: string) {
-    return name === 'garden.db' ? this.file : `${this.file}.${name}`;
+    return this.inMemory || name === fileName(0) ? this.file : `${this.file}.${name}`;
   }
 
+  /** Opening a file again shares its connection, as expo-sqlite does. */
   async open(name: string) {
-    const { open, name: path } = this.connection.sqlite;
-    if (!open || path !== this.pathOf(name)) this.connection = new NodeConnection(this.pathOf(name));
-    return this.connection;
+    const last = this.connections.get(name);
+    const connection = last?.sqlite.open ? last : new NodeConnection(this.pathOf(name));
+    this.connections.set(name, connection);
+    return connection;
   }
 
   async remove(name: string) {
@@ -86,5 +95,14 @@ export class NodeFiles implements DatabaseFiles {
 
   startGeneration(generation: number) {
     this.generation = generation;
+  }
+
+  async wasUsed() {
+    return this.inMemory ? this.used : existsSync(this.pathOf('used'));
+  }
+
+  markUsed() {
+    if (this.inMemory) this.used = true;
+    else mkdirSync(this.pathOf('used'), { recursive: true });
   }
 }
