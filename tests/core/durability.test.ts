@@ -1,14 +1,15 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import * as fc from 'fast-check';
 
-import { Phone } from '../support/phone';
+import { Phone, valueOf } from '../support/phone';
 import { scratchFolder } from '../support/scratch';
 
 const KILLS = Number(process.env.KILLS ?? 12);
+const FILES = Number(process.env.FILES ?? 120);
 const scratch = scratchFolder();
 const script = (name) => ['--import', 'tsx', path.join(__dirname, 'processes', name)];
 
@@ -44,6 +45,34 @@ test(
     }
   },
   60_000 + KILLS * 10_000,
+);
+
+test('a first launch that is killed before any of its statements opens the next time', async () => {
+  for (let statements = 0; ; statements++) {
+    const file = scratch(`first-${statements}.db`);
+    const launch = spawnSync(process.execPath, [...script('first-launch.ts'), file, String(statements)], {
+      timeout: 60_000,
+    });
+    const phone = await Phone.start({ file });
+    valueOf(await phone.addGroup('Roses'));
+    expect(phone.errors).toEqual([]);
+    if (launch.signal === 'SIGKILL') continue;
+    expect([launch.status, statements > 10]).toEqual([0, true]);
+    break;
+  }
+});
+
+test(
+  `each of ${FILES} randomly damaged files is called damaged, or exports all its rows`,
+  () => {
+    const output = execFileSync(process.execPath, [...script('random-damage.ts'), scratch(), String(FILES)], {
+      timeout: 60_000 + FILES * 500,
+    });
+    const { whole, damagedAtStart, damagedAtExport } = JSON.parse(String(output));
+    expect(whole + damagedAtStart + damagedAtExport).toBe(FILES);
+    expect(Math.min(whole, damagedAtStart, damagedAtExport)).toBeGreaterThan(FILES / 20);
+  },
+  70_000 + FILES * 500,
 );
 
 test('damaged and hostile backups are refused or imported whole, in a capped process', () => {
