@@ -5,7 +5,8 @@ import { useLocale } from '@/contexts/locale';
 import { useAction } from '@/hooks/use-action';
 import { deleteUnusedPhotos } from '@/lib/actions/photos';
 import type { FertilizerForm } from '@/lib/forms';
-import type { PhotoSource } from '@/lib/services';
+import type { Queue } from '@/lib/queue';
+import type { Photos, PhotoSource } from '@/lib/services';
 
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
@@ -16,13 +17,16 @@ interface Props {
   form: FertilizerForm;
   /** The photo that the fertilizer had when the editor opened. */
   savedPhoto: string | null;
+  /** The editor saves through this too, so Save waits for a photo that is being prepared. */
+  inTurn: Queue;
   onChange: (photoUri: string | null) => void;
 }
 
-export function PhotoField({ form, savedPhoto, onChange }: Props): ReactElement {
+export function PhotoField({ form, savedPhoto, inTurn, onChange }: Props): ReactElement {
   const { t } = useLocale();
   const garden = useGarden();
   const [denied, setDenied] = useState(false);
+  const [preparing, setPreparing] = useState(false);
   const [photosSeen] = useState(() => new Set([savedPhoto, form.photoUri]));
 
   // However the editor ends, saved, discarded or deleted, only the photo that is then in use stays.
@@ -31,19 +35,26 @@ export function PhotoField({ form, savedPhoto, onChange }: Props): ReactElement 
     [garden, photosSeen],
   );
 
-  const pick = useAction(({ photos }, source: PhotoSource) => photos.add(source, form), {
+  async function addPhoto(photos: Photos, source: PhotoSource): Promise<void> {
+    setPreparing(true);
+    const picked = await photos.add(source, form).finally(() => setPreparing(false));
+    setDenied(!picked.ok && picked.refusal === 'denied');
+    if (!picked.ok) return;
+    photosSeen.add(picked.value);
+    onChange(picked.value);
+  }
+
+  const pick = useAction(({ photos }, source: PhotoSource) => inTurn(() => addPhoto(photos, source)), {
     oneAtATime: true,
     failure: 'photo.unreadable',
-    onDone(picked) {
-      setDenied(!picked.ok && picked.refusal === 'denied');
-      if (!picked.ok) return;
-      photosSeen.add(picked.value);
-      onChange(picked.value);
-    },
   });
 
   return (
-    <Field label={t('photo.label')} problem={denied ? t('photo.denied') : undefined}>
+    <Field
+      label={t('photo.label')}
+      hint={preparing ? t('photo.preparing') : undefined}
+      problem={denied && !preparing ? t('photo.denied') : undefined}
+    >
       {form.photoUri !== null && <FertilizerPicture type={form.type} photoUri={form.photoUri} size="whole" />}
       <Row wrap>
         <Button

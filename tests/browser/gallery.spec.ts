@@ -107,6 +107,23 @@ test('a large photo is stored at 1,600 px, and the editor shows it uncropped', a
   await expect(page.locator('img')).toHaveCSS('object-fit', 'contain');
 });
 
+test('Save waits for a photo that is being prepared', async ({ grower, page }) => {
+  await page.evaluate(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    const allowed = new Promise((resolve) => (window.finishPhoto = resolve));
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      allowed.then(() => toBlob.apply(this, args));
+    };
+  });
+  await grower.tap('tab-fertilizers', 'add-fertilizer');
+  await grower.find('field-name').fill('Compost');
+  await grower.chooseFile('choose-photo', 'bag.png', PICTURE, 'image/png');
+  await grower.tap('save');
+  await expect(page.getByText('Preparing the photo…')).toBeVisible();
+  await page.evaluate(() => window.finishPhoto());
+  await expect(grower.find('fertilizer-card').locator('img')).toHaveJSProperty('naturalWidth', 96);
+});
+
 test('a transparent picture stays transparent', async ({ grower, page }) => {
   await grower.tap('tab-fertilizers', 'add-fertilizer');
   await grower.chooseFile('choose-photo', 'logo.png', readFileSync('assets/splash-icon.png'), 'image/png');
