@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { answerQuestion, useConfirmStore, type Question } from '@/hooks/stores/confirm';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { FormScroll } from './form-scroll';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { OverlayTitle } from './overlay-title';
 import { Text } from './text';
 import { TextField } from './text-field';
@@ -29,45 +28,40 @@ function QuestionBody({ title, message, yes, no, typed }: Question): ReactElemen
   const [word, setWord] = useState('');
   const locked = typed !== undefined && !typed.accepts(word);
   return (
-    <>
-      <FormScroll>
-        <OverlayTitle verbatim>{title}</OverlayTitle>
-        <Text>{message}</Text>
-      </FormScroll>
-      <Column gap="gutter" style={styles.answers}>
-        {/* Outside the scrolling part, so that the reason for a disabled button is always in view. */}
-        {typed && (
-          <TextField
-            label={typed.prompt}
-            value={word}
-            onChangeText={setWord}
-            autoCapitalize="characters"
-            testID="field-word"
-          />
-        )}
-        <Row wrap gap="gutter">
-          <Button
-            variant="outlined"
-            label={no ?? t('common.cancel')}
-            onPress={() => answerQuestion(false)}
-            style={styles.answer}
-            testID="cancel"
-          />
-          <Button
-            variant="destructive"
-            label={yes}
-            disabled={locked}
-            onPress={() => answerQuestion(true)}
-            style={styles.answer}
-            testID="confirm"
-          />
-        </Row>
-      </Column>
-    </>
+    <FormScroll>
+      <OverlayTitle verbatim>{title}</OverlayTitle>
+      <Text>{message}</Text>
+      {/* The answers scroll with the warning, so that they never come into view ahead of its end. */}
+      {typed && (
+        <TextField
+          label={typed.prompt}
+          value={word}
+          onChangeText={setWord}
+          autoCapitalize="characters"
+          testID="field-word"
+        />
+      )}
+      <Row wrap gap="gutter">
+        <Button
+          variant="outlined"
+          label={no ?? t('common.cancel')}
+          onPress={() => answerQuestion(false)}
+          style={styles.answer}
+          testID="cancel"
+        />
+        <Button
+          variant="destructive"
+          label={yes}
+          disabled={locked}
+          onPress={() => answerQuestion(true)}
+          style={styles.answer}
+          testID="confirm"
+        />
+      </Row>
+    </FormScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  answers: { padding: SPACE.gutter, paddingTop: SPACE.hair },
   answer: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { buildGarden } from '../../bench/gardens';
+import { enlargeText } from '../support/tour';
 import { deleteAllData, expect, exported, fedOn, test, TODAY } from './fixtures';
 
 test('language and theme switch at once and last, and deleting all data keeps the language', async ({
@@ -154,6 +155,27 @@ for (const [what, text, garbled, background] of [
     expect(loggedErrors.splice(0)).toEqual([expect.stringContaining('damaged')]);
   });
 }
+
+test("at 200% text, a confirmation's button comes into view only after its warning", async ({
+  grower,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await grower.importBackup(fedOn('2026-03-01'));
+  await grower.tap('tab-settings');
+  await grower.chooseFile('import-backup', 'other.json', Buffer.from(JSON.stringify(fedOn(TODAY))));
+  await grower.find('confirm').waitFor();
+  await enlargeText(grower);
+  const warning = page.getByRole('dialog').getByText(/1 group/);
+  await expect(warning).not.toBeInViewport({ ratio: 1 });
+  await expect(grower.find('confirm')).not.toBeInViewport();
+
+  await grower.find('confirm').scrollIntoViewIfNeeded();
+  const [text, button] = [await warning.boundingBox(), await grower.find('confirm').boundingBox()];
+  expect(text.y + text.height).toBeLessThan(button.y);
+  await grower.tap('confirm');
+  await expect(grower.find('toast')).toHaveText('Backup imported');
+});
 
 test('a long import shows its progress', async ({ grower, page }) => {
   await grower.tap('tab-settings');
