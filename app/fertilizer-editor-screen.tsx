@@ -21,6 +21,7 @@ import type { PairRows } from '@/lib/due-date';
 import { checkForm, fertilizerForm, toFertilizerForm } from '@/lib/forms';
 import { FERTILIZER_TYPES, type Fertilizer } from '@/lib/model';
 import { haveNewMonths } from '@/lib/months-preview';
+import { createQueue } from '@/lib/queue';
 import { isInUse, withOwnDate } from '@/lib/schedule';
 
 const BLANK: Omit<Fertilizer, 'id' | 'name'> = {
@@ -44,7 +45,10 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
   const [unitIsSet, setUnitIsSet] = useState(Boolean(fertilizer ?? recovered));
   const leave = useLeaveEditor(draft, fromSheet);
   const remove = useDeletion('fertilizers', leave);
-  const form = useForm(draft, saveFertilizer, ({ id }) => {
+  const [inTurn] = useState(createQueue);
+  const saveAfterPhoto: typeof saveFertilizer = (garden) =>
+    inTurn(() => saveFertilizer(garden, draft.store.getState().values));
+  const form = useForm(draft, saveAfterPhoto, ({ id }) => {
     // A filter left on would hide the card that was just added.
     if (!fertilizer) clearGalleryFilter();
     if (fromSheet) chooseInParkedSheet('fertilizer', id);
@@ -103,6 +107,7 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
       <MonthsField form={form} />
       <PhotoField
         form={values}
+        inTurn={inTurn}
         savedPhoto={fertilizer?.photoUri ?? null}
         onChange={(photoUri) => change({ photoUri })}
       />

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '@/constants/tokens';
+import { PALETTES, RADIUS } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { usePhotoAddress } from '@/hooks/queries';
 import { themedStyles } from '@/hooks/themed-styles';
@@ -19,6 +19,9 @@ const TYPE_ICONS: Record<FertilizerType, IconName> = {
   organic_other: 'leaf',
   chemical_other: 'flask',
 };
+
+/** Behind a picture that may be transparent. Labels are drawn for white, in either theme. */
+const PAPER = { backgroundColor: PALETTES.light.page };
 
 interface Props extends Pick<Fertilizer, 'type' | 'photoUri'> {
   /** A thumbnail is cropped to fill its frame. A whole photo shows all of its label. */
@@ -47,7 +50,7 @@ function Photo({ name, cropped }: { name: string; cropped: boolean }): ReactElem
       accessibilityLabel={t('photo.of')}
       cachePolicy="memory"
       contentFit={cropped ? 'cover' : 'contain'}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, name.endsWith('.png') && PAPER]}
     />
   );
 }

@@ -60,6 +60,7 @@ export function FormScroll({ children, refusals = 0, dense = false }: Props): Re
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
