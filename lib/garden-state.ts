@@ -13,6 +13,8 @@ export interface GardenState {
   fertilizers: Fertilizer[];
   schedules: Schedule[];
   latestFeedingDate: LocalDate | null;
+  /** When the first feeding was entered, whatever its date. */
+  firstEnteredAt: string | null;
   /** By group id. A deleted fertilizer has no schedule that could say. */
   lastFedDeletedFertilizer: Map<string, LocalDate | null>;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { useStack } from '@/hooks/routes';
-import { useToday } from '@/hooks/stores/now';
+import { useNow } from '@/hooks/stores/now';
 import { useReminderStatus } from '@/hooks/use-reminder-controls';
 import type { LocalDate } from '@/lib/model';
 import { noticeFor } from '@/lib/reminders/status';
@@ -14,12 +14,14 @@ import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { ExportNotice } from './export-notice';
 
 /** The one warning or offer that matters most now. */
 export function Notice(): ReactElement | null {
-  const notice = noticeFor(useGardenState(), useReminderStatus()?.state, useToday());
+  const notice = noticeFor(useGardenState(), useReminderStatus()?.state, useNow());
   if (notice === null) return null;
   if (notice.kind === 'status') return <StatusLine />;
+  if (notice.kind === 'export') return <ExportNotice />;
   return notice.kind === 'offer' ? <OfferCard offer={notice.offer} /> : <FutureFeeding date={notice.date} />;
 }
 

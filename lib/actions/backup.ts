@@ -3,8 +3,10 @@ import { parseBackup } from '../backup/parse';
 import { BATCH_SIZE, type OnProgress } from '../backup/progress';
 import { fitToPhone, restoreBackup } from '../backup/restore';
 import { serializeBackup, type BackupSource } from '../backup/serialize';
+import { nextSuggestion } from '../backup/suggestion';
 import { timestamp } from '../clock';
 import { checkNamesDiffer, checkRows, checkWholeFile, readCheckedState } from '../db/checks';
+import { writeSettings } from '../db/settings';
 import { countRows, readInBatches } from '../db/whole-tables';
 import type { Garden } from '../garden';
 import type { Result } from '../result';
@@ -33,7 +35,7 @@ export async function exportBackup(garden: Garden, onProgress: OnProgress): Prom
     const state = await readCheckedState(reader);
     checkNamesDiffer(state);
     const source: BackupSource = {
-      settings: state.settings,
+      settings: { ...state.settings, ...nextSuggestion(garden.clock().today) },
       rowCount: await countRows(reader, LIST_NAMES),
       readList: (table, take) =>
         readInBatches(reader, table, BATCH_SIZE, (rows) => {
@@ -43,7 +45,14 @@ export async function exportBackup(garden: Garden, onProgress: OnProgress): Prom
     };
     return serializeBackup(source, timestamp(garden.clock()), onProgress);
   });
-  return shareBackup(garden, content);
+  const exported = await shareBackup(garden, content);
+  // The file is out by now, so a failure here must not say otherwise.
+  await postponeExportNotice(garden).catch(garden.logError);
+  return exported;
+}
+
+export function postponeExportNotice(garden: Garden): Promise<void> {
+  return garden.write(({ writer, moment }) => writeSettings(writer, nextSuggestion(moment.today)));
 }
 
 /** Null if the grower picked no file. */

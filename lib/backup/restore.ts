@@ -15,6 +15,7 @@ import { blankSchedule, completedChoice, pairKey, withOwnDate } from '../schedul
 import type { Device } from '../services';
 import type { Backup, ListName } from './format';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
+import { nextSuggestion } from './suggestion';
 import { salvagePhotos } from './salvage';
 
 /** The backup as it holds on this phone: with the photos that are here, and reminders only if permitted. */
@@ -96,5 +97,5 @@ export async function restoreBackup(
   advance(backup.schedules.length);
 
   const { language, ...settings } = backup.settings;
-  await writeSettings(writer, { ...settings, ...(language && { language }) });
+  await writeSettings(writer, { ...settings, ...nextSuggestion(today), ...(language && { language }) });
 }

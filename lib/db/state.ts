@@ -24,8 +24,12 @@ const READS: Record<TableName, Read> = {
     (fertilizers: GardenState['fertilizers']) => ({ fertilizers: fertilizers.sort(byName) }),
   ],
   feedingEvents: [
-    'json_quote((SELECT max(date) FROM feedingEvents))',
-    (latestFeedingDate: LocalDate | null) => ({ latestFeedingDate }),
+    `json_array((SELECT max(date) FROM feedingEvents),
+       (SELECT createdAt FROM feedingEvents WHERE rowid = (SELECT min(rowid) FROM feedingEvents)))`,
+    ([latestFeedingDate, firstEnteredAt]: [LocalDate | null, string | null]) => ({
+      latestFeedingDate,
+      firstEnteredAt,
+    }),
   ],
   eventGroups: [
     `(SELECT json_group_array(json_array(id,

@@ -1,3 +1,4 @@
+import { suggestsExport } from '../backup/suggestion';
 import type { Moment } from '../clock';
 import { addDays } from '../dates';
 import { duePairsOn, type DuePair } from '../due-pairs';
@@ -28,6 +29,7 @@ export type ReminderStatus =
 /** What the Calendar shows above its grid, one at a time. */
 type Notice =
   | { kind: 'status' }
+  | { kind: 'export' }
   | { kind: 'futureFeeding'; date: LocalDate }
   | { kind: 'offer'; offer: 'remindersEnabled' | 'followUps' };
 
@@ -68,8 +70,9 @@ export function isUrgent(status: ReminderStatus['state'] | undefined): boolean {
 export function noticeFor(
   state: GardenState,
   status: ReminderStatus['state'] | undefined,
-  today: LocalDate,
+  moment: Moment,
 ): Notice | null {
+  const { today } = moment;
   const { settings, answeredOffers, latestFeedingDate } = state;
   const duePairs = duePairsOn(state, today);
   if (isUrgent(status)) return { kind: 'status' };
@@ -78,5 +81,6 @@ export function noticeFor(
   }
   const offer = settings.remindersEnabled ? 'followUps' : 'remindersEnabled';
   const concerned = settings.remindersEnabled ? overdue(duePairs, today) : duePairs;
-  return concerned.length > 0 && !answeredOffers.includes(offer) ? { kind: 'offer', offer } : null;
+  if (concerned.length > 0 && !answeredOffers.includes(offer)) return { kind: 'offer', offer };
+  return suggestsExport(state, moment) ? { kind: 'export' } : null;
 }

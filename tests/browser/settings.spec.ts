@@ -1,6 +1,6 @@
 import { buildGarden } from '../../bench/gardens';
 import { enlargeText } from '../support/tour';
-import { deleteAllData, expect, exported, fedOn, test, TODAY } from './fixtures';
+import { deleteAllData, expect, exported, fedOn, skipTo, test, TODAY } from './fixtures';
 
 test('language and theme switch at once and last, and deleting all data keeps the language', async ({
   grower,
@@ -218,4 +218,14 @@ test('a slow start is not taken for a second tab', async ({ grower, page }) => {
   });
   await page.reload();
   await expect(grower.find('log-feeding')).toBeVisible();
+});
+
+test('the Calendar suggests an export, and its button gives the file', async ({ grower, page }) => {
+  await grower.importBackup(fedOn(TODAY, ['Roses'], null));
+  await expect(grower.find('export-notice')).toHaveCount(0);
+  await skipTo(page, '2026-06-08T09:00');
+  const download = page.waitForEvent('download');
+  await grower.tap('export-now');
+  expect((await download).suggestedFilename()).toBe('fertilizer-tracker-2026-06-08.json');
+  await expect(grower.find('export-notice')).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { countPhotosLost, exportBackup, pickBackup } from '@/lib/actions/backup';
+import { countPhotosLost, exportBackup, pickBackup, postponeExportNotice } from '@/lib/actions/backup';
 import { saveFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
@@ -8,6 +8,7 @@ import { sendTestReminder, turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
 import { describeTotals, totalsOf } from '@/lib/backup/describe';
+import { suggestsExport } from '@/lib/backup/suggestion';
 import { addDays } from '@/lib/dates';
 import { readTotals } from '@/lib/db/whole-tables';
 import { createDateFormats } from '@/lib/format-dates';
@@ -143,9 +144,8 @@ test('export, delete all and import restore every record', async () => {
         reminderTime: '06:45',
         pausedUntil: '2026-04-01',
       });
-      const before = [phone.connection.dump(), phone.reminders.pending];
-
       const exported = await phone.exportFile();
+      const before = [phone.connection.dump(), phone.reminders.pending];
       await phone.act(deleteAllData);
       expect(phone.rows('feedingEvents')).toEqual([]);
       valueOf(await phone.importFile(exported));
@@ -241,7 +241,11 @@ test.each([
 test('on a phone that has not permitted reminders they stay off, and are offered', async () => {
   const other = await Phone.start({ language: 'hi' });
   valueOf(await other.importFile({ ...file, settings: { remindersEnabled: true } }));
-  expect(await other.settings()).toEqual({ ...DEFAULT_SETTINGS, language: 'hi' });
+  expect(await other.settings()).toEqual({
+    ...DEFAULT_SETTINGS,
+    language: 'hi',
+    suggestExportOn: '2026-06-08',
+  });
   expect(other.reminders.permission).toBe('unasked');
   expect((await other.notice())?.offer ?? null).toBe('remindersEnabled');
 });
@@ -255,6 +259,28 @@ test("the confirmation gives both sides' counts and latest feeding", async () =>
   await phone.act(deleteAllData);
   expect(describe(await phone.garden.read(readTotals))).toBe('0 groups, 0 fertilizers, 0 feedings');
 });
+
+test.each([
+  ['an export', (fresh) => fresh.exportFile()],
+  ['an import', (fresh) => fresh.importFile(file)],
+  ['"Not now"', (fresh) => fresh.act(postponeExportNotice)],
+])(
+  'an export is suggested 30 days after the first feeding was entered, and 90 days after %s',
+  async (_name, answer) => {
+    const fresh = await Phone.planted({ time: '02:00' });
+    await fresh.addFertilizer('Liquid feed', null);
+    await fresh.feed(['Roses'], '2025-01-01');
+    await fresh.act(changeSettings, { followUps: true });
+    async function suggestsOn(date) {
+      await fresh.waitUntil(date);
+      return suggestsExport(await fresh.garden.state(), fresh.garden.clock());
+    }
+    expect([await suggestsOn('2026-04-08'), await suggestsOn('2026-04-09')]).toEqual([false, true]);
+    expect(await fresh.notice()).toEqual({ kind: 'export' });
+    await answer(fresh);
+    expect([await suggestsOn('2026-07-07'), await suggestsOn('2026-07-08')]).toEqual([false, true]);
+  },
+);
 
 test('cancelling the file picker does nothing', async () => {
   expect(await phone.act(pickBackup, () => {})).toBeNull();

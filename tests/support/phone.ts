@@ -231,7 +231,7 @@ export class Phone extends FakeFiles {
   }
 
   async notice() {
-    return noticeFor(await this.garden.state(), this.status.state, this.today);
+    return noticeFor(await this.garden.state(), this.status.state, this.garden.clock());
   }
 
   get pendingDates() {
