@@ -10,7 +10,7 @@ function nativeProject(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
-    resolver: '<rootDir>/tests/native/resolver.js',
+    resolver: 'react-native-reanimated/jest/resolver',
     transformIgnorePatterns,
   };
 }

@@ -27,6 +27,8 @@ export async function startProcess(databases) {
     HermesInternal: { hasPromise: () => true },
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
+    RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     RN$handleException: (error) => errors.push(error),
     nativeLoggingHook: (message, level) => level === CONSOLE_ERROR_LEVEL && errors.push(message),
     nativeFabricUIManager: fabric.uiManager,
@@ -50,10 +52,16 @@ export async function startProcess(databases) {
       throw new Error(traceToSources(errors.map((error) => error.stack ?? error).join('\n\n')));
   }
 
-  await run(() => bundle.runInContext(runtime, { displayErrors: false }));
-  await run(() => runtime.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {} }));
+  let globalsBeforeRendering;
+  await run(() => {
+    bundle.runInContext(runtime, { displayErrors: false });
+    globalsBeforeRendering = Object.keys(runtime);
+    runtime.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {} });
+  });
 
   return {
+    globalsBeforeRendering,
+    globals: () => Object.keys(runtime),
     views: fabric.views,
     send: (view, type, event) => run(() => fabric.dispatch(view, type, event)),
     /** Moves the fake clock on, which runs all that the app has queued. */

@@ -34,7 +34,6 @@ export function createExpo(databases) {
     ExpoSQLite: createSqliteModule(databases),
     FileSystem: fileSystem,
     ExpoCrypto: { randomUUID },
-    ExpoCryptoAES: { EncryptionKey: class {}, SealedData: class {} },
     ExponentConstants: { manifest: app.expo, executionEnvironment: 'bare' },
     ExpoLocalization: {
       getLocales: () => [{ languageTag: 'en-IN', languageCode: 'en', regionCode: 'IN' }],

@@ -1,5 +1,7 @@
 // The release bundle as it ships: tree-shaken, minified, with inline requires and the React Compiler.
 // It runs in Node, not in Hermes, and only the native side is stood in for.
+import { randomUUID } from 'node:crypto';
+
 import { os } from '../native/notification-os';
 import { NodeFiles } from '../support/node-sqlite';
 import { scratchFolder } from '../support/scratch';
@@ -13,24 +15,46 @@ const TRIGGERS = {
   ios: { type: 'calendar', year: 2026, month: 3, day: 24, hour: 8, minute: 0 },
 };
 
-const databases = new NodeFiles(scratchFolder()('garden.db'));
+const scratch = scratchFolder();
+let databases;
 const rows = (table) => databases.connection.dump()[table];
 
-/** Kills the app if it is running, and starts it at this time. */
-async function launchAt(time) {
-  jest.useFakeTimers({ now: new Date(time), doNotFake: ['queueMicrotask', 'nextTick'] });
-  os.responseListeners.clear();
-  await databases.connection.close();
-  const grower = growerUsing(await startProcess(databases));
+function startAt(time) {
+  jest.setSystemTime(new Date(time));
+  return startProcess(databases);
+}
+
+async function openAppAt(time) {
+  const grower = growerUsing(await startAt(time));
   await grower.pause();
   return grower;
 }
 
-test('a grower logs a feeding, is reminded, presses Done, and finds it all after a restart', async () => {
+async function killApp() {
+  jest.clearAllTimers();
+  os.responseListeners.clear();
+  await databases.connection.close();
+}
+
+beforeEach(() => {
+  databases = new NodeFiles(scratch(`${randomUUID()}.db`));
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
   os.reset();
-  os.answer = os.permission;
   os.permission = { status: 'undetermined', granted: false, canAskAgain: true };
-  let grower = await launchAt('2026-03-10T10:00');
+  os.answer = { status: 'granted', granted: true, canAskAgain: true };
+});
+
+afterEach(killApp);
+
+test('Reanimated is loaded after start-up, so that the first screen does not wait for it', async () => {
+  const app = await startAt('2026-03-10T10:00');
+  await app.wait(1000);
+  expect(app.globalsBeforeRendering).not.toContain('__reanimatedModuleProxy');
+  expect(app.globals()).toContain('__reanimatedModuleProxy');
+});
+
+test('a grower logs a feeding, is reminded, presses Done, and finds it all after a restart', async () => {
+  let grower = await openAppAt('2026-03-10T10:00');
 
   await grower.tap('tab-groups', 'add-group');
   await grower.type('field-name', 'Roses');
@@ -54,17 +78,18 @@ test('a grower logs a feeding, is reminded, presses Done, and finds it all after
     trigger: TRIGGERS[Platform.OS],
   });
 
+  await killApp();
   const notification = os.deliver(REMINDER);
   expect(os.buttonsOf(notification)).toContainEqual(expect.objectContaining({ identifier: 'done' }));
-  os.responseListeners.clear();
   os.respond(notification, 'done');
-  grower = await launchAt('2026-03-24T08:05');
+  grower = await openAppAt('2026-03-24T08:05');
   expect(grower.read('toast')).toEqual([expect.stringContaining('Logged for 1 group')]);
   expect(rows('schedules')).toMatchObject([{ lastFedDate: '2026-03-24', nextDueDate: '2026-04-07' }]);
   expect(os.presented).toEqual([]);
   expect([...os.requests.keys()]).toContain('due-2026-04-07');
 
-  grower = await launchAt('2026-03-25T10:00');
+  await killApp();
+  grower = await openAppAt('2026-03-25T10:00');
   expect(grower.read('feeding-dot')).toHaveLength(2);
   await grower.tap('tab-groups');
   expect(grower.read('group-row')).toEqual([expect.stringContaining('Roses')]);

@@ -43,6 +43,7 @@ export function createReactNativeModules() {
     KeyboardObserver: silentEmitter,
     LinkingManager: { ...silentEmitter, getInitialURL: async () => null },
     IntentAndroid: { getInitialURL: async () => null },
+    ImageLoader: {},
     SoundManager: ignoring('playTouchSound'),
     StatusBarManager: {
       ...silentEmitter,
@@ -65,6 +66,10 @@ export function createReactNativeModules() {
       getCurrentReduceMotionState: answerNo,
       announceForAccessibility() {},
     },
+    RNCDatePicker: {},
+    RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
     RNCSafeAreaContext: constants({ initialWindowMetrics: { frame: SCREEN, insets } }),
   };
 }
