@@ -13,6 +13,8 @@ installExpoGlobalPolyfill();
 // Expo's own files in memory. It needs the global above, and the package does not export it.
 const fileSystem = jest.requireActual('../../node_modules/expo-file-system/mocks/FileSystem');
 
+export const eraseFiles = fileSystem.__resetMockFileSystem;
+
 /** Modules that their libraries ask for on loading, and that the main job never calls. */
 const ONLY_LOADED = [
   'ExpoApplication',

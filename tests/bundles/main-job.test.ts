@@ -6,6 +6,7 @@ import { os } from '../native/notification-os';
 import { NodeFiles } from '../support/node-sqlite';
 import { scratchFolder } from '../support/scratch';
 import { startProcess } from './app-process';
+import { eraseFiles } from './expo-modules';
 import { growerUsing } from './grower';
 import { Platform } from './platform';
 
@@ -38,6 +39,7 @@ async function killApp() {
 
 beforeEach(() => {
   databases = new NodeFiles(scratch(`${randomUUID()}.db`));
+  eraseFiles();
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
   os.reset();
   os.permission = { status: 'undetermined', granted: false, canAskAgain: true };
