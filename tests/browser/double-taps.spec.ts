@@ -24,27 +24,8 @@ async function touch(page, { x, y, width, height }, sinceLast) {
   await page.mouse.click(x + width / 2, y + height / 2);
 }
 
-/** Runs in the page. Resolves once SQLite's worker has answered everything and the page has stopped changing. */
-async function settle() {
-  if (!window.activity) {
-    const activity = (window.activity = { asked: new Set(), changes: 0 });
-    const { postMessage } = Worker.prototype;
-    const answered = ({ data }) => activity.asked.delete(data.id);
-    Worker.prototype.postMessage = function (message) {
-      activity.asked.add(message.id);
-      this.addEventListener('message', answered);
-      postMessage.call(this, message);
-    };
-    new MutationObserver(() => activity.changes++).observe(document, { subtree: true, childList: true });
-  }
-  for (let seen; seen !== window.activity.changes || window.activity.asked.size > 0;) {
-    seen = window.activity.changes;
-    await new Promise((resolve) => setTimeout(resolve, 120));
-  }
-}
-
 async function placeOf(grower, testId) {
-  await grower.page.evaluate(settle);
+  await grower.settle();
   await grower.find(testId).first().hover();
   return grower.find(testId).first().boundingBox();
 }
@@ -59,7 +40,7 @@ for (const height of [568, 640, 800]) {
       for (const testId of JOURNEY) {
         const place = await placeOf(grower, testId);
         await touch(page, place, 400);
-        await page.waitForTimeout(150);
+        await grower.settle();
         if (double) await touch(page, place, 150);
       }
       await page.reload();

@@ -10,7 +10,7 @@ const fedSince = async (grower, date = TODAY) =>
   (await storedRecords(grower)).feedingEvents.filter((feeding) => feeding.date >= date);
 
 async function middleOf(control) {
-  await control.page().waitForTimeout(400);
+  await control.page().clock.fastForward(400);
   const { x, y, width, height } = await control.boundingBox();
   return [x + width / 2, y + height / 2];
 }

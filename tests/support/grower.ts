@@ -1,10 +1,36 @@
 import type { Locator, Page } from '@playwright/test';
 
+const DOUBLE_TAP_MS = 400;
+
+/** Runs in the page. A string, so that no transpiler's helpers end up in it. */
+const SETTLE = `(async () => {
+  if (!window.activity) {
+    const activity = (window.activity = { asked: new Set(), count: 0 });
+    const { postMessage } = Worker.prototype;
+    const answered = ({ data }) => activity.asked.delete(data.id);
+    Worker.prototype.postMessage = function (message) {
+      activity.asked.add(message.id);
+      activity.count++;
+      this.addEventListener('message', answered);
+      postMessage.call(this, message);
+    };
+  }
+  for (let seen; seen !== activity.count || activity.asked.size > 0; ) {
+    seen = activity.count;
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  }
+})()`;
+
 /** Uses the web build as a grower would. Browser tests, the benchmark and the screenshots share it. */
 export class Grower {
   private lastTapTime = 0;
 
-  constructor(readonly page: Page) {}
+  /** Time passes on the page's own clock, unless `wait` says otherwise. */
+  constructor(
+    readonly page: Page,
+    private readonly wait = (ms: number): Promise<void> => page.clock.fastForward(ms),
+  ) {}
 
   /** Screens that lie under the current one stay in the page, hidden from the grower. */
   find(testId: string): Locator {
@@ -14,11 +40,16 @@ export class Grower {
       .filter({ visible: true });
   }
 
-  /** Waits out a double tap. Scrolling can bring any control to where the last one was. */
+  /** Resolves once SQLite's worker has answered everything and the page has drawn the result. */
+  async settle(): Promise<void> {
+    await this.page.evaluate(SETTLE);
+  }
+
+  /** Lets a double tap's time pass first. Scrolling can bring any control to where the last one was. */
   async press(control: Locator): Promise<void> {
-    await control.hover();
-    const wait = this.lastTapTime + 400 - Date.now();
-    if (wait > 0) await new Promise((resolve) => setTimeout(resolve, wait));
+    await this.settle();
+    const left = this.lastTapTime + DOUBLE_TAP_MS - Date.now();
+    if (left > 0) await this.wait(left);
     await control.click();
     this.lastTapTime = Date.now();
   }
