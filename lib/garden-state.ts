@@ -1,8 +1,8 @@
 // All that is stored apart from the history. It does not grow with the years.
 import type { PairRows } from './due-date';
-import { byId } from './lists';
+import { byId, groupBy, onceForEach } from './lists';
 import type { Fertilizer, Group, LocalDate, Offer, Pair, Schedule, Settings } from './model';
-import { blankSchedule, pairKey } from './schedule';
+import { blankSchedule } from './schedule';
 
 export interface GardenState {
   settings: Settings;
@@ -30,16 +30,21 @@ export function schedulesFor(
   return (groupId) => known.get(groupId) ?? blankSchedule({ groupId, fertilizerId });
 }
 
+export const schedulesByGroup = onceForEach((schedules: Schedule[]) =>
+  groupBy(schedules, ({ groupId }) => groupId),
+);
+const groupsById = onceForEach(byId<Group>);
+const fertilizersById = onceForEach(byId<Fertilizer>);
+
 /** A pair that has no schedule gets a blank one. One whose group or fertilizer is gone is passed over. */
 export function rowsOf(state: GardenState, pairs: Pair[]): PairRows[] {
-  const [groups, fertilizers] = [byId(state.groups), byId(state.fertilizers)];
-  const groupIds = new Set(pairs.map(({ groupId }) => groupId));
-  const schedules = new Map(
-    state.schedules.filter(({ groupId }) => groupIds.has(groupId)).map((row) => [pairKey(row), row]),
-  );
+  const [groups, fertilizers] = [groupsById(state.groups), fertilizersById(state.fertilizers)];
+  const schedules = schedulesByGroup(state.schedules);
   return pairs.flatMap((pair) => {
     const [group, fertilizer] = [groups.get(pair.groupId), fertilizers.get(pair.fertilizerId)];
-    const schedule = schedules.get(pairKey(pair)) ?? blankSchedule(pair);
-    return group && fertilizer ? { schedule, group, fertilizer } : [];
+    const schedule = schedules
+      .get(pair.groupId)
+      ?.find(({ fertilizerId }) => fertilizerId === pair.fertilizerId);
+    return group && fertilizer ? { schedule: schedule ?? blankSchedule(pair), group, fertilizer } : [];
   });
 }

@@ -2,11 +2,11 @@ import type { Moment } from './clock';
 import { readCheckedState } from './db/checks';
 import type { Database, Reader } from './db/database';
 import { faultOf } from './db/faults';
-import { storeNotificationIds } from './db/schedules';
+import { storeNotificationIds } from './db/notification-ids';
 import { followPermission } from './db/settings';
-import { readState } from './db/state';
+import { stateAfter } from './db/state';
 import type { Storage } from './db/storage';
-import { TABLE_NAMES, type TableName } from './db/tables';
+import type { TableName } from './db/tables';
 import { createWriter, type Replaced, type Writer } from './db/writer';
 import type { GardenState } from './garden-state';
 import { createRebuild } from './reminders/rebuild';
@@ -22,7 +22,12 @@ export interface Transaction {
 
 /** The grower's data and the device around it. It offers no way to write that skips the reminders. */
 export interface Garden extends Device, Pick<Storage, 'eraseTraces' | 'readSetAside'> {
+  /** Once the writes under way have ended. The first call reads it, and checks the file. */
   state(): Promise<GardenState>;
+  /** The state now, once it has been read. This is its one home: screens select from it. */
+  snapshot(): GardenState;
+  /** Tells of each new state. Returns its stop function. */
+  subscribe(listener: () => void): () => void;
   read: Database['read'];
   /** The one write path: a transaction and, if it changed anything, fresh screens and fresh reminders. */
   write<Value>(change: (transaction: Transaction) => Promise<Value>): Promise<Value>;
@@ -33,7 +38,7 @@ export interface Garden extends Device, Pick<Storage, 'eraseTraces' | 'readSetAs
 }
 
 interface GardenListeners {
-  /** Resolves once the screens have the new rows, so that a result is shown together with its cause. */
+  /** Resolves once the screens have the new history, so that a result is shown together with its cause. */
   onChange(tables: ReadonlySet<TableName>): Promise<void>;
   /** The rebuild after a write waits for this, so that the screen is drawn first. */
   whenDrawn(): Promise<void>;
@@ -46,15 +51,16 @@ export function createGarden(
   database: Database,
   listeners: GardenListeners,
 ): Garden {
-  // Every write passes through here, so only the tables that one has changed need reading again.
   let known: GardenState | null = null;
-  const outdated = new Set(TABLE_NAMES);
   let latestWrite: Replaced | null = null;
+  const subscribers = new Set<() => void>();
 
-  async function freshState(reader: Reader): Promise<GardenState> {
-    if (known === null) known = await readCheckedState(reader);
-    else if (outdated.size > 0) known = await readState(reader, [...outdated].sort(), known);
-    outdated.clear();
+  async function knownState(reader: Reader): Promise<GardenState> {
+    return (known ??= await readCheckedState(reader));
+  }
+
+  function snapshot(): GardenState {
+    if (known === null) throw new Error('The state has not been read yet');
     return known;
   }
 
@@ -64,21 +70,25 @@ export function createGarden(
   }
 
   const read: Garden['read'] = (job) => database.read(job).catch(noticeDamage);
-  const state: Garden['state'] = () => read(freshState);
+  const state: Garden['state'] = () => read(knownState);
 
   const write: Garden['write'] = async (change) => {
     const { value, writer } = await database
-      .transaction(async (sql) => {
-        const writer = createWriter(sql);
-        const value = await change({ writer, state: await freshState(writer), moment: device.clock() });
-        for (const table of writer.changedTables) outdated.add(table);
-        return { value, writer };
-      })
+      .transaction(
+        async (sql) => {
+          const writer = createWriter(sql);
+          const before = await knownState(writer);
+          const value = await change({ writer, state: before, moment: device.clock() });
+          return { value, writer, after: await stateAfter(writer, before) };
+        },
+        ({ after }) => (known = after),
+      )
       .catch(noticeDamage);
     if (writer.changedTables.size > 0) {
       latestWrite = writer.replaced;
       // The write has succeeded, whatever becomes of the screens and the reminders.
       await listeners.onChange(writer.changedTables).catch(device.logError);
+      for (const subscriber of subscribers) subscriber();
       void listeners.whenDrawn().then(() => rebuild('changes'));
     }
     return value;
@@ -89,7 +99,7 @@ export function createGarden(
     state,
     onReport: listeners.onReport,
     followPermission: (granted) => write((transaction) => followPermission(transaction, granted)),
-    storeIds: (ids) => database.transaction((sql) => storeNotificationIds(sql, ids)),
+    storeIds: (ids) => storeNotificationIds(database, () => snapshot().schedules, ids),
   });
 
   return {
@@ -97,6 +107,11 @@ export function createGarden(
     eraseTraces: storage.eraseTraces,
     readSetAside: storage.readSetAside,
     state,
+    snapshot,
+    subscribe(listener) {
+      subscribers.add(listener);
+      return () => subscribers.delete(listener);
+    },
     read,
     write,
     rebuildReminders: () => rebuild('all'),

@@ -1,7 +1,7 @@
 // Where a group stands, for its row and for Group detail.
 import { compareDates, latest } from './dates';
 import { dueOn, isPaused, isResting, timingOf, type Due, type PairRows, type Timing } from './due-date';
-import { rowsOf, type GardenState } from './garden-state';
+import { rowsOf, schedulesByGroup, type GardenState } from './garden-state';
 import type { Group, LocalDate } from './model';
 import { isInUse } from './schedule';
 
@@ -21,7 +21,7 @@ export interface GroupSummary {
 export function listGroupPairs(state: GardenState, groupId: string, today: LocalDate): GroupPair[] {
   const rank = ({ fertilizer }: GroupPair): number => state.fertilizers.indexOf(fertilizer);
   const dateOf = ({ due }: GroupPair): LocalDate => due?.dueDate ?? '9999-99-99';
-  const schedules = state.schedules.filter((schedule) => schedule.groupId === groupId && isInUse(schedule));
+  const schedules = schedulesByGroup(state.schedules).get(groupId)?.filter(isInUse) ?? [];
   return rowsOf(state, schedules)
     .map((rows) => {
       const timing = timingOf(rows, state.settings);

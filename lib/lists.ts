@@ -13,3 +13,19 @@ export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): M
   }
   return groups;
 }
+
+/** Works `derive` out once for each object. For lists and rows of the state, which are replaced and never changed. */
+export function onceForEach<Source extends object, Value>(
+  derive: (source: Source) => Value,
+): (source: Source) => Value {
+  const known = new WeakMap<Source, Value>();
+  return (source) => {
+    const value = known.get(source) ?? derive(source);
+    known.set(source, value);
+    return value;
+  };
+}
+
+export function sameItems(first: unknown[], second: unknown[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}

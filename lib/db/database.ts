@@ -22,8 +22,8 @@ export interface Connection extends Sql {
 export interface Database {
   /** Runs `job` alone on the connection, so its reads agree with each other. It cannot write. */
   read<Value>(job: (reader: Reader) => Promise<Value>): Promise<Value>;
-  /** Keeps all that `job` writes, or none of it if it throws. */
-  transaction<Value>(job: (sql: Sql) => Promise<Value>): Promise<Value>;
+  /** Keeps all that `job` writes, or none of it if it throws. `onCommit` runs before any later job. */
+  transaction<Value>(job: (sql: Sql) => Promise<Value>, onCommit?: (value: Value) => void): Promise<Value>;
   /** For pragmas and VACUUM, which no transaction may hold. */
   maintain<Value>(job: (connection: Connection) => Promise<Value>): Promise<Value>;
 }
@@ -46,13 +46,14 @@ export function createDatabase(connection: Connection): Database {
   return {
     read: (job) => enqueue(() => job(readOnly(connection))),
     maintain: (job) => enqueue(() => job(connection)),
-    transaction: (job) =>
+    transaction: (job, onCommit) =>
       enqueue(async () => {
         // Outside the try: a BEGIN that fails has nothing of its own to roll back.
         await connection.exec('BEGIN IMMEDIATE');
         try {
           const value = await job(connection);
           await connection.exec('COMMIT');
+          onCommit?.(value);
           return value;
         } catch (error) {
           // SQLite has already rolled back after some errors, a full disk among them.

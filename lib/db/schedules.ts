@@ -3,7 +3,7 @@ import { byId } from '../lists';
 import type { Fertilizer, Group, LocalDate, Pair, Schedule } from '../model';
 import { blankSchedule, pairKey, withOwnDate, type ScheduleChanges } from '../schedule';
 import { cellsOf } from './bulk-statements';
-import { onlyRow, type Reader, type Sql } from './database';
+import { onlyRow, type Reader } from './database';
 import { TABLES } from './tables';
 import type { Writer } from './writer';
 
@@ -55,21 +55,5 @@ export async function refreshLastFed(context: Context, pairs: Pair[]): Promise<v
 export function listPairsEverFed(reader: Reader): Promise<Pair[]> {
   return reader.all(
     'SELECT DISTINCT fertilizerId, groupId FROM eventGroups WHERE fertilizerId NOT NULL AND groupId NOT NULL',
-  );
-}
-
-/** Gives each pair its id from `idsByPair`, and every other pair null. Only the rows that differ are written. */
-export function storeNotificationIds(sql: Sql, idsByPair: Map<Pair, string>): Promise<void> {
-  return sql.run(
-    `WITH given AS MATERIALIZED (
-       SELECT schedules.rowid AS position, value ->> 2 AS id
-       FROM jsonb_each(?) CROSS JOIN schedules ON groupId = value ->> 0 AND fertilizerId = value ->> 1
-     ), wanted AS (
-       SELECT * FROM given
-       UNION ALL SELECT rowid, NULL FROM schedules WHERE rowid NOT IN (SELECT position FROM given)
-     )
-     UPDATE schedules SET notificationId = id FROM wanted
-     WHERE schedules.rowid = position AND notificationId IS NOT id`,
-    [JSON.stringify([...idsByPair].map(([pair, id]) => [pair.groupId, pair.fertilizerId, id]))],
   );
 }

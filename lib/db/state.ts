@@ -1,10 +1,12 @@
 import type { GardenState } from '../garden-state';
 import type { LocalDate, Offer, Settings } from '../model';
 import { compareNames } from '../names';
+import { pairKey } from '../schedule';
 import { rowsAsJson } from './bulk-statements';
 import { onlyRow, type Reader } from './database';
 import { StorageError } from './faults';
-import { TABLES, type TableName } from './tables';
+import { TABLE_NAMES, TABLES, type TableName } from './tables';
+import type { Revision, Writer } from './writer';
 
 type Read = [subquery: string, toState: (value: never) => Partial<GardenState>];
 
@@ -61,4 +63,48 @@ export async function readState(
   const row = await onlyRow<Record<TableName, string>>(reader, `SELECT ${columns.join()}`);
   const parts = tables.map((table) => READS[table][1](JSON.parse(row[table]) as never));
   return Object.assign({}, known, ...parts);
+}
+
+function revised<Row>(
+  rows: Row[],
+  { before, after }: Record<'before' | 'after', Row[]>,
+  keyOf: (row: Row) => string,
+): Row[] {
+  const replaced = new Set(before.map(keyOf));
+  return [...rows.filter((row) => !replaced.has(keyOf(row))), ...after];
+}
+
+const idOf = ({ id }: { id: string }): string => id;
+
+/** What a revision changes in the state, or null where only the database can say. */
+const PATCHES: {
+  [Name in TableName]?: (state: GardenState, revision: Revision<Name>) => Partial<GardenState> | null;
+} = {
+  groups: ({ groups }, revision) => ({ groups: revised(groups, revision, idOf).sort(byName) }),
+  fertilizers: ({ fertilizers }, revision) => ({
+    fertilizers: revised(fertilizers, revision, idOf).sort(byName),
+  }),
+  schedules: ({ schedules }, revision) => ({ schedules: revised(schedules, revision, pairKey) }),
+  eventGroups: (_, { before, after }) =>
+    [...before, ...after].every(({ fertilizerId }) => fertilizerId) ? {} : null,
+};
+
+function patchOf<Name extends TableName>(
+  state: GardenState,
+  revision: Revision<Name>,
+): Partial<GardenState> | null {
+  return PATCHES[revision.table]?.(state, revision) ?? null;
+}
+
+/** The state that a write leaves. Rows that it did not touch stay the same objects, so screens can pass them over. */
+export async function stateAfter(writer: Writer, before: GardenState): Promise<GardenState> {
+  let state = before;
+  const unknown = new Set<TableName>();
+  for (const revision of writer.revisions) {
+    if (revision === null) return readState(writer, TABLE_NAMES, null);
+    const patch = patchOf(state, revision);
+    if (patch) state = { ...state, ...patch };
+    else unknown.add(revision.table);
+  }
+  return unknown.size === 0 ? state : readState(writer, [...unknown].sort(), state);
 }

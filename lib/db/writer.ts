@@ -8,10 +8,19 @@ type PutBack = (writer: Writer) => Promise<unknown>;
 /** All that a write replaced, the latest first. Undo plays it back. */
 export type Replaced = readonly PutBack[];
 
+/** One step of a write: the rows that had some keys, and those that have them now. */
+export interface Revision<Name extends TableName = TableName> {
+  table: Name;
+  before: StoredRow<Name>[];
+  after: StoredRow<Name>[];
+}
+
 /** The means to change rows within one transaction. It keeps a record of what it changed. */
 export interface Writer extends Reader {
   readonly changedTables: ReadonlySet<TableName>;
   readonly replaced: Replaced;
+  /** In order. Null stands for a change that was too wide to record. */
+  readonly revisions: readonly (Revision | null)[];
   /** Turns the rows that have these keys into what `revise` makes of them. Says whether any differed. */
   revise<Name extends TableName>(
     table: Name,
@@ -42,10 +51,12 @@ function keysToClear<Name extends TableName>(table: Name, keys: Key<Name>[], row
 export function createWriter(sql: Sql): Writer {
   const changedTables = new Set<TableName>();
   const replaced: PutBack[] = [];
+  const revisions: (Revision | null)[] = [];
   return {
     ...readOnly(sql),
     changedTables,
     replaced,
+    revisions,
 
     async revise(table, keys, revise) {
       const before = await selectByKey(sql, table, keys);
@@ -55,12 +66,14 @@ export function createWriter(sql: Sql): Writer {
       if (cleared.length > 0) await deleteByKey(sql, table, cleared);
       if (after.length > 0) await upsertRows(sql, table, after);
       changedTables.add(table);
+      revisions.push({ table, before, after });
       replaced.unshift((writer) => writer.revise(table, keys, () => before));
       return true;
     },
 
     async unrecorded(change) {
       await change(sql);
+      revisions.push(null);
       for (const table of TABLE_NAMES) changedTables.add(table);
     },
   };

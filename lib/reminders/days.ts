@@ -2,7 +2,7 @@
 import { addDays, daysBetween, firstOfMonth, latest } from '../dates';
 import { duePairsOn, type DuePair } from '../due-pairs';
 import type { GardenState } from '../garden-state';
-import { groupBy } from '../lists';
+import { groupBy, onceForEach } from '../lists';
 import type { LocalDate, Settings } from '../model';
 
 const WEEK = 7;
@@ -17,13 +17,10 @@ export interface Reminded {
 }
 
 // A nursery's hundreds of pairs share a few dozen due dates.
-const groupings = new WeakMap<DuePair[], Map<LocalDate, DuePair[]>>();
+const byDueDate = onceForEach((pairs: DuePair[]) => groupBy(pairs, ({ dueDate }) => dueDate));
 
 function pairsByDueDate(state: GardenState, day: LocalDate): Map<LocalDate, DuePair[]> {
-  const pairs = duePairsOn(state, day);
-  const grouping = groupings.get(pairs) ?? groupBy(pairs, ({ dueDate }) => dueDate);
-  groupings.set(pairs, grouping);
-  return grouping;
+  return byDueDate(duePairsOn(state, day));
 }
 
 /** A pair that was already late when reminding came on is followed up from that day. */

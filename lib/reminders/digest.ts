@@ -1,15 +1,10 @@
 import hash from '@emotion/hash';
 
 import type { DuePair } from '../due-pairs';
+import { onceForEach } from '../lists';
 
 // With follow-ups a pair is in sixteen notifications, and is hashed for only the first.
-const hashes = new WeakMap<DuePair, number>();
-
-function hashOf(pair: DuePair): number {
-  const value = hashes.get(pair) ?? parseInt(hash(`${pair.mix} ${pair.groupId}`), 36);
-  hashes.set(pair, value);
-  return value;
-}
+const hashOf = onceForEach((pair: DuePair) => parseInt(hash(`${pair.mix} ${pair.groupId}`), 36));
 
 /** Stands for a set of pairs and their doses. A sum, so that a rename which reorders them leaves it alone. */
 export function digestOf(pairs: DuePair[]): string {

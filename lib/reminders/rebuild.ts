@@ -1,9 +1,7 @@
-import type { DuePair } from '../due-pairs';
 import type { GardenState } from '../garden-state';
 import { TRANSLATIONS } from '../i18n';
 import type { Language } from '../model';
 import { createQueue } from '../queue';
-import { pairKey } from '../schedule';
 import type { Device } from '../services';
 import { planReminders, type Plan } from './plan';
 import { reconcile, type Scope, type Step } from './reconcile';
@@ -15,7 +13,8 @@ interface Context extends Pick<Device, 'reminders' | 'clock' | 'logError'> {
   state(): Promise<GardenState>;
   /** Turns reminders off once permission is revoked, and on again once it is back. */
   followPermission(granted: boolean): Promise<void>;
-  storeIds(idsByPair: Map<DuePair, string>): Promise<void>;
+  /** By `pairKey`. */
+  storeIds(ids: Map<string, string>): Promise<void>;
   onReport(report: ReminderReport): void;
 }
 
@@ -127,11 +126,10 @@ async function carryOut(reminders: Reminders, step: Step): Promise<void> {
 }
 
 /** The pending notification that next covers each pair. */
-function nextIds(plan: Plan | null, pending: Reminder[]): Map<DuePair, string> {
-  const first = new Map<string, [DuePair, string]>();
+function nextIds(plan: Plan | null, pending: Reminder[]): Map<string, string> {
+  const ids = new Map<string, string>();
   for (const { id } of pending) {
-    for (const pair of plan?.pairsOf.get(id) ?? [])
-      if (!first.has(pairKey(pair))) first.set(pairKey(pair), [pair, id]);
+    for (const { key } of plan?.pairsOf.get(id) ?? []) if (!ids.has(key)) ids.set(key, id);
   }
-  return new Map(first.values());
+  return ids;
 }

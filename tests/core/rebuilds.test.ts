@@ -76,6 +76,20 @@ test('a feeding saved as it was after a rename is no write', async () => {
   expect((await phone.edit(id, {})).value.replaced).toEqual([]);
 });
 
+test('a write to one pair reads no other, keeps their rows as they are, and stores only its own notification id', async () => {
+  await phone.feed('all');
+  const [herbs] = await phone.duePairs();
+  const statements = [];
+  phone.connection.beforeStatement = (source, values) => statements.push([source, ...values].join(' '));
+  await phone.plan(['Roses'], '2026-04-01');
+  expect((await phone.duePairs())[0]).toBe(herbs);
+  expect(statements.filter((statement) => /Herbs|FROM schedules WHERE true/.test(statement))).toEqual([]);
+
+  statements.length = 0;
+  await phone.act(changeSettings, { theme: 'dark' });
+  expect(statements.filter((statement) => statement.includes('schedules'))).toEqual([]);
+});
+
 test('screens are told only of the tables that changed', async () => {
   phone.changes = [];
   await phone.act(changeSettings, { theme: 'dark' });

@@ -7,6 +7,7 @@ import { pause, resume } from '@/lib/actions/pauses';
 import { declineOffer, turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
+import { pairKey } from '@/lib/schedule';
 
 import { buildGarden } from '../../bench/gardens';
 import { Phone, ROSES } from '../support/phone';
@@ -77,6 +78,18 @@ describe.each(WRITES)('%s', (_name, write) => {
     const pending = phone.reminders.pending;
     await phone.launch();
     expect(phone.reminders.pending).toEqual(pending);
+  });
+
+  test('leaves the state that a new start reads', async () => {
+    const { phone, feedingId } = await fedPhone();
+    await write(phone, feedingId);
+    const inOrder = (state) => ({
+      ...state,
+      schedules: [...state.schedules].sort((a, b) => pairKey(a).localeCompare(pairKey(b))),
+    });
+    const kept = inOrder(phone.garden.snapshot());
+    await phone.launch();
+    expect(kept).toMatchObject(inOrder(phone.garden.snapshot()));
   });
 
   test('leaves the indexes in place', async () => {
