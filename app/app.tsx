@@ -1,14 +1,12 @@
-import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppearanceProvider } from '@/components/appearance-provider';
 import { ErrorBoundary } from '@/components/error-boundary';
-import { GardenContext, GardenStateContext } from '@/contexts/garden';
-import { SettingsContext } from '@/contexts/settings';
-import { stateQuery } from '@/hooks/queries';
-import type { Garden } from '@/lib/garden';
+import { GardenContext } from '@/contexts/garden';
+import { useSettings } from '@/hooks/garden-state';
 import { deviceLanguage } from '@/utils/device-language';
 
 import { FailureScreen } from './failure-screen';
@@ -22,7 +20,9 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
       <QueryClientProvider client={runtime.queryClient}>
         {stage.name === 'running' && (
           <ErrorBoundary onError={runtime.crash}>
-            <OpenGarden garden={stage.garden} />
+            <GardenContext value={stage.garden}>
+              <OpenGarden />
+            </GardenContext>
           </ErrorBoundary>
         )}
         {stage.name === 'failed' && (
@@ -38,19 +38,11 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
   );
 }
 
-function OpenGarden({ garden }: { garden: Garden }): ReactElement | null {
-  const state = useQuery(stateQuery(garden)).data;
-  if (!state) return null;
-  const { settings } = state;
+function OpenGarden(): ReactElement {
+  const { theme, language } = useSettings();
   return (
-    <GardenContext value={garden}>
-      <GardenStateContext value={state}>
-        <SettingsContext value={settings}>
-          <AppearanceProvider theme={settings.theme} language={settings.language}>
-            <Shell />
-          </AppearanceProvider>
-        </SettingsContext>
-      </GardenStateContext>
-    </GardenContext>
+    <AppearanceProvider theme={theme} language={language}>
+      <Shell />
+    </AppearanceProvider>
   );
 }

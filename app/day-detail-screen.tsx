@@ -9,12 +9,13 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import { useFeedingsOn } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
-import { useDuePairs } from '@/hooks/use-due-pairs';
 import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
 import { useSheets } from '@/hooks/use-sheets';
+import { duePairsOn } from '@/lib/due-pairs';
 import { roundsOn } from '@/lib/forecast';
 
 export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>): ReactElement {
@@ -24,7 +25,11 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
   const actions = useRoundActions();
   const feedings = useFeedingsOn(date);
   const today = useToday();
-  const { next, expected } = roundsOn(useDuePairs(), today, date);
+  const { next, expected } = roundsOn(
+    useGardenState((state) => duePairsOn(state, today)),
+    today,
+    date,
+  );
   const rounds = useRoundsWithHeld(next).filter(({ workDay }) => workDay === date);
   const future = date > today;
   return (

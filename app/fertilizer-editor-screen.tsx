@@ -7,8 +7,9 @@ import { MonthsOutcome } from '@/components/forms/months-outcome';
 import { NeedsFields } from '@/components/forms/needs-fields';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { IconButton } from '@/components/ui/icon-button';
-import { useGarden, useGardenState } from '@/contexts/garden';
+import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import type { ScreenProps } from '@/hooks/routes';
 import { createDraft } from '@/hooks/stores/form';
 import { clearGalleryFilter } from '@/hooks/stores/gallery-filter';
@@ -56,7 +57,7 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
   });
   const { values, change } = form;
 
-  const pairs = useGardenState().schedules.filter(
+  const pairs = useGardenState(({ schedules }) => schedules).filter(
     (pair) => pair.fertilizerId === fertilizer?.id && isInUse(pair),
   );
   const ownCycles = pairs.filter(({ cycleDays }) => cycleDays !== null).length;

@@ -12,21 +12,19 @@ import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import { useGroupHistory } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useDeletion } from '@/hooks/use-deletion';
-import { useOpenDetail } from '@/hooks/use-open-detail';
 import { useSheets } from '@/hooks/use-sheets';
 import { joinFacts } from '@/lib/format';
 
 export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetail'>): ReactElement {
   const { id } = route.params;
   const { t, dates } = useLocale();
-  const open = useOpenDetail();
   const sheets = useSheets();
-  const group = useGardenState().groups.find((known) => known.id === id);
+  const group = useGardenState(({ groups }) => groups.find((known) => known.id === id));
   const { feedings, loadMore } = useGroupHistory(id);
   const remove = useDeletion('groups', navigation.goBack);
   if (!group) return <Screen onBack={navigation.goBack} />;
@@ -69,7 +67,11 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetai
           </Column>
         }
         renderItem={({ item }) => (
-          <Card variant="row" onPress={() => open.day(item.date)} testID="history-row">
+          <Card
+            variant="row"
+            onPress={() => navigation.navigate('dayDetail', { date: item.date })}
+            testID="history-row"
+          >
             <FeedingSummary feeding={item} when={joinFacts(dates.full(item.date), dates.time(item.time))} />
           </Card>
         )}

@@ -6,8 +6,9 @@ import { MonthsOutcome } from '@/components/forms/months-outcome';
 import { ColorField } from '@/components/groups/color-field';
 import { TextField } from '@/components/ui/text-field';
 import { GROUP_COLORS } from '@/constants/tokens';
-import { useGarden, useGardenState } from '@/contexts/garden';
+import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import type { ScreenProps } from '@/hooks/routes';
 import { createDraft } from '@/hooks/stores/form';
 import { chooseInParkedSheet } from '@/hooks/stores/sheet';
@@ -33,7 +34,7 @@ export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactE
   const { group, name = '', fromSheet } = route.params;
   const { t } = useLocale();
   const { newId } = useGarden();
-  const { groups } = useGardenState();
+  const groups = useGardenState((state) => state.groups);
   const [draft] = useState(() => createDraft(toGroupForm(group ?? blankGroup(newId(), name, groups))));
   const leave = useLeaveEditor(draft, fromSheet);
   const form = useForm(draft, saveGroup, ({ id }) => {

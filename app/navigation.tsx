@@ -7,7 +7,6 @@ import { TabBar } from '@/components/tab-bar';
 import { Column } from '@/components/ui/layout';
 import { ToastSlot } from '@/components/ui/toast';
 import type { ScreenProps, StackRoutes, TabRoutes } from '@/hooks/routes';
-import { useAfterFirstFrame } from '@/hooks/use-after-first-frame';
 
 import { DayDetailScreen } from './day-detail-screen';
 import { FertilizerEditorScreen } from './fertilizer-editor-screen';
@@ -21,13 +20,14 @@ import { SettingsScreen } from './tabs/settings-screen';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** On a phone, a covered screen is not drawn again until it is shown. */
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+
 function TabScreens(): ReactElement {
-  // Groups is the usual next stop, so it is made ready while the grower reads the Calendar.
-  const lazy = !useAfterFirstFrame();
   return (
-    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={SCREEN_OPTIONS}>
       <Tabs.Screen name="calendar" component={CalendarScreen} />
-      <Tabs.Screen name="groups" component={GroupsScreen} options={{ lazy }} />
+      <Tabs.Screen name="groups" component={GroupsScreen} />
       <Tabs.Screen name="fertilizers" component={FertilizersScreen} />
       <Tabs.Screen name="settings" component={SettingsScreen} />
     </Tabs.Navigator>
@@ -47,7 +47,7 @@ function CalendarOverEditor({ navigation }: ScreenProps<'calendarOverEditor'>): 
 
 export function Navigation(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="tabs" component={TabScreens} />
       <Stack.Screen name="dayDetail" component={DayDetailScreen} />
       <Stack.Screen name="groupDetail" component={GroupDetailScreen} />

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
-import { createQueryClient, monthQuery, refreshQueries, stateQuery } from '@/hooks/queries';
+import { createQueryClient, monthQuery, refreshQueries } from '@/hooks/queries';
 import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useNow } from '@/hooks/stores/now';
 import { useReminderReport } from '@/hooks/stores/reminder-report';
@@ -12,7 +12,6 @@ import { salvageSettings } from '@/lib/backup/salvage';
 import { firstOfMonth } from '@/lib/dates';
 import type { StorageFault } from '@/lib/db/faults';
 import { createGarden, type Garden } from '@/lib/garden';
-import type { GardenState } from '@/lib/garden-state';
 import type { Settings } from '@/lib/model';
 import type { Services } from '@/lib/services';
 import { afterNextFrame } from '@/utils/next-frame';
@@ -52,10 +51,11 @@ export function createRuntime(services: Services): Runtime {
   function crash(error: unknown): void {
     const current = stage.getState();
     if (current.name !== 'running') return;
-    const state = queryClient.getQueryData<GardenState>(stateQuery(current.garden).queryKey);
     stage.setState({ name: 'starting' }, true);
     hideToast('undoable');
-    void fail(error, 'crash', state?.settings).then((failed) => stage.setState(failed, true));
+    void fail(error, 'crash', current.garden.snapshot().settings).then((failed) =>
+      stage.setState(failed, true),
+    );
   }
 
   async function openGarden(): Promise<Stage> {
@@ -73,7 +73,7 @@ export function createRuntime(services: Services): Runtime {
     useNow.setState(moment);
     queryClient.clear();
     // Read before the first render, so that the Calendar is drawn once, whole.
-    await queryClient.fetchQuery(stateQuery(garden));
+    await garden.state();
     await queryClient.fetchQuery(monthQuery(garden, firstOfMonth(moment.today)));
     return { name: 'running', garden };
   }

@@ -4,12 +4,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { SheetHost } from '@/components/sheet-host';
 import { OverlayHost } from '@/components/ui/overlay-host';
-import { SlideIn } from '@/components/ui/slide-in';
 import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { useTheme } from '@/contexts/theme';
 import { useStack } from '@/hooks/routes';
-import { useAfterFirstFrame } from '@/hooks/use-after-first-frame';
 import { useClockSync } from '@/hooks/use-clock-sync';
 import { useNotificationResponses } from '@/hooks/use-notification-responses';
 import { recoverFromLastRun } from '@/lib/actions/photos';
@@ -38,7 +36,7 @@ export function Shell(): ReactElement {
 }
 
 /** The work that starts once the database and the navigator are both ready. */
-function StartupTasks(): ReactElement | null {
+function StartupTasks(): null {
   const garden = useGarden();
   const stack = useStack();
   useClockSync();
@@ -49,6 +47,5 @@ function StartupTasks(): ReactElement | null {
       .then((editor) => editor && stack.navigate('fertilizerEditor', editor))
       .catch(garden.logError);
   }, [garden, stack]);
-  // Reanimated takes as long to load as a sheet takes to draw, so it is loaded ahead of the first one.
-  return useAfterFirstFrame() ? <SlideIn distance={0} duration={0} /> : null;
+  return null;
 }

@@ -1,18 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { duePairsOn } from '@/lib/due-pairs';
 import { draftForEdit, draftForNewFeeding, type FeedingPrefill } from '@/lib/feeding-draft';
 import { toScheduleForm } from '@/lib/forms';
-import type { GardenState } from '@/lib/garden-state';
 import type { FeedingWithGroups, Pair, Schedule } from '@/lib/model';
 import type { NextFeedingForm } from '@/lib/next-feeding';
 import { gatherRounds, type Round } from '@/lib/rounds';
 import { startingTargets } from '@/lib/targets';
 
 import { askToDiscard } from './ask-to-discard';
-import { stateQuery } from './queries';
 import { createDraft } from './stores/form';
 import { resumeSheet, useSheetStore, type OpenSheet } from './stores/sheet';
 
@@ -31,9 +27,8 @@ const NO_MOVE = { planning: false, otherRounds: [], wholeDay: false, date: null 
 export function useSheets(): Sheets {
   const { t } = useLocale();
   const garden = useGarden();
-  const client = useQueryClient();
   // Read at the tap, so that no write makes every button that opens a sheet render again.
-  const state = (): GardenState => client.getQueryData(stateQuery(garden).queryKey) as GardenState;
+  const state = garden.snapshot;
 
   async function open(sheet: OpenSheet): Promise<void> {
     const unfinished = useSheetStore.getState().parked?.draft.isChanged();

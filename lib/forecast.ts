@@ -62,15 +62,15 @@ export function countRounds(
   pairs: DuePair[],
   today: LocalDate,
   stretch: Stretch,
-): Record<'next' | 'expected', Map<LocalDate, number>> {
-  function countMixes(entries: [LocalDate, DuePair[]][]): Map<LocalDate, number> {
+): Record<'next' | 'expected', Record<LocalDate, number>> {
+  function countMixes(entries: [LocalDate, DuePair[]][]): Record<LocalDate, number> {
     const mixes = new Map<LocalDate, Set<string>>();
     for (const [day, alike] of entries) {
       const ofDay = mixes.get(day) ?? new Set();
       for (const { mix } of alike) ofDay.add(mix);
       mixes.set(day, ofDay);
     }
-    return new Map([...mixes].map(([day, { size }]) => [day, size]));
+    return Object.fromEntries([...mixes].map(([day, { size }]) => [day, size]));
   }
   return {
     next: countMixes([...groupBy(pairs, (pair) => workDay(pair, today))]),

@@ -1,7 +1,7 @@
 // Growers mix one can and walk the beds, so screens and notifications speak of rounds.
 import { addDays, compareDates, latest } from './dates';
 import type { DuePair } from './due-pairs';
-import { groupBy } from './lists';
+import { groupBy, sameItems } from './lists';
 import type { Dose, LocalDate } from './model';
 import { compareNames } from './names';
 
@@ -63,4 +63,14 @@ export function gatherRounds(duePairs: DuePair[], today: LocalDate): Round[] {
 /** In order. One of `added` takes the place of a round with its key. */
 export function withRounds(rounds: Round[], added: Round[]): Round[] {
   return [...new Map([...rounds, ...added].map((round) => [round.key, round])).values()].sort(compareRounds);
+}
+
+/** The rounds, with each that has the same pairs as before being the same object, and so the list if all are. */
+export function keepingUnchanged(before: Round[] = [], rounds: Round[]): Round[] {
+  const known = new Map(before.map((round) => [round.key, round]));
+  const kept = rounds.map((round) => {
+    const earlier = known.get(round.key);
+    return earlier && sameItems(earlier.pairs, round.pairs) ? earlier : round;
+  });
+  return sameItems(before, kept) ? before : kept;
 }

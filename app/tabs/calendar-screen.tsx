@@ -14,16 +14,15 @@ import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/tokens';
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { markRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
-import { useDuePairs } from '@/hooks/use-due-pairs';
 import { useHeaderUnderButton } from '@/hooks/use-header-under-button';
-import { useOpenDetail } from '@/hooks/use-open-detail';
 import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
 import { isPaused } from '@/lib/due-date';
-import { dueSoon, gatherRounds, type Round } from '@/lib/rounds';
+import { duePairsOn } from '@/lib/due-pairs';
+import { dueSoon, gatherRounds, keepingUnchanged, type Round } from '@/lib/rounds';
 
 interface Props {
   /** Set where the Calendar lies over an editor, in place of being a tab. */
@@ -31,17 +30,22 @@ interface Props {
 }
 
 export function CalendarScreen({ onBack }: Props): ReactElement {
-  const open = useOpenDetail();
   const actions = useRoundActions();
   const today = useToday();
   const { t } = useLocale();
-  const duePairs = useDuePairs();
-  const { schedules, latestFeedingDate, settings } = useGardenState();
+  const pausedUntil = useGardenState(({ settings }) => settings.pausedUntil);
+  const started = useGardenState(
+    ({ schedules, latestFeedingDate }) =>
+      latestFeedingDate !== null || schedules.some(({ nextDueDate }) => nextDueDate !== null),
+  );
   const list = useRef<FlatList<Round>>(null);
 
-  const rounds = useRoundsWithHeld(gatherRounds(dueSoon(duePairs, today), today));
+  const rounds = useRoundsWithHeld(
+    useGardenState(
+      useSteady((state) => gatherRounds(dueSoon(duePairsOn(state, today), today), today), keepingUnchanged),
+    ),
+  );
   const [first, ...others] = rounds.filter(({ workDay }) => workDay === today);
-  const started = latestFeedingDate !== null || schedules.some(({ nextDueDate }) => nextDueDate !== null);
   const button = useHeaderUnderButton(first !== undefined);
 
   return (
@@ -61,12 +65,12 @@ export function CalendarScreen({ onBack }: Props): ReactElement {
           <View onLayout={button.onHeaderLayout}>
             <AboveDueSoon onReveal={(offset) => list.current?.scrollToOffset({ offset, animated: false })}>
               {!started && <FirstSteps />}
-              {isPaused(settings.pausedUntil, today) && (
-                <PauseField target="garden" label={t('pause.garden')} pausedUntil={settings.pausedUntil} />
+              {isPaused(pausedUntil, today) && (
+                <PauseField target="garden" label={t('pause.garden')} pausedUntil={pausedUntil} />
               )}
               {first && <TodayCard key={first.key} round={first} others={others.length} actions={actions} />}
               <Notice />
-              <MonthGrid onOpenDay={open.day} />
+              <MonthGrid />
             </AboveDueSoon>
             {started && <DueSoonHeading empty={rounds.length === 0} />}
           </View>

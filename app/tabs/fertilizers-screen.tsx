@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { MAX_CONTENT_WIDTH, SPACE } from '@/constants/tokens';
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
 import type { Fertilizer } from '@/lib/model';
@@ -22,7 +22,7 @@ const ONE_COLUMN_FONT_SCALE = 1.4;
 export function FertilizersScreen(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
-  const { fertilizers } = useGardenState();
+  const fertilizers = useGardenState((state) => state.fertilizers);
   const { search, type } = useGalleryFilter();
   const { width, fontScale } = useWindowDimensions();
   const columns = fontScale < ONE_COLUMN_FONT_SCALE ? 2 : 1;

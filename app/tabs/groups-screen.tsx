@@ -10,20 +10,19 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { LONG_LIST, SearchBox } from '@/components/ui/search-box';
 import { SPACE } from '@/constants/tokens';
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
-import { useOpenDetail } from '@/hooks/use-open-detail';
 import { searchByName } from '@/lib/names';
 
 export function GroupsScreen(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
-  const { groups } = useGardenState();
+  const groups = useGardenState((state) => state.groups);
   const [typed, setTyped] = useState('');
   const searchable = groups.length > LONG_LIST;
   const search = searchable ? typed : '';
-  const open = useOpenDetail().group;
+  const open = (id: string): void => stack.navigate('groupDetail', { id });
 
   function add(): void {
     // A search left on would hide the new group.

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
 import { useSheets } from '@/hooks/use-sheets';
 
@@ -13,8 +13,9 @@ export function FirstSteps(): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
   const sheets = useSheets();
-  const { groups, fertilizers } = useGardenState();
-  const missing = groups.length === 0 ? 'group' : fertilizers.length === 0 && 'fertilizer';
+  const missing = useGardenState(({ groups, fertilizers }) =>
+    groups.length === 0 ? 'group' : fertilizers.length === 0 && 'fertilizer',
+  );
   return (
     <EmptyState icon="watering-can" message={t(missing ? 'calendar.empty' : 'calendar.readyToLog')}>
       <Button

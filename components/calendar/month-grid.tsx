@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useFeedingCounts } from '@/hooks/queries';
+import { useStack } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
-import { useDuePairs } from '@/hooks/use-due-pairs';
 import { addDays, firstOfMonth, monthWeeks } from '@/lib/dates';
-import { countRounds } from '@/lib/forecast';
+import { duePairsOn } from '@/lib/due-pairs';
+import { countRounds, type Stretch } from '@/lib/forecast';
 import type { LocalDate } from '@/lib/model';
 
 import { Button } from '../ui/button';
@@ -17,19 +19,20 @@ import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { DayCell } from './day-cell';
 
-interface Props {
-  onOpenDay: (date: LocalDate) => void;
-}
-
-export function MonthGrid({ onOpenDay }: Props): ReactElement {
+export function MonthGrid(): ReactElement {
   const { t, dates, firstWeekday } = useLocale();
+  const stack = useStack();
+  const openDay = (date: LocalDate): void => stack.navigate('dayDetail', { date });
   const today = useToday();
   // Null follows today, so that the grid turns over at the end of the month.
   const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);
   const month = chosenMonth ?? firstOfMonth(today);
   const counts = useFeedingCounts(month);
   const weeks = monthWeeks(month, firstWeekday);
-  const { next, expected } = countRounds(useDuePairs(), today, [month, addDays(firstOfMonth(month, 1), -1)]);
+  const stretch: Stretch = [month, addDays(firstOfMonth(month, 1), -1)];
+  const { next, expected } = useGardenState(
+    useSteady((state) => countRounds(duePairsOn(state, today), today, stretch)),
+  );
 
   return (
     <Column gap="none">
@@ -86,9 +89,9 @@ export function MonthGrid({ onOpenDay }: Props): ReactElement {
                   date={date}
                   isToday={date === today}
                   feedings={counts?.[date] ?? 0}
-                  rounds={next.get(date) ?? 0}
-                  expected={expected.get(date) ?? 0}
-                  onOpen={onOpenDay}
+                  rounds={next[date] ?? 0}
+                  expected={expected[date] ?? 0}
+                  onOpen={openDay}
                 />
               ),
             )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
 import { useNow } from '@/hooks/stores/now';
 import { useReminderStatus } from '@/hooks/use-reminder-controls';
@@ -18,7 +18,9 @@ import { ExportNotice } from './export-notice';
 
 /** The one warning or offer that matters most now. */
 export function Notice(): ReactElement | null {
-  const notice = noticeFor(useGardenState(), useReminderStatus()?.state, useNow());
+  const status = useReminderStatus()?.state;
+  const moment = useNow();
+  const notice = useGardenState(useSteady((state) => noticeFor(state, status, moment)));
   if (notice === null) return null;
   if (notice.kind === 'status') return <StatusLine />;
   if (notice.kind === 'export') return <ExportNotice />;

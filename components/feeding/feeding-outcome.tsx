@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useWholeState } from '@/hooks/garden-state';
 import { useOtherFeedings } from '@/hooks/queries';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
@@ -28,7 +28,7 @@ export function FeedingOutcome({
 }: Props): ReactElement | null {
   const { t, dates } = useLocale();
   const today = useToday();
-  const state = useGardenState();
+  const state = useWholeState();
   const others = useOtherFeedings(draft);
   const fertilizer = chosenFertilizer(draft, state);
   if (!fertilizer) return null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useWholeState } from '@/hooks/garden-state';
 import type { Draft } from '@/hooks/stores/form';
 import { useToday } from '@/hooks/stores/now';
 import { closeSheet } from '@/hooks/stores/sheet';
@@ -33,7 +33,7 @@ interface Props {
 
 export function FeedingSheet({ draft }: Props): ReactElement {
   const { t } = useLocale();
-  const state = useGardenState();
+  const state = useWholeState();
   const today = useToday();
   const toasts = useResultToasts();
   const editing = draft.store.getState().original.savedDate !== null;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState } from '@/hooks/garden-state';
 import { formatPastName } from '@/lib/format';
 
 import { Chip } from '../ui/chip';
@@ -25,7 +25,7 @@ interface Props {
 /** A fertilizer that was chosen before the sheet opened is summed up, with a way to change it. */
 export function FertilizerPicker({ value, deletedName, problem, onChange }: Props): ReactElement {
   const { t } = useLocale();
-  const { fertilizers } = useGardenState();
+  const fertilizers = useGardenState((state) => state.fertilizers);
   const deleted = deletedName ? formatPastName(t, null, deletedName) : undefined;
   const chosen = fertilizers.find(({ id }) => id === value);
   const [choosing, setChoosing] = useState(value === null && deleted === undefined);

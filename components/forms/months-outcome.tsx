@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useWholeState } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import type { PairRows } from '@/lib/due-date';
 import { nameFirst } from '@/lib/format';
@@ -22,7 +22,7 @@ export function MonthsOutcome({ edit, naming }: Props): ReactElement {
   const {
     moved: [first, ...others],
     unshared,
-  } = previewMonths(useGardenState(), useToday(), edit);
+  } = previewMonths(useWholeState(), useToday(), edit);
   const nameOf = (rows: PairRows): string => rows[naming].name;
   return (
     <>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
+import { useGardenState } from '@/hooks/garden-state';
 import type { Form } from '@/hooks/use-form';
 import type { Targets } from '@/lib/targets';
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** The fertilizer and the groups, as a feeding and a plan both have them. */
 export function TargetFields({ children, deletedFertilizerName, form }: Props): ReactElement {
-  const { groups } = useGardenState();
+  const groups = useGardenState((state) => state.groups);
   const { values, original, problem, change } = form;
   return (
     <>

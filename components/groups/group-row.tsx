@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import { joinFacts } from '@/lib/format';
 import { summarizeGroup } from '@/lib/group-summary';
@@ -25,7 +25,9 @@ interface Props {
 export function GroupRow({ group, onOpen }: Props): ReactElement {
   const { t, dates } = useLocale();
   const today = useToday();
-  const { lastFedDate, nextDueDate, standing } = summarizeGroup(useGardenState(), group, today);
+  const { lastFedDate, nextDueDate, standing } = useGardenState(
+    useSteady((state) => summarizeGroup(state, group, today)),
+  );
   const { id, name, plantCount, pausedUntil } = group;
   return (
     <Card variant={standing ? 'quiet' : 'row'} style={styles.card}>

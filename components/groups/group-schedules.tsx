@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import { usePairControls } from '@/hooks/use-pair-controls';
 import { useSheets } from '@/hooks/use-sheets';
@@ -18,7 +18,8 @@ export function GroupSchedules({ groupId }: { groupId: string }): ReactElement {
   const { t } = useLocale();
   const sheets = useSheets();
   const controls = usePairControls();
-  const rows = listGroupPairs(useGardenState(), groupId, useToday());
+  const today = useToday();
+  const rows = useGardenState(useSteady((state) => listGroupPairs(state, groupId, today)));
 
   return (
     <Column>

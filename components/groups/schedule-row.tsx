@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { useSettings } from '@/contexts/settings';
+import { useSettings } from '@/hooks/garden-state';
 import { themedStyles } from '@/hooks/themed-styles';
 import type { PairControls } from '@/hooks/use-pair-controls';
 import { formatCycle, formatDose, joinFacts } from '@/lib/format';

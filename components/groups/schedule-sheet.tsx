@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useWholeState } from '@/hooks/garden-state';
 import type { Draft } from '@/hooks/stores/form';
 import { useToday } from '@/hooks/stores/now';
 import { closeSheet } from '@/hooks/stores/sheet';
@@ -23,7 +23,7 @@ import { Text } from '../ui/text';
 export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactElement | null {
   const toasts = useResultToasts();
   const { t, dates } = useLocale();
-  const state = useGardenState();
+  const state = useWholeState();
   const form = useForm(
     draft,
     saveSchedule,

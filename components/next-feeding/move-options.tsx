@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { useSettings } from '@/contexts/settings';
+import { useSettings } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
 import type { PairRows } from '@/lib/due-date';

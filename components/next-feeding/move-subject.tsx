@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useWholeState } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
 import { earliest } from '@/lib/dates';
@@ -22,7 +22,7 @@ export function MoveSubject({
   form: Form<NextFeedingForm>;
 }): ReactElement | null {
   const { t, dates } = useLocale();
-  const state = useGardenState();
+  const state = useWholeState();
   const today = useToday();
   const pairs = pairsIn(original, state);
   if (!pairs[0]) return null;

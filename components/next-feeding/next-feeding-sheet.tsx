@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useGardenState } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
+import { useSettings, useWholeState } from '@/hooks/garden-state';
 import type { Draft } from '@/hooks/stores/form';
 import { useToday } from '@/hooks/stores/now';
 import { closeSheet } from '@/hooks/stores/sheet';
@@ -28,7 +28,7 @@ import { PauseChoices } from './pause-choices';
 /** Chooses the day of any feeding: a round's, a pair's, or a first one. */
 export function NextFeedingSheet({ draft }: { draft: Draft<NextFeedingForm> }): ReactElement {
   const { t } = useLocale();
-  const state = useGardenState();
+  const state = useWholeState();
   const today = useToday();
   const toasts = useResultToasts();
   const { stop } = usePairControls(closeSheet);
@@ -112,7 +112,7 @@ function Result({
   planning: boolean;
 }): ReactElement {
   const { t, dates } = useLocale();
-  const { dueDates } = outcomeOf({ on: date }, pairs, useGardenState().settings, useToday());
+  const { dueDates } = outcomeOf({ on: date }, pairs, useSettings(), useToday());
   const replaced = pairs.filter(({ schedule }) => planning && (schedule.nextDueDate ?? date) !== date);
   return (
     <>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { useSettings } from '@/contexts/settings';
+import { useSettings } from '@/hooks/garden-state';
 import { useAction } from '@/hooks/use-action';
 import { useTurnRemindersOn } from '@/hooks/use-reminder-controls';
 import { declineOffer } from '@/lib/actions/reminders';

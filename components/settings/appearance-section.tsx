@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { useSettings } from '@/contexts/settings';
+import { useSettings } from '@/hooks/garden-state';
 import { useAction } from '@/hooks/use-action';
 import { changeSettings } from '@/lib/actions/settings';
 import { LANGUAGES, THEMES } from '@/lib/model';

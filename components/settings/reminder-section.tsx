@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { useLocale } from '@/contexts/locale';
-import { useSettings } from '@/contexts/settings';
+import { useSettings } from '@/hooks/garden-state';
 import { useAction } from '@/hooks/use-action';
 import { useTurnRemindersOn } from '@/hooks/use-reminder-controls';
 import { changeSettings } from '@/lib/actions/settings';

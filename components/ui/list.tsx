@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
@@ -23,20 +22,15 @@ const SEPARATORS = {
 
 /** A virtualised list. It draws about one screenful at first, so a long list opens as fast as a short one. */
 export function List<Item>({
-  data,
   filter,
   spacing = 'snug',
   underButton = false,
   contentContainerStyle,
   ...props
 }: Props<Item>): ReactElement {
-  // A write changes the lists of covered screens too. They keep their rows until they are shown again.
-  const [rows, setRows] = useState(data);
-  if (useIsFocused() && rows !== data) setRows(data);
   return (
     <FlatList
       key={filter}
-      data={rows}
       tabIndex={0}
       initialNumToRender={6}
       windowSize={3}

@@ -4,6 +4,7 @@ import { addDays } from '../dates';
 import { duePairsOn, type DuePair } from '../due-pairs';
 import type { GardenState } from '../garden-state';
 import type { LocalDate } from '../model';
+import type { WallClock } from '../zone';
 import type { Permission, Reminder } from './reminders';
 
 /** Travel west can put a feeding this far ahead. Only a wrong clock puts it further. */
@@ -24,7 +25,7 @@ export type ReminderStatus =
   | { state: 'failed' | 'off' | 'waiting' | 'stopped' | 'idle' }
   | { state: 'blocked'; canAsk: boolean }
   /** `unreminded` counts the late feedings that have no reminder of their own. */
-  | { state: 'next'; reminder: Reminder; unreminded: number; mayHibernate: boolean };
+  | { state: 'next'; reminder: WallClock; unreminded: number; mayHibernate: boolean };
 
 /** What the Calendar shows above its grid, one at a time. */
 type Notice =
@@ -55,7 +56,12 @@ export function reminderStatus(
   if (reminder) {
     const unreminded = settings.followUps ? 0 : overdue(pairs, today).length;
     const mayHibernate = report.hibernates && reminder.date > addDays(today, LONG_REST_DAYS);
-    return { state: 'next', reminder, unreminded, mayHibernate };
+    return {
+      state: 'next',
+      reminder: { date: reminder.date, time: reminder.time },
+      unreminded,
+      mayHibernate,
+    };
   }
   if (pairs.some(({ dueDate }) => dueDate <= today)) return { state: 'waiting' };
   const stopped = pairs.length === 0 && schedules.some(({ enabled, nextDueDate }) => !enabled && nextDueDate);

@@ -52,15 +52,12 @@ export async function startProcess(databases) {
       throw new Error(traceToSources(errors.map((error) => error.stack ?? error).join('\n\n')));
   }
 
-  let globalsBeforeRendering;
   await run(() => {
     bundle.runInContext(runtime, { displayErrors: false });
-    globalsBeforeRendering = Object.keys(runtime);
     runtime.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {} });
   });
 
   return {
-    globalsBeforeRendering,
     globals: () => Object.keys(runtime),
     views: fabric.views,
     send: (view, type, event) => run(() => fabric.dispatch(view, type, event)),

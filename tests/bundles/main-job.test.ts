@@ -48,10 +48,11 @@ beforeEach(() => {
 
 afterEach(killApp);
 
-test('Reanimated is loaded after start-up, so that the first screen does not wait for it', async () => {
+test('Reanimated is loaded for the first sheet, so that the first screen does not wait for it', async () => {
   const app = await startAt('2026-03-10T10:00');
   await app.wait(1000);
-  expect(app.globalsBeforeRendering).not.toContain('__reanimatedModuleProxy');
+  expect(app.globals()).not.toContain('__reanimatedModuleProxy');
+  await growerUsing(app).tap('log-feeding');
   expect(app.globals()).toContain('__reanimatedModuleProxy');
 });
 

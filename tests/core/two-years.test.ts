@@ -108,7 +108,7 @@ test('over two years nobody is late, each round is reminded of, rest is kept, an
         expect(pairsOf(Object.values(roundsOn(pairs, madeOn, today)).flat())).toEqual(
           pairsOf([{ pairs: due }]),
         );
-        expect(grid.next.has(today) || grid.expected.has(today)).toBe(due.length > 0);
+        expect(today in grid.next || today in grid.expected).toBe(due.length > 0);
 
         const decisions = steps.filter((step) => step.day === day);
         for (const step of decisions) await DECISIONS[step.kind](phone, step);
