@@ -13,7 +13,6 @@ import { useGardenState } from '@/hooks/garden-state';
 import type { ScreenProps } from '@/hooks/routes';
 import { createDraft } from '@/hooks/stores/form';
 import { clearGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { chooseInParkedSheet } from '@/hooks/stores/sheet';
 import { useDeletion } from '@/hooks/use-deletion';
 import { useForm } from '@/hooks/use-form';
 import { useLeaveEditor } from '@/hooks/use-leave-editor';
@@ -37,22 +36,21 @@ const BLANK: Omit<Fertilizer, 'id' | 'name'> = {
 };
 
 export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'>): ReactElement {
-  const { fertilizer, recovered, name = '', fromSheet } = route.params;
+  const { fertilizer, recovered, name = '' } = route.params;
   const { t } = useLocale();
   const { newId } = useGarden();
   const [draft] = useState(() =>
     createDraft(toFertilizerForm(fertilizer ?? { ...BLANK, id: newId(), name }), recovered),
   );
   const [unitIsSet, setUnitIsSet] = useState(Boolean(fertilizer ?? recovered));
-  const leave = useLeaveEditor(draft, fromSheet);
+  const leave = useLeaveEditor(draft);
   const remove = useDeletion('fertilizers', leave);
   const [inTurn] = useState(createQueue);
   const saveAfterPhoto: typeof saveFertilizer = (garden) =>
     inTurn(() => saveFertilizer(garden, draft.store.getState().values));
-  const form = useForm(draft, saveAfterPhoto, ({ id }) => {
+  const form = useForm(draft, saveAfterPhoto, () => {
     // A filter left on would hide the card that was just added.
     if (!fertilizer) clearGalleryFilter();
-    if (fromSheet) chooseInParkedSheet('fertilizer', id);
     leave();
   });
   const { values, change } = form;

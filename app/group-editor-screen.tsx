@@ -11,7 +11,6 @@ import { useLocale } from '@/contexts/locale';
 import { useGardenState } from '@/hooks/garden-state';
 import type { ScreenProps } from '@/hooks/routes';
 import { createDraft } from '@/hooks/stores/form';
-import { chooseInParkedSheet } from '@/hooks/stores/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useLeaveEditor } from '@/hooks/use-leave-editor';
 import { saveGroup } from '@/lib/actions/groups';
@@ -31,16 +30,13 @@ function blankGroup(id: string, name: string, groups: Group[]): Group {
 }
 
 export function GroupEditorScreen({ route }: ScreenProps<'groupEditor'>): ReactElement {
-  const { group, name = '', fromSheet } = route.params;
+  const { group, name = '' } = route.params;
   const { t } = useLocale();
   const { newId } = useGarden();
   const groups = useGardenState((state) => state.groups);
   const [draft] = useState(() => createDraft(toGroupForm(group ?? blankGroup(newId(), name, groups))));
-  const leave = useLeaveEditor(draft, fromSheet);
-  const form = useForm(draft, saveGroup, ({ id }) => {
-    if (fromSheet) chooseInParkedSheet('group', id);
-    leave();
-  });
+  const leave = useLeaveEditor(draft);
+  const form = useForm(draft, saveGroup, leave);
   const { values, change, problem } = form;
 
   return (

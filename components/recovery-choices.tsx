@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
+import { dropSheets } from '@/hooks/set-aside-sheet';
 import { ask } from '@/hooks/stores/confirm';
-import { dropSheets } from '@/hooks/stores/sheet';
 import { showToast } from '@/hooks/stores/toast';
 import { useActionOn } from '@/hooks/use-action';
 import { useBackupSteps } from '@/hooks/use-backup-steps';

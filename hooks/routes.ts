@@ -9,8 +9,6 @@ export type TabRoutes = Record<'calendar' | 'groups' | 'fertilizers' | 'settings
 interface EditorParams {
   /** What a new record starts with: the name that was searched for. */
   name?: string;
-  /** Set when a sheet opened the editor, and so comes back after it. */
-  fromSheet?: boolean;
 }
 
 export type StackRoutes = {

@@ -9,9 +9,9 @@ import type { Garden } from '@/lib/garden';
 import { TRANSLATIONS } from '@/lib/i18n';
 import { nameKey } from '@/lib/names';
 
+import { dropSheets } from './set-aside-sheet';
 import { ask } from './stores/confirm';
 import { clearGalleryFilter } from './stores/gallery-filter';
-import { dropSheets } from './stores/sheet';
 import { showToast } from './stores/toast';
 import { useAction } from './use-action';
 import { useBackupSteps, type BackupSteps } from './use-backup-steps';

@@ -5,7 +5,6 @@ import { readDeletionImpact, type NamedTable } from '@/lib/db/groups-and-fertili
 import type { Garden } from '@/lib/garden';
 
 import { ask } from './stores/confirm';
-import { noteDeletionInParkedSheet } from './stores/sheet';
 import { useAction } from './use-action';
 
 const DELETE = { groups: deleteGroup, fertilizers: deleteFertilizer };
@@ -31,7 +30,6 @@ export function useDeletion(table: NamedTable, onDeleted: () => void): (record: 
     });
     if (!confirmed) return false;
     await DELETE[table](garden, id);
-    noteDeletionInParkedSheet(table, { id, name });
     return true;
   }
 

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { useLocale } from '@/contexts/locale';
@@ -7,13 +7,9 @@ import { useLocale } from '@/contexts/locale';
 import { askToDiscard } from './ask-to-discard';
 import { useStack } from './routes';
 import type { Draft } from './stores/form';
-import { resumeSheet } from './stores/sheet';
 
-/**
- * Asks before an editor with unsaved input is left, and afterwards brings back the sheet that opened it.
- * Gives the function that leaves without the question.
- */
-export function useLeaveEditor<Values>(draft: Draft<Values>, fromSheet = false): () => void {
+/** Asks before an editor with unsaved input is left. Gives the function that leaves without the question. */
+export function useLeaveEditor<Values>(draft: Draft<Values>): () => void {
   const stack = useStack();
   const { t } = useLocale();
   const finished = useRef(false);
@@ -22,8 +18,6 @@ export function useLeaveEditor<Values>(draft: Draft<Values>, fromSheet = false):
     if (finished.current) stack.dispatch(data.action);
     else void askToDiscard(t).then((discard) => discard && stack.dispatch(data.action));
   });
-
-  useEffect(() => (fromSheet ? resumeSheet : undefined), [fromSheet]);
 
   return () => {
     if (finished.current) return;

@@ -7,9 +7,9 @@ import { pressNotificationButton } from '@/lib/actions/notification-buttons';
 import type { ReminderResponse } from '@/lib/reminders/reminders';
 
 import { useStack } from './routes';
+import { putSheetAway } from './set-aside-sheet';
 import { answerQuestion } from './stores/confirm';
 import { revealDueSoon } from './stores/due-soon';
-import { putSheetAway } from './stores/sheet';
 import { showToast } from './stores/toast';
 import { useResultToasts } from './use-result-toasts';
 

@@ -8,9 +8,9 @@ import type { NextFeedingForm } from '@/lib/next-feeding';
 import { gatherRounds, type Round } from '@/lib/rounds';
 import { startingTargets } from '@/lib/targets';
 
-import { askToDiscard } from './ask-to-discard';
+import { openSheet } from './set-aside-sheet';
 import { createDraft } from './stores/form';
-import { resumeSheet, useSheetStore, type OpenSheet } from './stores/sheet';
+import { showSheet, type OpenSheet } from './stores/sheet';
 
 interface Sheets {
   log: (prefill: FeedingPrefill) => void;
@@ -30,16 +30,12 @@ export function useSheets(): Sheets {
   // Read at the tap, so that no write makes every button that opens a sheet render again.
   const state = garden.snapshot;
 
-  async function open(sheet: OpenSheet): Promise<void> {
-    const unfinished = useSheetStore.getState().parked?.draft.isChanged();
-    if (unfinished && !(await askToDiscard(t, t('feeding.unfinishedTitle')))) resumeSheet();
-    else useSheetStore.setState({ open: sheet, parked: null });
-  }
+  const open = (sheet: OpenSheet): Promise<void> => openSheet(sheet, t);
 
-  /** It is never parked, so it need not displace a sheet that is. */
+  /** It is answered in a tap, so it need not displace a sheet that waits. */
   function move(fertilizerId: string, pairs: Pair[], otherRounds: Pair[][] = []): void {
     const values = { ...NO_MOVE, fertilizerId, groupIds: pairs.map(({ groupId }) => groupId), otherRounds };
-    useSheetStore.setState({ open: { kind: 'nextFeeding', draft: createDraft<NextFeedingForm>(values) } });
+    showSheet({ kind: 'nextFeeding', draft: createDraft<NextFeedingForm>(values) });
   }
 
   return {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
 import { ask } from '@/hooks/stores/confirm';
-import { dropParkedEditOf } from '@/hooks/stores/sheet';
 import { useAction } from '@/hooks/use-action';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { deleteFeeding } from '@/lib/actions/feedings';
@@ -24,7 +23,6 @@ export function FeedingCard({ feeding, onEdit }: Props): ReactElement {
   const toasts = useResultToasts();
   const remove = useAction(deleteFeeding, {
     onDone(replaced) {
-      dropParkedEditOf(feeding.id);
       toasts.undoable(
         t('feeding.deleted'),
         replaced,

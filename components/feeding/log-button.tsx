@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ROW_TEXT_SCALE, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { resumeSheet, useSheetStore } from '@/hooks/stores/sheet';
+import { resumeSheet, useSetAsideSheet } from '@/hooks/set-aside-sheet';
 import { useSheets } from '@/hooks/use-sheets';
 
 import { Button } from '../ui/button';
@@ -18,16 +18,16 @@ interface Props {
 export function LogButton({ shrunk = false }: Props): ReactElement | null {
   const { t } = useLocale();
   const sheets = useSheets();
-  const parked = useSheetStore((state) => state.parked?.kind);
+  const waiting = useSetAsideSheet((sheet) => sheet?.kind);
   const { fontScale } = useWindowDimensions();
   if (!useIsFocused()) return null;
-  const resume = parked === 'feeding' ? 'feeding.resume' : 'feeding.resumeOther';
+  const resume = waiting === 'feeding' ? 'feeding.resume' : 'feeding.resumeOther';
   return (
     <Button
       iconOnly={shrunk || fontScale > ROW_TEXT_SCALE}
-      icon={parked ? 'pencil' : 'plus'}
-      label={t(parked ? resume : 'feeding.log')}
-      onPress={parked ? resumeSheet : () => sheets.log({})}
+      icon={waiting ? 'pencil' : 'plus'}
+      label={t(waiting ? resume : 'feeding.log')}
+      onPress={waiting ? resumeSheet : () => sheets.log({})}
       style={styles.floating}
       testID="log-feeding"
     />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { useStack } from '@/hooks/routes';
-import { parkSheet } from '@/hooks/stores/sheet';
+import { useVisitEditor } from '@/hooks/set-aside-sheet';
 
 import { Button } from '../ui/button';
 
@@ -11,23 +10,16 @@ interface Props {
   name: string;
 }
 
-/** Leads to an editor. The sheet comes back afterwards, with the new record chosen. */
 export function AddFromSheet({ record, name }: Props): ReactElement {
   const { t } = useLocale();
-  const stack = useStack();
-
-  function visitEditor(): void {
-    parkSheet();
-    stack.navigate(`${record}Editor`, { fromSheet: true, name });
-  }
-
+  const visitEditor = useVisitEditor();
   return (
     <Button
       variant="link"
       icon="plus"
       label={t('common.add')}
       spokenLabel={t(`${record}.add`)}
-      onPress={visitEditor}
+      onPress={() => visitEditor(record, name)}
       testID={`sheet-add-${record}`}
     />
   );

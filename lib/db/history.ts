@@ -44,6 +44,10 @@ export async function countFeedingsByDay(
   return Object.fromEntries(days.map(({ date, count }) => [date, count]));
 }
 
+export async function hasFeeding(reader: Reader, id: string): Promise<boolean> {
+  return (await reader.all('SELECT 1 FROM feedingEvents WHERE id = ?', [id])).length > 0;
+}
+
 function deletedLast(first: FedGroup, second: FedGroup): number {
   return (
     Number(first.groupId === null) - Number(second.groupId === null) ||

@@ -3,6 +3,7 @@ import { AppState, BackHandler } from 'react-native';
 
 import { App } from '@/app/app';
 import { createRuntime } from '@/app/runtime';
+import { useSetAsideSheet } from '@/hooks/set-aside-sheet';
 import { useConfirmStore } from '@/hooks/stores/confirm';
 import { useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
@@ -43,6 +44,7 @@ export async function openApp(phone) {
     useGalleryFilter,
     useHeldRounds,
     useReminderReport,
+    useSetAsideSheet,
     useSheetStore,
     useToastStore,
   ];
