@@ -1,4 +1,29 @@
-import * as Notifications from 'expo-notifications';
+// By name, so that the bundle leaves out the push code.
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  deleteNotificationChannelAsync,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  getPresentedNotificationsAsync,
+  IosAuthorizationStatus,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationPermissionsStatus,
+  type NotificationRequest,
+  type NotificationResponse,
+  type NotificationTriggerInput,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { dateParts } from '@/lib/dates';
@@ -22,7 +47,7 @@ const MIN_LEAD_MS = 5000;
 
 const android = Platform.OS === 'android';
 
-Notifications.setNotificationHandler({
+setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
@@ -31,9 +56,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function triggerFor({ id, fireAt, date, time }: Reminder): Notifications.NotificationTriggerInput {
+function triggerFor({ id, fireAt, date, time }: Reminder): NotificationTriggerInput {
   if (!Number.isFinite(fireAt)) throw new Error(`Reminder ${id} has no valid time`);
-  const { DATE, CALENDAR } = Notifications.SchedulableTriggerInputTypes;
+  const { DATE, CALENDAR } = SchedulableTriggerInputTypes;
   const soonest = Date.now() + MIN_LEAD_MS;
   if (android || fireAt < soonest)
     return { type: DATE, date: Math.max(fireAt, soonest), channelId: CHANNEL_ID };
@@ -45,9 +70,9 @@ function triggerFor({ id, fireAt, date, time }: Reminder): Notifications.Notific
 
 async function request(
   { id, title, body, ...data }: Message & Partial<Reminder>,
-  trigger: Notifications.NotificationTriggerInput,
+  trigger: NotificationTriggerInput,
 ): Promise<void> {
-  await Notifications.scheduleNotificationAsync({
+  await scheduleNotificationAsync({
     identifier: id,
     // The two systems hand triggers back in different shapes, so the time travels as data.
     content: { title, body, sound: true, data, ...(data.buttons && { categoryIdentifier: data.buttons }) },
@@ -55,32 +80,31 @@ async function request(
   });
 }
 
-function reminderFrom({ identifier, content }: Notifications.NotificationRequest): Reminder {
+function reminderFrom({ identifier, content }: NotificationRequest): Reminder {
   const data = content.data as Omit<Reminder, keyof Message>;
   return { ...data, id: identifier, title: content.title ?? '', body: content.body ?? '' };
 }
 
 async function isBlocked(channelId: string): Promise<boolean> {
   // In Expo Go the channel calls throw. Android then shows reminders on a channel of its own.
-  const channel = await Notifications.getNotificationChannelAsync(channelId).catch(logError);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+  const channel = await getNotificationChannelAsync(channelId).catch(logError);
+  return channel?.importance === AndroidImportance.NONE;
 }
 
-async function interpret(answer: Notifications.NotificationPermissionsStatus): Promise<Permission> {
+async function interpret(answer: NotificationPermissionsStatus): Promise<Permission> {
   // Not `granted`, which on Android stays true while the app's notifications are switched off.
-  const allowed =
-    answer.status === 'granted' || answer.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+  const allowed = answer.status === 'granted' || answer.ios?.status === IosAuthorizationStatus.PROVISIONAL;
   if (!allowed) return answer.canAskAgain && !answer.granted ? 'unasked' : 'denied';
   return android && (await isBlocked(CHANNEL_ID)) ? 'denied' : 'granted';
 }
 
 async function getPermission(): Promise<Permission> {
-  return interpret(await Notifications.getPermissionsAsync());
+  return interpret(await getPermissionsAsync());
 }
 
 async function requestPermission(): Promise<'granted' | 'denied'> {
   if ((await getPermission()) === 'granted') return 'granted';
-  const answer = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  const answer = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   return (await interpret(answer)) === 'granted' ? 'granted' : 'denied';
 }
 
@@ -89,25 +113,25 @@ async function setLabels(labels: Labels): Promise<void> {
     // Without the app in front, iOS may never hand over the response.
     const options = { opensAppToForeground: true };
     const actions = buttons.map((identifier) => ({ identifier, buttonTitle: labels[identifier], options }));
-    await Notifications.setNotificationCategoryAsync(category, actions).catch(logError);
+    await setNotificationCategoryAsync(category, actions).catch(logError);
   }
   if (!android) return;
   // A grower who silenced or blocked the earlier channel keeps that choice.
-  const earlier = await Notifications.getNotificationChannelAsync(CHANNEL_WITHOUT_VIBRATION);
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  const earlier = await getNotificationChannelAsync(CHANNEL_WITHOUT_VIBRATION);
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name: labels.channel,
     description: labels.channelDescription,
-    importance: earlier?.importance ?? Notifications.AndroidImportance.HIGH,
+    importance: earlier?.importance ?? AndroidImportance.HIGH,
     enableVibrate: true,
   });
-  if (earlier) await Notifications.deleteNotificationChannelAsync(CHANNEL_WITHOUT_VIBRATION);
+  if (earlier) await deleteNotificationChannelAsync(CHANNEL_WITHOUT_VIBRATION);
 }
 
 export function createReminders(): Reminders {
   const handled = new Map<string, Promise<void>>();
 
   const onResponse: Reminders['onResponse'] = (listener) => {
-    async function handle(response: Notifications.NotificationResponse | null): Promise<void> {
+    async function handle(response: NotificationResponse | null): Promise<void> {
       if (!response) return;
       const { notification, actionIdentifier } = response;
       const { id, digest } = reminderFrom(notification.request);
@@ -122,16 +146,16 @@ export function createReminders(): Reminders {
         handled.delete(occasion);
         throw error;
       } finally {
-        Notifications.clearLastNotificationResponse();
+        clearLastNotificationResponse();
       }
       // Android leaves it in the tray after a button.
-      await Notifications.dismissNotificationAsync(id);
+      await dismissNotificationAsync(id);
     }
 
-    const subscription = Notifications.addNotificationResponseReceivedListener(
+    const subscription = addNotificationResponseReceivedListener(
       (response) => void handle(response).catch(logError),
     );
-    handle(Notifications.getLastNotificationResponse()).catch(logError);
+    handle(getLastNotificationResponse()).catch(logError);
     return () => subscription.remove();
   };
 
@@ -141,9 +165,9 @@ export function createReminders(): Reminders {
     requestPermission,
     setLabels,
     onResponse,
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
-    dismiss: (id) => Notifications.dismissNotificationAsync(id),
+    cancel: (id) => cancelScheduledNotificationAsync(id),
+    cancelAll: () => cancelAllScheduledNotificationsAsync(),
+    dismiss: (id) => dismissNotificationAsync(id),
     openSystemSettings: () => Linking.openSettings(),
     // A trigger with only a channel fires at once.
     showNow: (message) => request(message, android ? { channelId: CHANNEL_ID } : null),
@@ -151,13 +175,11 @@ export function createReminders(): Reminders {
       for (const item of items) await request(item, triggerFor(item));
     },
     async getPending() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const requests = await getAllScheduledNotificationsAsync();
       return requests.filter(({ identifier }) => dateOfReminder(identifier) !== null).map(reminderFrom);
     },
     async getDelivered() {
-      return (await Notifications.getPresentedNotificationsAsync()).map((shown) =>
-        reminderFrom(shown.request),
-      );
+      return (await getPresentedNotificationsAsync()).map((shown) => reminderFrom(shown.request));
     },
   };
 }
