@@ -97,7 +97,7 @@ export function FertilizerEditorScreen({ route }: ScreenProps<'fertilizerEditor'
       />
       <NeedsFields
         form={form}
-        measure={{ unit: values.dosageUnit, per: values.dosagePer }}
+        doseUnit={{ unit: values.dosageUnit, per: values.dosagePer }}
         onUnitPicked={() => setUnitIsSet(true)}
         doseLabel={t('fertilizer.dosage')}
         cycleHint={ownCycles > 0 ? t('fertilizer.ownCycle', { count: ownCycles }) : t('fertilizer.cycleHint')}

@@ -1,14 +1,14 @@
 import type { Dose, Per, Unit } from './model';
 
 /** A unit and what it is per: "ml per litre". */
-export interface Measure {
+export interface DoseUnit {
   unit: Unit;
   per: Per | null;
 }
 
-export const DEFAULT_MEASURE: Measure = { unit: 'ml', per: null };
+export const DEFAULT_DOSE_UNIT: DoseUnit = { unit: 'ml', per: null };
 
-export function doseOf(amount: number | null, { unit, per }: Measure): Dose {
+export function doseOf(amount: number | null, { unit, per }: DoseUnit): Dose {
   return amount === null ? { amount, unit: null, per: null } : { amount, unit, per };
 }
 
@@ -16,6 +16,6 @@ export function doseKey({ amount, unit, per }: Dose): string {
   return `${amount} ${unit} ${per}`;
 }
 
-export function isSameMeasure(first: Measure, second: Measure): boolean {
+export function isSameUnit(first: DoseUnit, second: DoseUnit): boolean {
   return first.unit === second.unit && first.per === second.per;
 }

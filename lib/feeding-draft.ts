@@ -1,6 +1,6 @@
 import type { Moment } from './clock';
 import type { NamedTable } from './db/groups-and-fertilizers';
-import { DEFAULT_MEASURE, doseKey, doseOf, isSameMeasure, type Measure } from './dose';
+import { DEFAULT_DOSE_UNIT, doseKey, doseOf, isSameUnit, type DoseUnit } from './dose';
 import { checkForm, feedingForm, type FeedingForm, type Problems } from './forms';
 import { schedulesFor, type GardenState } from './garden-state';
 import { groupBy } from './lists';
@@ -16,7 +16,7 @@ export interface FeedingDraft extends FeedingForm, Targets {
   /** The date of the feeding under edit, or null for a new one. */
   savedDate: LocalDate | null;
   /** The parts that the grower has set. The pairs fill in the others. */
-  measure: Partial<Measure>;
+  doseUnit: Partial<DoseUnit>;
   /** "Use this dose from now on" */
   keepDose: boolean;
   deletedFertilizerName: string | null;
@@ -28,9 +28,9 @@ export interface FeedingPrefill extends Partial<Targets> {
 }
 
 /** The groups that get one dose, and so make one feeding. */
-export interface Portion {
+export interface DosedGroups {
   dose: Dose;
-  measure: Measure;
+  doseUnit: DoseUnit;
   groups: FedGroup[];
 }
 
@@ -47,7 +47,7 @@ export function draftForNewFeeding(
     deletedFertilizerName: null,
     deletedGroups: [],
     amount: null,
-    measure: {},
+    doseUnit: {},
     keepDose: false,
     date: prefill.date ?? moment.today,
     time: moment.time,
@@ -68,7 +68,7 @@ export function draftForEdit(feeding: FeedingWithGroups): FeedingDraft {
       .filter(({ groupId }) => groupId === null)
       .map(({ groupName }) => ({ name: groupName, selected: true })),
     amount: formatNumber(feeding.amount),
-    measure: unit ? { unit, per } : {},
+    doseUnit: unit ? { unit, per } : {},
     keepDose: false,
     date,
     time,
@@ -96,54 +96,57 @@ export function chosenFertilizer(
   return fertilizers.find(({ id }) => id === fertilizerId);
 }
 
-function mergeByDose(portions: Portion[]): Portion[] {
-  return [...groupBy(portions, ({ dose }) => doseKey(dose)).values()]
+function mergeByDose(feedings: DosedGroups[]): DosedGroups[] {
+  return [...groupBy(feedings, ({ dose }) => doseKey(dose)).values()]
     .map((same) => ({ ...same[0], groups: same.flatMap(({ groups }) => groups) }))
     .filter(({ groups }) => groups.length > 0)
     .sort((a, b) => b.groups.length - a.groups.length);
 }
 
 /**
- * What Save writes, the largest portion first. While the dose is untouched each group gets its pair's.
- * A changed one goes to all. With no group chosen there is one empty portion, which fills the dose field.
+ * What Save writes, the largest first. While the dose is untouched each group gets its pair's.
+ * A changed one goes to all. With no group chosen there is one for no group, which fills the dose field.
  */
-export function portionsOf(draft: FeedingDraft, state: GardenState): [Portion, ...Portion[]] {
+export function splitByDose(draft: FeedingDraft, state: GardenState): [DosedGroups, ...DosedGroups[]] {
   const fertilizer = chosenFertilizer(draft, state);
   const scheduleOf = schedulesFor(state.schedules, fertilizer?.id ?? '');
 
-  function usualPortion(groups: FedGroup[], groupId?: string): Portion {
+  function usualFeeding(groups: FedGroup[], groupId?: string): DosedGroups {
     const needs = fertilizer && needsOf(fertilizer, groupId === undefined ? undefined : scheduleOf(groupId));
-    const measure = needs?.measure ?? DEFAULT_MEASURE;
-    return { dose: doseOf(needs?.dose.amount ?? null, measure), measure, groups };
+    const doseUnit = needs?.doseUnit ?? DEFAULT_DOSE_UNIT;
+    return { dose: doseOf(needs?.dose.amount ?? null, doseUnit), doseUnit, groups };
   }
 
   const deleted = draft.deletedGroups.filter(({ selected }) => selected);
-  // The fertilizer's own dose comes first, so that it leads where two portions are as large.
-  const [lead = usualPortion([]), ...others] = mergeByDose([
-    usualPortion(deleted.map(({ name }) => ({ groupId: null, groupName: name }))),
+  // The fertilizer's own dose comes first, so that it leads where two are as large.
+  const [lead = usualFeeding([]), ...others] = mergeByDose([
+    usualFeeding(deleted.map(({ name }) => ({ groupId: null, groupName: name }))),
     ...chosenGroups(draft.groupIds, state.groups).map(({ id, name }) =>
-      usualPortion([{ groupId: id, groupName: name }], id),
+      usualFeeding([{ groupId: id, groupName: name }], id),
     ),
   ]);
-  const measure = { ...lead.measure, ...draft.measure };
-  if (draft.amount === null && isSameMeasure(measure, lead.measure)) return [lead, ...others];
+  const doseUnit = { ...lead.doseUnit, ...draft.doseUnit };
+  if (draft.amount === null && isSameUnit(doseUnit, lead.doseUnit)) return [lead, ...others];
   const typed = parseTypedNumber(draft.amount ?? formatNumber(lead.dose.amount));
-  const groups = [lead, ...others].flatMap((portion) => portion.groups);
-  return [{ dose: doseOf(typed.ok ? typed.value : null, measure), measure, groups }];
+  const groups = [lead, ...others].flatMap((feeding) => feeding.groups);
+  return [{ dose: doseOf(typed.ok ? typed.value : null, doseUnit), doseUnit, groups }];
 }
 
 /** An amount is typed for the unit beside it, so that stays too, once a fertilizer has given it a meaning. */
 export function typingAmount(amount: string, draft: FeedingDraft, state: GardenState): Partial<FeedingDraft> {
-  return { amount, ...(chosenFertilizer(draft, state) && { measure: portionsOf(draft, state)[0].measure }) };
+  return {
+    amount,
+    ...(chosenFertilizer(draft, state) && { doseUnit: splitByDose(draft, state)[0].doseUnit }),
+  };
 }
 
 /** The dose of a new feeding, where it differs from what one of the pairs usually gets. */
 export function changedDose(draft: FeedingDraft, state: GardenState): Dose | null {
   if (draft.savedDate !== null || !chosenFertilizer(draft, state)) return null;
-  const [{ dose, groups }, ...others] = portionsOf(draft, state);
+  const [{ dose, groups }, ...others] = splitByDose(draft, state);
   if (dose.amount === null || groups.length === 0 || others.length > 0) return null;
-  const usual = portionsOf({ ...draft, amount: null, measure: {} }, state);
-  return usual.some((portion) => doseKey(portion.dose) !== doseKey(dose)) ? dose : null;
+  const usual = splitByDose({ ...draft, amount: null, doseUnit: {} }, state);
+  return usual.some((feeding) => doseKey(feeding.dose) !== doseKey(dose)) ? dose : null;
 }
 
 export function feedingProblems(
@@ -156,7 +159,7 @@ export function feedingProblems(
   // A feeding keeps its own date where travel west has put that in the future.
   const inFuture = draft.date > today && draft.date !== draft.savedDate;
   return {
-    ...targetProblems(hasFertilizer, portionsOf(draft, state)[0].groups.length, state),
+    ...targetProblems(hasFertilizer, splitByDose(draft, state)[0].groups.length, state),
     ...(inFuture && { date: 'futureDate' }),
     ...(!form.ok && form.refusal),
   };

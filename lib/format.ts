@@ -1,5 +1,5 @@
 import { daysBetween } from './dates';
-import type { Measure } from './dose';
+import type { DoseUnit } from './dose';
 import type { Problem } from './field-rules';
 import type { DateFormats } from './format-dates';
 import type { DateRange } from './forms';
@@ -11,7 +11,7 @@ import { formatNumber } from './numbers';
 export const FEW_GROUPS = 3;
 
 /** "ml per litre" */
-export function formatMeasure(t: Translate, { unit, per }: Measure, amount = 1): string {
+export function formatDoseUnit(t: Translate, { unit, per }: DoseUnit, amount = 1): string {
   // Rounded up for the plural: "0.5 cup", "1.5 cups".
   const units = t(`unit.${unit}`, { count: Math.ceil(amount) });
   return per === null ? units : `${units} ${t(`per.${per}`)}`;
@@ -20,7 +20,7 @@ export function formatMeasure(t: Translate, { unit, per }: Measure, amount = 1):
 /** "5 ml per litre", or nothing where there is no amount. */
 export function formatDose(t: Translate, { amount, unit, per }: Dose): string {
   if (amount === null || unit === null) return formatNumber(amount);
-  return `${formatNumber(amount)} ${formatMeasure(t, { unit, per }, amount)}`;
+  return `${formatNumber(amount)} ${formatDoseUnit(t, { unit, per }, amount)}`;
 }
 
 export function formatCycle(t: Translate, cycleDays: number | null): string {

@@ -61,7 +61,7 @@ export const scheduleForm = v.object({
   fertilizerId: fields.id,
   cycleDays: typedCycle,
   dosageAmount: typedAmount,
-  /** Null follows the fertilizer's measure. */
+  /** Null follows the fertilizer's unit and "per". */
   dosageUnit: v.nullable(fields.unit),
   dosagePer: v.nullable(fields.per),
 });

@@ -1,6 +1,6 @@
 // The rules of one pair: its cycle and dose, and its own date. Writes, imports and previews all use these.
 import { addDays, earliest, FIRST_DATE, isRealDate, latest } from './dates';
-import { doseOf, type Measure } from './dose';
+import { doseOf, type DoseUnit } from './dose';
 import type { Dose, Fertilizer, LocalDate, Pair, Schedule } from './model';
 
 export type ScheduleChanges = Partial<Omit<Schedule, keyof Pair | 'nextDueDate' | 'notificationId'>>;
@@ -15,8 +15,8 @@ const NEEDLESS_WITHIN_DAYS = 7;
 export interface Needs {
   cycleDays: number | null;
   dose: Dose;
-  /** The dose's measure, which a field needs even where there is no amount. */
-  measure: Measure;
+  /** The dose's unit and "per", which a field needs even where there is no amount. */
+  doseUnit: DoseUnit;
 }
 
 /** No id holds a NUL, so no two pairs share a key. */
@@ -44,14 +44,14 @@ export function blankSchedule({ groupId, fertilizerId }: Pair): Schedule {
 /** The pair's own cycle and dose, or else its fertilizer's. */
 export function needsOf(fertilizer: Fertilizer, own?: Schedule): Needs {
   const ownAmount = own?.dosageAmount ?? null;
-  const measure =
+  const doseUnit =
     own?.dosageUnit && ownAmount !== null
       ? { unit: own.dosageUnit, per: own.dosagePer }
       : { unit: fertilizer.dosageUnit, per: fertilizer.dosagePer };
   return {
     cycleDays: own?.cycleDays ?? fertilizer.cycleDays,
-    dose: doseOf(ownAmount ?? fertilizer.dosageAmount, measure),
-    measure,
+    dose: doseOf(ownAmount ?? fertilizer.dosageAmount, doseUnit),
+    doseUnit,
   };
 }
 

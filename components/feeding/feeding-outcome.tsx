@@ -6,7 +6,7 @@ import { useWholeState } from '@/hooks/garden-state';
 import { useOtherFeedings } from '@/hooks/queries';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
-import { chosenFertilizer, type FeedingDraft, type Portion } from '@/lib/feeding-draft';
+import { chosenFertilizer, type FeedingDraft, type DosedGroups } from '@/lib/feeding-draft';
 import { previewFeeding, RESTS } from '@/lib/feeding-preview';
 import { formatMix, formatNextDue, joinFacts } from '@/lib/format';
 import { groupsLeftOut, toggleGroups } from '@/lib/targets';
@@ -18,13 +18,13 @@ import { Text } from '../ui/text';
 
 interface Props {
   form: Form<FeedingDraft>;
-  portions: Portion[];
+  feedings: DosedGroups[];
 }
 
 /** Sums up all that Save writes, and what that does to the due dates. */
 export function FeedingOutcome({
   form: { values: draft, original, change },
-  portions,
+  feedings,
 }: Props): ReactElement | null {
   const { t, dates } = useLocale();
   const today = useToday();
@@ -36,7 +36,7 @@ export function FeedingOutcome({
   const preview = previewFeeding(draft, fertilizer, state, today, others);
   const atRest = RESTS.flatMap((rest) => preview[rest]);
   const doses = joinFacts(
-    ...portions.map(({ dose, groups }) => formatMix(t, fertilizer.name, dose, groups)),
+    ...feedings.map(({ dose, groups }) => formatMix(t, fertilizer.name, dose, groups)),
     draft.date !== today && dates.withWeekday(draft.date),
   );
   const due =
@@ -63,7 +63,7 @@ export function FeedingOutcome({
       <Remark wording="answersEarly" groups={preview.answeredEarly} />
       <Remark wording="alreadyFed" groups={preview.alreadyFed} />
       <Text variant="detail" testID="what-is-saved">
-        {portions.length > 1 ? `${t('feeding.split', { total: portions.length })} ${doses}` : doses}
+        {feedings.length > 1 ? `${t('feeding.split', { total: feedings.length })} ${doses}` : doses}
       </Text>
       <Remark wording="leftOut" groups={groupsLeftOut(draft.groupIds, original.groupIds, state.groups)} />
       {due && (

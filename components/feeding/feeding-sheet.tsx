@@ -11,7 +11,7 @@ import { saveFeeding } from '@/lib/actions/feedings';
 import {
   changedDose,
   feedingProblems,
-  portionsOf,
+  splitByDose,
   typingAmount,
   type FeedingDraft,
 } from '@/lib/feeding-draft';
@@ -48,14 +48,14 @@ export function FeedingSheet({ draft }: Props): ReactElement {
   );
   const { values, change, problem, submit } = form;
   const { deletedGroups } = values;
-  const portions = portionsOf(values, state);
+  const feedings = splitByDose(values, state);
 
   return (
     <FormSheet
       tall
       title={t(editing ? 'feeding.edit' : 'feeding.log')}
       draft={draft}
-      foot={portions[0].groups.length > 0 && <FeedingOutcome form={form} portions={portions} />}
+      foot={feedings[0].groups.length > 0 && <FeedingOutcome form={form} feedings={feedings} />}
       onSave={submit}
     >
       <TargetFields form={form} deletedFertilizerName={values.deletedFertilizerName}>
@@ -77,12 +77,12 @@ export function FeedingSheet({ draft }: Props): ReactElement {
       </TargetFields>
       <DoseField
         label={t('feeding.amount')}
-        amount={values.amount ?? formatNumber(portions[0].dose.amount)}
-        measure={portions[0].measure}
-        hint={portions.length > 1 ? t('feeding.splitHint') : undefined}
+        amount={values.amount ?? formatNumber(feedings[0].dose.amount)}
+        doseUnit={feedings[0].doseUnit}
+        hint={feedings.length > 1 ? t('feeding.splitHint') : undefined}
         problem={problem('amount')}
         onAmount={(amount) => change(typingAmount(amount, values, state))}
-        onMeasure={(picked) => change({ measure: { ...values.measure, ...picked } })}
+        onDoseUnit={(picked) => change({ doseUnit: { ...values.doseUnit, ...picked } })}
       />
       {changedDose(values, state) && (
         <Checkbox

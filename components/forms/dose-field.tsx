@@ -3,8 +3,8 @@ import { Platform, StyleSheet, type KeyboardTypeOptions } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import type { Measure } from '@/lib/dose';
-import { formatMeasure } from '@/lib/format';
+import type { DoseUnit } from '@/lib/dose';
+import { formatDoseUnit } from '@/lib/format';
 import { PERS, UNITS } from '@/lib/model';
 
 import { Button } from '../ui/button';
@@ -23,54 +23,54 @@ const KEYPAD = Platform.select<KeyboardTypeOptions>({
   default: 'decimal-pad',
 });
 
-interface MeasureProps {
-  measure: Measure;
+interface UnitProps {
+  doseUnit: DoseUnit;
   /** Told only of the part that was picked. */
-  onMeasure: (picked: Partial<Measure>) => void;
+  onDoseUnit: (picked: Partial<DoseUnit>) => void;
 }
 
-interface Props extends FieldProps, MeasureProps {
+interface Props extends FieldProps, UnitProps {
   amount: string;
   onAmount: (amount: string) => void;
 }
 
 /** An amount, with a menu for its unit and what it is per. */
-export function DoseField({ amount, onAmount, measure, onMeasure, ...field }: Props): ReactElement {
+export function DoseField({ amount, onAmount, doseUnit, onDoseUnit, ...field }: Props): ReactElement {
   const { t } = useLocale();
   const [open, setOpen] = useState(false);
-  const shown = formatMeasure(t, measure);
+  const shown = formatDoseUnit(t, doseUnit);
   return (
     <TextField {...field} value={amount} onChangeText={onAmount} keyboardType={KEYPAD} testID="field-amount">
       <Opener
-        label={t('dose.menu', { measure: shown })}
+        label={t('dose.menu', { doseUnit: shown })}
         shown={shown}
         open={open}
         onPress={() => setOpen(true)}
         testID="field-unit"
       />
-      {open && <MeasureMenu measure={measure} onMeasure={onMeasure} onClose={() => setOpen(false)} />}
+      {open && <UnitMenu doseUnit={doseUnit} onDoseUnit={onDoseUnit} onClose={() => setOpen(false)} />}
     </TextField>
   );
 }
 
-function MeasureMenu({ measure, onMeasure, onClose }: MeasureProps & { onClose: () => void }): ReactElement {
+function UnitMenu({ doseUnit, onDoseUnit, onClose }: UnitProps & { onClose: () => void }): ReactElement {
   const { t } = useLocale();
   return (
     <Dialog label={t('dose.unit')} onDismiss={onClose}>
       <FormScroll>
-        <OverlayTitle verbatim>{formatMeasure(t, measure)}</OverlayTitle>
+        <OverlayTitle verbatim>{formatDoseUnit(t, doseUnit)}</OverlayTitle>
         <ChoiceField
           label={t('dose.unit')}
           options={UNITS}
-          value={measure.unit}
-          onChange={(unit) => onMeasure({ unit })}
-          labelOf={(unit) => formatMeasure(t, { unit, per: null })}
+          value={doseUnit.unit}
+          onChange={(unit) => onDoseUnit({ unit })}
+          labelOf={(unit) => formatDoseUnit(t, { unit, per: null })}
         />
         <ChoiceField
           label={t('dose.per')}
           options={['none', ...PERS] as const}
-          value={measure.per ?? 'none'}
-          onChange={(per) => onMeasure({ per: per === 'none' ? null : per })}
+          value={doseUnit.per ?? 'none'}
+          onChange={(per) => onDoseUnit({ per: per === 'none' ? null : per })}
           labelOf={(per) => t(`per.${per}`)}
         />
       </FormScroll>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Form } from '@/hooks/use-form';
-import type { Measure } from '@/lib/dose';
+import type { DoseUnit } from '@/lib/dose';
 import type { FertilizerForm } from '@/lib/forms';
 
 import { CycleField } from './cycle-field';
@@ -13,7 +13,7 @@ interface Props {
   form: Pick<Form<Typed>, 'values' | 'problem'> & {
     change: (changes: Partial<Typed & Pick<FertilizerForm, 'dosageUnit' | 'dosagePer'>>) => void;
   };
-  measure: Measure;
+  doseUnit: DoseUnit;
   doseLabel: string;
   cycleHint: string;
   doseHint?: string;
@@ -23,7 +23,7 @@ interface Props {
 /** The cycle and the dose, as a fertilizer and a pair both have them. */
 export function NeedsFields({
   form: { values, problem, change },
-  measure,
+  doseUnit,
   doseLabel,
   cycleHint,
   doseHint,
@@ -40,12 +40,12 @@ export function NeedsFields({
       <DoseField
         label={doseLabel}
         amount={values.dosageAmount}
-        measure={measure}
+        doseUnit={doseUnit}
         hint={doseHint}
         problem={problem('dosageAmount')}
         onAmount={(dosageAmount) => change({ dosageAmount })}
-        onMeasure={(picked) => {
-          const { unit, per } = { ...measure, ...picked };
+        onDoseUnit={(picked) => {
+          const { unit, per } = { ...doseUnit, ...picked };
           change({ dosageUnit: unit, dosagePer: per });
           if (picked.unit) onUnitPicked?.();
         }}

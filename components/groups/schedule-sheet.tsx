@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/stores/now';
 import { closeSheet } from '@/hooks/stores/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
-import { checkScheduleForm, measureIn, saveSchedule } from '@/lib/actions/schedules';
+import { checkScheduleForm, doseUnitIn, saveSchedule } from '@/lib/actions/schedules';
 import { dueOn, timingOf } from '@/lib/due-date';
 import { chosenFertilizer } from '@/lib/feeding-draft';
 import { formatCycle, formatDose, formatNextDue } from '@/lib/format';
@@ -70,7 +70,7 @@ export function ScheduleSheet({ draft }: { draft: Draft<ScheduleForm> }): ReactE
     >
       <NeedsFields
         form={form}
-        measure={measureIn(values, fertilizer)}
+        doseUnit={doseUnitIn(values, fertilizer)}
         doseLabel={t('schedule.dose')}
         cycleHint={follow(formatCycle(t, usual.cycleDays))}
         doseHint={follow(formatDose(t, usual.dose) || t('schedule.noDose'))}

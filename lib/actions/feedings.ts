@@ -6,7 +6,7 @@ import {
   changedDose,
   chosenFertilizer,
   feedingProblems,
-  portionsOf,
+  splitByDose,
   type FeedingDraft,
 } from '../feeding-draft';
 import { checkForm, feedingForm, type Problems } from '../forms';
@@ -37,12 +37,12 @@ export function saveFeeding(
     const problems = feedingProblems(draft, state, moment.today);
     if (!form.ok || fertilizerName === null || Object.keys(problems).length > 0) return refuse(problems);
 
-    const portions = portionsOf(draft, state);
-    const groups = portions.flatMap((portion) => portion.groups);
+    const feedings = splitByDose(draft, state);
+    const groups = feedings.flatMap((feeding) => feeding.groups);
     const shared = { ...form.value, fertilizerId: fertilizer?.id ?? null, fertilizerName };
-    for (const [index, portion] of portions.entries()) {
+    for (const [index, feeding] of feedings.entries()) {
       const id = index === 0 ? draft.id : `${draft.id}-${index}`;
-      await writeFeeding(transaction, { ...shared, ...portion.dose, id, groups: portion.groups });
+      await writeFeeding(transaction, { ...shared, ...feeding.dose, id, groups: feeding.groups });
     }
     const kept = draft.keepDose && changedDose(draft, state);
     if (kept && fertilizer) {
@@ -51,7 +51,7 @@ export function saveFeeding(
       );
       await revisePairs(transaction, pairs, () => ownDose(kept));
     }
-    const doses = portions.map(({ dose }) => dose);
+    const doses = feedings.map(({ dose }) => dose);
     return accept({
       groupCount: groups.length,
       fertilizerName,

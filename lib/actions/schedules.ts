@@ -2,7 +2,7 @@
 import { addDays } from '../dates';
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
-import { doseOf, isSameMeasure, type Measure } from '../dose';
+import { doseOf, isSameUnit, type DoseUnit } from '../dose';
 import { dueOn, timingOf } from '../due-date';
 import { chosenFertilizer } from '../feeding-draft';
 import { checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
@@ -12,8 +12,8 @@ import type { Fertilizer, Pair } from '../model';
 import { accept, refuse, type Result } from '../result';
 import { choiceOf, needsOf, ownDose, type ScheduleChanges } from '../schedule';
 
-export function measureIn({ dosageUnit, dosagePer }: ScheduleForm, fertilizer: Fertilizer): Measure {
-  return dosageUnit ? { unit: dosageUnit, per: dosagePer } : needsOf(fertilizer).measure;
+export function doseUnitIn({ dosageUnit, dosagePer }: ScheduleForm, fertilizer: Fertilizer): DoseUnit {
+  return dosageUnit ? { unit: dosageUnit, per: dosagePer } : needsOf(fertilizer).doseUnit;
 }
 
 /** What the pair's editor changes, for its preview and for Save. */
@@ -28,13 +28,13 @@ export function checkScheduleForm(
   if (!checked.ok) return checked;
   const { cycleDays, dosageAmount } = checked.value;
 
-  const measure = measureIn(form, fertilizer);
+  const doseUnit = doseUnitIn(form, fertilizer);
   const untouched = [stored, undefined].some((own) =>
-    isSameMeasure(measure, needsOf(fertilizer, own).measure),
+    isSameUnit(doseUnit, needsOf(fertilizer, own).doseUnit),
   );
   if (dosageAmount === null && !untouched) return refuse({ dosageAmount: 'amountMissing' });
 
-  return accept({ ...ownDose(doseOf(dosageAmount, measure)), cycleDays });
+  return accept({ ...ownDose(doseOf(dosageAmount, doseUnit)), cycleDays });
 }
 
 export function saveSchedule(

@@ -8,12 +8,12 @@ const LANGUAGES = [
   { locale: 'hi-IN', words: hi, doses: ['1 मुट्ठी प्रति पौधा', '5 मि.ली. प्रति लीटर', '2 मि.ली. प्रति लीटर'] },
 ];
 
-async function addFertilizer(grower, name, amount, measure, ...taps) {
+async function addFertilizer(grower, name, amount, doseUnit, ...taps) {
   await grower.tap('tab-fertilizers', 'add-fertilizer');
   await grower.find('field-name').fill(name);
   await grower.find('field-amount').fill(amount);
   await grower.tap('field-unit');
-  await grower.choose(...measure);
+  await grower.choose(...doseUnit);
   await grower.tap('close-menu', ...taps, 'save');
 }
 

@@ -28,7 +28,7 @@ export function createFabric() {
 
   const measuring = {
     measure: (_view, answer) => answer(x, y, width, height, x, y),
-    measureInWindow: (_view, answer) => answer(x, y, width, height),
+    doseUnitInWindow: (_view, answer) => answer(x, y, width, height),
     measureLayout: (_view, _ancestor, _fail, answer) => answer(x, y, width, height),
     getBoundingClientRect: () => [x, y, width, height],
   };

@@ -2,7 +2,7 @@
 import * as fc from 'fast-check';
 
 import { saveFeeding } from '@/lib/actions/feedings';
-import { changedDose, portionsOf, typingAmount } from '@/lib/feeding-draft';
+import { changedDose, splitByDose, typingAmount } from '@/lib/feeding-draft';
 import { PERS } from '@/lib/model';
 import { toggleGroups } from '@/lib/targets';
 
@@ -35,8 +35,8 @@ function take({ group, amount, unit, per, ...plain }, draft, state) {
   if (group !== undefined)
     return { groupIds: toggleGroups(draft.groupIds, [state.groups[group]], state.groups) };
   if (amount !== undefined) return typingAmount(amount, draft, state);
-  if (unit !== undefined) return { measure: { ...draft.measure, unit } };
-  return per === undefined ? plain : { measure: { ...draft.measure, per } };
+  if (unit !== undefined) return { doseUnit: { ...draft.doseUnit, unit } };
+  return per === undefined ? plain : { doseUnit: { ...draft.doseUnit, per } };
 }
 
 const namesIn = (groups) => groups.map(({ groupName }) => groupName).sort();
@@ -50,10 +50,10 @@ test('what is saved is what the sheet showed, and nothing that the grower set ch
       let draft = await phone.draft([], phone.today, null);
       const set = {};
       const shown = () => {
-        const [{ dose, measure }] = portionsOf(draft, state);
+        const [{ dose, doseUnit }] = splitByDose(draft, state);
         return {
           amount: String(dose.amount ?? ''),
-          ...measure,
+          ...doseUnit,
           date: draft.date,
           fertilizerId: draft.fertilizerId,
         };
@@ -67,7 +67,7 @@ test('what is saved is what the sheet showed, and nothing that the grower set ch
         expect(shown()).toMatchObject(set);
       }
 
-      const portions = portionsOf(draft, state);
+      const feedings = splitByDose(draft, state);
       const kept = draft.keepDose && changedDose(draft, state);
       if (!(await phone.act(saveFeeding, draft)).ok)
         return expect([draft.fertilizerId, draft.groupIds.length].every(Boolean)).toBe(false);
@@ -77,11 +77,11 @@ test('what is saved is what the sheet showed, and nothing that the grower set ch
           { amount, unit, per },
           namesIn(groups),
         ]),
-      ).toEqual(portions.map(({ dose, groups }) => [dose, namesIn(groups)]));
+      ).toEqual(feedings.map(({ dose, groups }) => [dose, namesIn(groups)]));
 
-      const next = { ...draft, amount: null, measure: {} };
-      const nextDoses = portionsOf(next, await phone.garden.state()).map(({ dose }) => dose);
-      expect(nextDoses).toEqual(kept ? [kept] : portionsOf(next, state).map(({ dose }) => dose));
+      const next = { ...draft, amount: null, doseUnit: {} };
+      const nextDoses = splitByDose(next, await phone.garden.state()).map(({ dose }) => dose);
+      expect(nextDoses).toEqual(kept ? [kept] : splitByDose(next, state).map(({ dose }) => dose));
       if (kept) seen.kept++;
     }),
     { seed: Number(process.env.SEED ?? 2026), numRuns: Number(process.env.RUNS ?? 300) },

@@ -4,7 +4,7 @@ import { deleteGroup } from '@/lib/actions/groups';
 import { addDays } from '@/lib/dates';
 import { readDeletionImpact } from '@/lib/db/groups-and-fertilizers';
 import { countFeedingsByDay, NEWEST, readGroupHistory } from '@/lib/db/history';
-import { portionsOf } from '@/lib/feeding-draft';
+import { splitByDose } from '@/lib/feeding-draft';
 import { createZone } from '@/lib/zone';
 
 import { Phone } from '../support/phone';
@@ -14,7 +14,7 @@ beforeEach(async () => {
   phone = await Phone.planted();
 });
 
-const doseIn = async (draft) => portionsOf(draft, await phone.garden.state())[0].dose;
+const doseIn = async (draft) => splitByDose(draft, await phone.garden.state())[0].dose;
 const todaysFeeding = async () => (await phone.feedingsOn(phone.today))[0];
 
 test('"All groups" expands at save into one feeding, and an edit shows the explicit groups', async () => {
@@ -67,7 +67,7 @@ test('choosing a fertilizer fills in only what the grower has not set', async ()
   const chosen = await phone.draft(['Roses'], phone.today, 'Compost');
   expect(await doseIn(chosen)).toMatchObject({ amount: 200, unit: 'g' });
   expect(await doseIn({ ...chosen, amount: '150' })).toMatchObject({ amount: 150, unit: 'g' });
-  expect(await doseIn({ ...chosen, measure: { unit: 'cup', per: 'plant' } })).toEqual({
+  expect(await doseIn({ ...chosen, doseUnit: { unit: 'cup', per: 'plant' } })).toEqual({
     amount: 200,
     unit: 'cup',
     per: 'plant',

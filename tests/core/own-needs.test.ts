@@ -58,7 +58,7 @@ describe('with two doses', () => {
   });
 
   test("a unit tapped and put back changes no group's dose, and another unit sends the dose shown to all", async () => {
-    const withUnit = async (unit) => ({ ...(await phone.draft('all')), measure: { unit, per: null } });
+    const withUnit = async (unit) => ({ ...(await phone.draft('all')), doseUnit: { unit, per: null } });
     await phone.act(saveFeeding, await withUnit('ml'));
     await phone.act(saveFeeding, await withUnit('g'));
     expect(await fedToday()).toEqual([
