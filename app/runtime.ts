@@ -10,9 +10,9 @@ import { diagnose, readSettingsLeft } from '@/lib/actions/recovery';
 import type { Backup } from '@/lib/backup/format';
 import { salvageSettings } from '@/lib/backup/salvage';
 import { firstOfMonth } from '@/lib/dates';
+import type { Settings } from '@/lib/model';
 import type { StorageFault } from '@/lib/db/faults';
 import { createGarden, type Garden } from '@/lib/garden';
-import type { Settings } from '@/lib/model';
 import type { Services } from '@/lib/services';
 import { afterNextFrame } from '@/utils/next-frame';
 

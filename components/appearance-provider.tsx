@@ -12,7 +12,7 @@ import { THEME_OF, ThemeContext } from '@/contexts/theme';
 import { useToday } from '@/hooks/stores/now';
 import { createDateFormats } from '@/lib/format-dates';
 import { TRANSLATIONS } from '@/lib/i18n';
-import type { Language, ThemeSetting } from '@/lib/model';
+import type { Language, ThemeSetting } from '@/lib/choices';
 import { useDeviceConventions } from '@/utils/device-conventions';
 import { logError } from '@/utils/log';
 import { applySystemAppearance } from '@/utils/system-appearance';

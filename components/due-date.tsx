@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useToday } from '@/hooks/stores/now';
-import type { LocalDate } from '@/lib/model';
+import type { LocalDate } from '@/lib/dates';
 import { dueStatus } from '@/lib/rounds';
 
 import { Row } from './ui/layout';

@@ -1,6 +1,6 @@
 import type { Conventions, DateFormats } from '@/lib/format-dates';
 import type { Translate } from '@/lib/i18n';
-import type { Language } from '@/lib/model';
+import type { Language } from '@/lib/choices';
 
 import { createRequiredContext } from './required-context';
 

@@ -13,7 +13,8 @@ import {
 import type { TableName } from '@/lib/db/tables';
 import type { FeedingDraft } from '@/lib/feeding-draft';
 import type { Garden } from '@/lib/garden';
-import type { Feeding, FeedingWithGroups, LocalDate } from '@/lib/model';
+import type { Feeding, FeedingWithGroups } from '@/lib/model';
+import type { LocalDate } from '@/lib/dates';
 
 type ReadsFrom = { tables: TableName[] };
 

@@ -2,7 +2,8 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FertilizerForm } from '@/lib/forms';
-import type { Fertilizer, Group, LocalDate } from '@/lib/model';
+import type { Fertilizer, Group } from '@/lib/model';
+import type { LocalDate } from '@/lib/dates';
 
 export type TabRoutes = Record<'calendar' | 'groups' | 'fertilizers' | 'settings', undefined>;
 

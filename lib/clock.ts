@@ -1,4 +1,4 @@
-import type { LocalDate, LocalTime } from './model';
+import type { LocalDate, LocalTime } from './dates';
 import { createZone, type Zone } from './zone';
 
 /** One reading of the clock, so that a piece of work sees a single "now". */

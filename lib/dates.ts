@@ -4,7 +4,10 @@ import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isExists } from 'date-fns/isExists';
 
-import type { LocalDate } from './model';
+/** A day on the grower's calendar, `YYYY-MM-DD`. It has no zone, so travel never shifts it. */
+export type LocalDate = string;
+/** A time on the grower's clock, `HH:mm`. */
+export type LocalTime = string;
 
 export const FIRST_DATE = '1900-01-01';
 const DATE_SHAPE = /^(19|[2-9]\d)\d\d-\d\d-\d\d$/;

@@ -1,4 +1,5 @@
-import type { Dose, Per, Unit } from './model';
+import type { Dose } from './model';
+import type { Per, Unit } from './choices';
 
 /** A unit and what it is per: "ml per litre". */
 export interface DoseUnit {

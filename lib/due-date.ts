@@ -1,6 +1,7 @@
 // A pair's one due date. Every screen, preview and notification gets it from `dueOn`.
-import { addDays, daysBetween, firstOfMonth, isRealDate, latest, monthOf } from './dates';
-import { MONTHS, type Fertilizer, type Group, type LocalDate, type Schedule, type Settings } from './model';
+import { addDays, daysBetween, firstOfMonth, isRealDate, latest, monthOf, type LocalDate } from './dates';
+import { MONTHS } from './choices';
+import type { Fertilizer, Group, Schedule, Settings } from './model';
 import { chosenDateOf } from './schedule';
 
 /** Feeding months leave a cycle this long alone, so that November's yearly manure stays in November. */

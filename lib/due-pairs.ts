@@ -4,7 +4,8 @@ import { doseKey } from './dose';
 import { dueOn, timingOf, type Due, type PairRows, type Timing } from './due-date';
 import { schedulesByGroup, type GardenState } from './garden-state';
 import { groupBy, onceForEach, sameItems } from './lists';
-import type { Dose, LocalDate, Pair, Schedule } from './model';
+import type { Dose, Pair, Schedule } from './model';
+import type { LocalDate } from './dates';
 import { needsOf, pairKey } from './schedule';
 
 interface ActivePair extends Pair {

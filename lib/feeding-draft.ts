@@ -4,7 +4,8 @@ import { DEFAULT_DOSE_UNIT, doseKey, doseOf, isSameUnit, type DoseUnit } from '.
 import { checkForm, feedingForm, type FeedingForm, type Problems } from './forms';
 import { schedulesFor, type GardenState } from './garden-state';
 import { groupBy } from './lists';
-import type { Dose, FedGroup, FeedingWithGroups, Fertilizer, LocalDate } from './model';
+import type { Dose, FedGroup, FeedingWithGroups, Fertilizer } from './model';
+import type { LocalDate } from './dates';
 import { formatNumber, parseTypedNumber } from './numbers';
 import { needsOf } from './schedule';
 import { chosenGroups, startingTargets, targetProblems, type Targets } from './targets';

@@ -1,9 +1,9 @@
-import { latest } from './dates';
+import { latest, type LocalDate } from './dates';
+import type { Fertilizer, Group } from './model';
 import type { OtherFeedings } from './db/history';
 import { dueOn, isPaused, isResting, timingOf } from './due-date';
 import type { FeedingDraft } from './feeding-draft';
 import { schedulesFor, type GardenState } from './garden-state';
-import type { Fertilizer, Group, LocalDate } from './model';
 import { chosenDateOf, withOwnDate } from './schedule';
 import { chosenGroups } from './targets';
 

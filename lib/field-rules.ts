@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type en from '@/constants/locales/en.json';
 
 import { isRealDate } from './dates';
-import { FERTILIZER_TYPES, LIMITS, MONTHS, PERS, UNITS } from './model';
+import { FERTILIZER_TYPES, LIMITS, MONTHS, PERS, UNITS } from './choices';
 import { isBlankName } from './names';
 
 /** Why a value is refused: a key under `problem` in the translation files. */

@@ -1,9 +1,8 @@
 // The rounds that a stretch of the calendar will hold, if each is done on its day.
-import { addDays, daysBetween, earliest } from './dates';
+import { addDays, daysBetween, earliest, type LocalDate } from './dates';
 import { cyclesOn, nearestMonth, type Timing } from './due-date';
 import type { DuePair } from './due-pairs';
 import { groupBy } from './lists';
-import type { LocalDate } from './model';
 import { compareNames } from './names';
 import { gatherRounds, workDay, type Round } from './rounds';
 

@@ -2,9 +2,9 @@ import type { Day, Month } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 
-import { dateParts, daysBetween, toCalendarDate } from './dates';
+import { dateParts, daysBetween, toCalendarDate, type LocalDate, type LocalTime } from './dates';
+import { MONTHS, type Language } from './choices';
 import type { Translate } from './i18n';
-import { MONTHS, type Language, type LocalDate, type LocalTime } from './model';
 
 /** How the phone is set to show weeks and hours. */
 export interface Conventions {

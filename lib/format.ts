@@ -1,10 +1,10 @@
-import { daysBetween } from './dates';
+import { daysBetween, type LocalDate } from './dates';
+import type { Dose } from './model';
 import type { DoseUnit } from './dose';
 import type { Problem } from './field-rules';
 import type { DateFormats } from './format-dates';
 import type { DateRange } from './forms';
 import type { Translate } from './i18n';
-import type { Dose, LocalDate } from './model';
 import { formatNumber } from './numbers';
 
 /** Up to this many groups are named, or get a row each. More are counted. */

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import * as fields from './field-rules';
-import type { Fertilizer, Group, LocalDate, Schedule } from './model';
+import type { Fertilizer, Group, Schedule } from './model';
+import type { LocalDate } from './dates';
 import { formatNumber, parseTypedNumber } from './numbers';
 import { accept, refuse, type Result } from './result';
 

@@ -1,7 +1,9 @@
 // All that is stored apart from the history. It does not grow with the years.
 import type { PairRows } from './due-date';
 import { byId, groupBy, onceForEach } from './lists';
-import type { Fertilizer, Group, LocalDate, Offer, Pair, Schedule, Settings } from './model';
+import type { Fertilizer, Group, Pair, Schedule, Settings } from './model';
+import type { LocalDate } from './dates';
+import type { Offer } from './choices';
 import { blankSchedule } from './schedule';
 
 export interface GardenState {

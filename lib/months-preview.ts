@@ -1,8 +1,8 @@
 // What an editor's feeding months would do to the due dates, before Save.
-import { compareDates } from './dates';
+import { compareDates, type LocalDate } from './dates';
+import type { Group } from './model';
 import { dueOn, timingOf, type PairRows } from './due-date';
 import { rowsOf, type GardenState } from './garden-state';
-import type { Group, LocalDate } from './model';
 import { isInUse } from './schedule';
 
 interface MonthsPreview {

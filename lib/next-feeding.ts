@@ -1,9 +1,9 @@
 // The ways to move a pair's next feeding, worked out alike for the sheet's previews and for the write.
-import { addDays, earliest, latest, yearAfter } from './dates';
+import { addDays, earliest, latest, yearAfter, type LocalDate } from './dates';
+import type { Pair, Schedule, Settings } from './model';
 import { cyclesOn, dueOn, timingOf, type PairRows } from './due-date';
 import { checkDate, type DateRange, type Problems } from './forms';
 import { rowsOf, type GardenState } from './garden-state';
-import type { LocalDate, Pair, Schedule, Settings } from './model';
 import { choiceOf, chosenDateOf, NO_CHOICE, withOwnDate, type ScheduleChanges } from './schedule';
 import { chosenGroups, targetProblems, type Targets } from './targets';
 

@@ -1,8 +1,8 @@
 // Growers mix one can and walk the beds, so screens and notifications speak of rounds.
-import { addDays, compareDates, latest } from './dates';
+import { addDays, compareDates, latest, type LocalDate } from './dates';
+import type { Dose } from './model';
 import type { DuePair } from './due-pairs';
 import { groupBy, sameItems } from './lists';
-import type { Dose, LocalDate } from './model';
 import { compareNames } from './names';
 
 const DUE_SOON_DAYS = 7;

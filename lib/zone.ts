@@ -1,4 +1,4 @@
-import type { LocalDate, LocalTime } from './model';
+import type { LocalDate, LocalTime } from './dates';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;

@@ -7,10 +7,9 @@ import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useFeedingCounts } from '@/hooks/queries';
 import { useStack } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
-import { addDays, firstOfMonth, monthWeeks } from '@/lib/dates';
+import { addDays, firstOfMonth, monthWeeks, type LocalDate } from '@/lib/dates';
 import { duePairsOn } from '@/lib/due-pairs';
 import { countRounds, type Stretch } from '@/lib/forecast';
-import type { LocalDate } from '@/lib/model';
 
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';

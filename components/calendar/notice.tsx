@@ -5,7 +5,7 @@ import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
 import { useNow } from '@/hooks/stores/now';
 import { useReminderStatus } from '@/hooks/use-reminder-controls';
-import type { LocalDate } from '@/lib/model';
+import type { LocalDate } from '@/lib/dates';
 import { noticeFor } from '@/lib/reminders/status';
 
 import { OfferCard } from '../reminders/offer-card';

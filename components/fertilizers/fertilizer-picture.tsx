@@ -6,7 +6,8 @@ import { PALETTES, RADIUS } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { usePhotoAddress } from '@/hooks/queries';
 import { themedStyles } from '@/hooks/themed-styles';
-import type { Fertilizer, FertilizerType } from '@/lib/model';
+import type { Fertilizer } from '@/lib/model';
+import type { FertilizerType } from '@/lib/choices';
 
 import { Icon, type IconName } from '../ui/icon';
 

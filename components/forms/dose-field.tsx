@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import type { DoseUnit } from '@/lib/dose';
 import { formatDoseUnit } from '@/lib/format';
-import { PERS, UNITS } from '@/lib/model';
+import { PERS, UNITS } from '@/lib/choices';
 
 import { Button } from '../ui/button';
 import { ChoiceField } from '../ui/choice-field';

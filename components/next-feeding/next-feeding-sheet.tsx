@@ -12,7 +12,7 @@ import { useResultToasts } from '@/hooks/use-result-toasts';
 import { moveNextFeeding } from '@/lib/actions/next-feeding';
 import type { PairRows } from '@/lib/due-date';
 import { formatNextDue } from '@/lib/format';
-import type { LocalDate } from '@/lib/model';
+import type { LocalDate } from '@/lib/dates';
 import { moveProblems, outcomeOf, pairsIn, type NextFeedingForm } from '@/lib/next-feeding';
 
 import { FormSheet } from '../forms/form-sheet';

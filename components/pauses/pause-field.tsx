@@ -11,7 +11,7 @@ import { pause, pauseRange, type PauseTarget } from '@/lib/actions/pauses';
 import { isPaused } from '@/lib/due-date';
 import type { Problem } from '@/lib/field-rules';
 import { formatDateProblem } from '@/lib/format';
-import type { LocalDate } from '@/lib/model';
+import type { LocalDate } from '@/lib/dates';
 
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';

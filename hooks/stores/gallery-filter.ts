@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { FertilizerType } from '@/lib/model';
+import type { FertilizerType } from '@/lib/choices';
 
 interface GalleryFilter {
   search: string;

@@ -11,7 +11,8 @@ import {
 } from '../feeding-draft';
 import { checkForm, feedingForm, type Problems } from '../forms';
 import type { Garden, Transaction } from '../garden';
-import type { Dose, LocalDate } from '../model';
+import type { Dose } from '../model';
+import type { LocalDate } from '../dates';
 import { accept, refuse, type Result } from '../result';
 import { gatherRounds, type Round } from '../rounds';
 import { ownDose } from '../schedule';

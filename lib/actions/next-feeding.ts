@@ -3,7 +3,7 @@ import type { Replaced } from '../db/writer';
 import type { PairRows } from '../due-date';
 import type { Problems } from '../forms';
 import type { Garden, Transaction } from '../garden';
-import type { LocalDate } from '../model';
+import type { LocalDate } from '../dates';
 import {
   moveProblems,
   outcomeOf,

@@ -1,12 +1,11 @@
 import { timestamp } from '../clock';
-import { addDays, yearAfter } from '../dates';
+import { addDays, yearAfter, type LocalDate } from '../dates';
 import { writeSettings } from '../db/settings';
 import { stamped, type Replaced } from '../db/writer';
 import { isPaused } from '../due-date';
 import type { Problem } from '../field-rules';
 import { checkDate, type DateRange } from '../forms';
 import type { Garden, Transaction } from '../garden';
-import type { LocalDate } from '../model';
 import { accept, type Result } from '../result';
 
 /** The whole garden, or some groups by their ids. */

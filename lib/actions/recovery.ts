@@ -8,7 +8,7 @@ import { timestamp } from '../clock';
 import { checkRows, checkWholeFile } from '../db/checks';
 import { readRemnants } from '../db/damaged-tables';
 import { faultOf, type StorageFault } from '../db/faults';
-import { DEFAULT_SETTINGS } from '../model';
+import { DEFAULT_SETTINGS } from '../choices';
 import type { Services } from '../services';
 import { shareBackup, type Exported } from './backup';
 import { bringBackPhotos } from './photos';

@@ -1,7 +1,7 @@
 import { answerOffers, applySettings } from '../db/settings';
 import type { Garden } from '../garden';
 import { TRANSLATIONS } from '../i18n';
-import type { Offer } from '../model';
+import type { Offer } from '../choices';
 
 export const TEST_REMINDER_ID = 'test';
 

@@ -1,5 +1,6 @@
 // A pair's own cycle, dose and switch.
 import { addDays } from '../dates';
+import type { Fertilizer, Pair } from '../model';
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
 import { doseOf, isSameUnit, type DoseUnit } from '../dose';
@@ -8,7 +9,6 @@ import { chosenFertilizer } from '../feeding-draft';
 import { checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
 import type { Garden } from '../garden';
 import { schedulesFor, type GardenState } from '../garden-state';
-import type { Fertilizer, Pair } from '../model';
 import { accept, refuse, type Result } from '../result';
 import { choiceOf, needsOf, ownDose, type ScheduleChanges } from '../schedule';
 

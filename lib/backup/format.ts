@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { TABLES, type Row } from '../db/tables';
 import * as fields from '../field-rules';
-import { LIMITS } from '../model';
+import { LIMITS } from '../choices';
 
 export const BACKUP_VERSION = 3;
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;

@@ -1,8 +1,8 @@
 // When the Calendar suggests an export, since a lost phone loses everything else.
 import type { Moment } from '../clock';
-import { addDays } from '../dates';
+import { addDays, type LocalDate } from '../dates';
+import type { Settings } from '../model';
 import type { GardenState } from '../garden-state';
-import type { LocalDate, Settings } from '../model';
 
 const FIRST_AFTER_DAYS = 30;
 const AGAIN_AFTER_DAYS = 90;

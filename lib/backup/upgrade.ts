@@ -1,11 +1,11 @@
 // What lifts an older backup to the current format. No other code knows of older ones.
 import type * as v from 'valibot';
 
-import { latest } from '../dates';
+import { latest, type LocalDate } from '../dates';
+import type { Feeding, Fertilizer, Schedule } from '../model';
 import { orNull, TABLES } from '../db/tables';
 import * as fields from '../field-rules';
 import { byId } from '../lists';
-import type { Feeding, Fertilizer, LocalDate, Schedule } from '../model';
 import { pairKey, withOwnDate } from '../schedule';
 import { row, ROW_SCHEMAS, type BackupLists, type ListName, type UncheckedBackup } from './format';
 

@@ -1,6 +1,6 @@
 // Reads of past feedings. Names are the live ones while their records exist, and the snapshots afterwards.
-import { firstOfMonth } from '../dates';
-import type { FedGroup, Feeding, FeedingWithGroups, LocalDate, LocalTime } from '../model';
+import { firstOfMonth, type LocalDate, type LocalTime } from '../dates';
+import type { FedGroup, Feeding, FeedingWithGroups } from '../model';
 import { compareNames } from '../names';
 import type { Reader } from './database';
 import { storedColumns } from './tables';

@@ -1,4 +1,5 @@
-import { DEFAULT_SETTINGS, type Language, type LocalDate } from '../model';
+import { DEFAULT_SETTINGS, type Language } from '../choices';
+import type { LocalDate } from '../dates';
 import { completedChoice } from '../schedule';
 import { insertRows } from './bulk-statements';
 import { checkDefinitions, checkStateTables, readCheckedState, requireSound } from './checks';

@@ -1,6 +1,7 @@
 import type { GardenState } from '../garden-state';
 import { byId } from '../lists';
-import type { Fertilizer, Group, LocalDate, Pair, Schedule } from '../model';
+import type { Fertilizer, Group, Pair, Schedule } from '../model';
+import type { LocalDate } from '../dates';
 import { blankSchedule, pairKey, withOwnDate, type ScheduleChanges } from '../schedule';
 import { cellsOf } from './bulk-statements';
 import { onlyRow, type Reader } from './database';

@@ -1,5 +1,7 @@
 import type { GardenState } from '../garden-state';
-import type { LocalDate, Offer, Settings } from '../model';
+import type { LocalDate } from '../dates';
+import type { Offer } from '../choices';
+import type { Settings } from '../model';
 import { compareNames } from '../names';
 import { pairKey } from '../schedule';
 import { rowsAsJson } from './bulk-statements';

@@ -1,5 +1,5 @@
 import type { Clock } from '../clock';
-import type { Language } from '../model';
+import type { Language } from '../choices';
 import { requireSound } from './checks';
 import { createDatabase, type Connection, type Database } from './database';
 import { faultOf } from './faults';

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import * as fields from '../field-rules';
-import { DEFAULT_SETTINGS, LANGUAGES, OFFERS, THEMES } from '../model';
+import { DEFAULT_SETTINGS, LANGUAGES, OFFERS, THEMES } from '../choices';
 
 interface Table {
   /** The columns by which a write finds its rows. */

@@ -1,7 +1,7 @@
 import type { Moment } from '../clock';
 import type { DuePair } from '../due-pairs';
 import type { GardenState } from '../garden-state';
-import type { LocalDate } from '../model';
+import type { LocalDate } from '../dates';
 import { gatherRounds } from '../rounds';
 import { possibleDates, remindedOn, type Reminded } from './days';
 import { digestOf } from './digest';

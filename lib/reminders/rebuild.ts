@@ -1,6 +1,6 @@
 import type { GardenState } from '../garden-state';
 import { TRANSLATIONS } from '../i18n';
-import type { Language } from '../model';
+import type { Language } from '../choices';
 import { createQueue } from '../queue';
 import type { Device } from '../services';
 import { planReminders, type Plan } from './plan';

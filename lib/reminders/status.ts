@@ -1,9 +1,8 @@
 import { suggestsExport } from '../backup/suggestion';
 import type { Moment } from '../clock';
-import { addDays } from '../dates';
+import { addDays, type LocalDate } from '../dates';
 import { duePairsOn, type DuePair } from '../due-pairs';
 import type { GardenState } from '../garden-state';
-import type { LocalDate } from '../model';
 import type { WallClock } from '../zone';
 import type { Permission, Reminder } from './reminders';
 

@@ -1,8 +1,8 @@
-import { daysBetween } from '../dates';
+import { daysBetween, type LocalDate } from '../dates';
+import type { Settings } from '../model';
 import type { DuePair } from '../due-pairs';
 import { formatMix, joinFacts, nameFirst } from '../format';
 import { TRANSLATIONS } from '../i18n';
-import type { LocalDate, Settings } from '../model';
 import type { Round } from '../rounds';
 import type { Message } from './reminders';
 

@@ -10,10 +10,10 @@ import { changeSettings, deleteAllData } from '@/lib/actions/settings';
 import { describeTotals, totalsOf } from '@/lib/backup/describe';
 import { suggestsExport } from '@/lib/backup/suggestion';
 import { addDays } from '@/lib/dates';
+import { DEFAULT_SETTINGS, MONTHS, UNITS } from '@/lib/choices';
 import { readTotals } from '@/lib/db/whole-tables';
 import { createDateFormats } from '@/lib/format-dates';
 import { TRANSLATIONS } from '@/lib/i18n';
-import { DEFAULT_SETTINGS, MONTHS, UNITS } from '@/lib/model';
 import { formatNumber } from '@/lib/numbers';
 
 import { buildGarden } from '../../bench/gardens';

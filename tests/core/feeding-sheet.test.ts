@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { saveFeeding } from '@/lib/actions/feedings';
 import { changedDose, splitByDose, typingAmount } from '@/lib/feeding-draft';
-import { PERS } from '@/lib/model';
+import { PERS } from '@/lib/choices';
 import { toggleGroups } from '@/lib/targets';
 
 import { Phone, valueOf } from '../support/phone';

@@ -5,8 +5,8 @@ import { deleteFeeding, logRound } from '@/lib/actions/feedings';
 import { pause, resume } from '@/lib/actions/pauses';
 import { changeSettings } from '@/lib/actions/settings';
 import { addDays, firstOfMonth, monthOf } from '@/lib/dates';
+import { MONTHS } from '@/lib/choices';
 import { countRounds, roundsOn } from '@/lib/forecast';
-import { MONTHS } from '@/lib/model';
 
 import { Phone, valueOf } from '../support/phone';
 
