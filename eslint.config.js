@@ -21,7 +21,7 @@ const KIT_MAY_USE = [
   'contexts/(theme|locale)$',
   'hooks/(themed-styles|stores/(confirm|now|overlays|toast))$',
   'utils/(back-button|keyboard|log|screen-reader)$',
-  'lib/dates$',
+  'lib/time/dates$',
 ];
 
 const KIT_KNOWS_NO_GARDEN = {

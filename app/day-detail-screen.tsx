@@ -15,8 +15,8 @@ import type { ScreenProps } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
 import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
 import { useSheets } from '@/hooks/use-sheets';
-import { duePairsOn } from '@/lib/due-pairs';
-import { roundsOn } from '@/lib/forecast';
+import { duePairsOn } from '@/lib/rules/due-pairs';
+import { roundsOn } from '@/lib/rules/forecast';
 
 export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>): ReactElement {
   const { date } = route.params;

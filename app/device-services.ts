@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
-import { deviceClock } from '@/lib/clock';
 import { createStorage } from '@/lib/db/storage';
 import type { Services } from '@/lib/services';
+import { deviceClock } from '@/lib/time/clock';
 import { backupFiles } from '@/utils/backup-files';
 import { deviceLanguage } from '@/utils/device-language';
 import { logError } from '@/utils/log';

@@ -17,13 +17,13 @@ import { useDeletion } from '@/hooks/use-deletion';
 import { useForm } from '@/hooks/use-form';
 import { useLeaveEditor } from '@/hooks/use-leave-editor';
 import { saveFertilizer } from '@/lib/actions/fertilizers';
-import type { PairRows } from '@/lib/due-date';
-import { checkForm, fertilizerForm, toFertilizerForm } from '@/lib/forms';
-import { FERTILIZER_TYPES } from '@/lib/choices';
-import type { Fertilizer } from '@/lib/model';
-import { haveNewMonths } from '@/lib/months-preview';
+import { checkForm, fertilizerForm, toFertilizerForm } from '@/lib/forms/forms';
+import { haveNewMonths } from '@/lib/forms/months-preview';
 import { createQueue } from '@/lib/queue';
-import { isInUse, withOwnDate } from '@/lib/schedule';
+import { FERTILIZER_TYPES } from '@/lib/rules/choices';
+import type { PairRows } from '@/lib/rules/due-date';
+import type { Fertilizer } from '@/lib/rules/model';
+import { isInUse, withOwnDate } from '@/lib/rules/schedule';
 
 const BLANK: Omit<Fertilizer, 'id' | 'name'> = {
   type: 'liquid',

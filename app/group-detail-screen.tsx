@@ -18,7 +18,7 @@ import { useGroupHistory } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useDeletion } from '@/hooks/use-deletion';
 import { useSheets } from '@/hooks/use-sheets';
-import { joinFacts } from '@/lib/format';
+import { joinFacts } from '@/lib/text/format';
 
 export function GroupDetailScreen({ route, navigation }: ScreenProps<'groupDetail'>): ReactElement {
   const { id } = route.params;

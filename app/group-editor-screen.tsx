@@ -14,9 +14,9 @@ import { createDraft } from '@/hooks/stores/form';
 import { useForm } from '@/hooks/use-form';
 import { useLeaveEditor } from '@/hooks/use-leave-editor';
 import { saveGroup } from '@/lib/actions/groups';
-import { toGroupForm } from '@/lib/forms';
-import type { Group } from '@/lib/model';
-import { haveNewMonths } from '@/lib/months-preview';
+import { toGroupForm } from '@/lib/forms/forms';
+import { haveNewMonths } from '@/lib/forms/months-preview';
+import type { Group } from '@/lib/rules/model';
 
 /** It starts in the least used colour, so that colours tell groups apart. */
 function blankGroup(id: string, name: string, groups: Group[]): Group {

@@ -9,11 +9,11 @@ import { hideToast } from '@/hooks/stores/toast';
 import { diagnose, readSettingsLeft } from '@/lib/actions/recovery';
 import type { Backup } from '@/lib/backup/format';
 import { salvageSettings } from '@/lib/backup/salvage';
-import { firstOfMonth } from '@/lib/dates';
-import type { Settings } from '@/lib/model';
 import type { StorageFault } from '@/lib/db/faults';
 import { createGarden, type Garden } from '@/lib/garden';
+import type { Settings } from '@/lib/rules/model';
 import type { Services } from '@/lib/services';
+import { firstOfMonth } from '@/lib/time/dates';
 import { afterNextFrame } from '@/utils/next-frame';
 
 import { loadFonts } from './fonts';

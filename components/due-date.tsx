@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useToday } from '@/hooks/stores/now';
-import type { LocalDate } from '@/lib/dates';
-import { dueStatus } from '@/lib/rounds';
+import { dueStatus } from '@/lib/rules/rounds';
+import type { LocalDate } from '@/lib/time/dates';
 
 import { Row } from './ui/layout';
 import { Tag } from './ui/tag';

@@ -1,6 +1,6 @@
-import type { Conventions, DateFormats } from '@/lib/format-dates';
-import type { Translate } from '@/lib/i18n';
-import type { Language } from '@/lib/choices';
+import type { Language } from '@/lib/rules/choices';
+import type { Conventions, DateFormats } from '@/lib/text/format-dates';
+import type { Translate } from '@/lib/text/i18n';
 
 import { createRequiredContext } from './required-context';
 

@@ -1,4 +1,4 @@
-import type { Translate } from '@/lib/i18n';
+import type { Translate } from '@/lib/text/i18n';
 
 import { ask } from './stores/confirm';
 

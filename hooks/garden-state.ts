@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 
 import { useGarden } from '@/contexts/garden';
-import type { GardenState } from '@/lib/garden-state';
+import type { GardenState } from '@/lib/rules/garden-state';
 
 type Keep<Slice> = (before: Slice | undefined, now: Slice) => Slice;
 type Selection<Source, Slice> = (

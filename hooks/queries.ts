@@ -11,10 +11,10 @@ import {
   type OtherFeedings,
 } from '@/lib/db/history';
 import type { TableName } from '@/lib/db/tables';
-import type { FeedingDraft } from '@/lib/feeding-draft';
+import type { FeedingDraft } from '@/lib/forms/feeding-draft';
 import type { Garden } from '@/lib/garden';
-import type { Feeding, FeedingWithGroups } from '@/lib/model';
-import type { LocalDate } from '@/lib/dates';
+import type { Feeding, FeedingWithGroups } from '@/lib/rules/model';
+import type { LocalDate } from '@/lib/time/dates';
 
 type ReadsFrom = { tables: TableName[] };
 

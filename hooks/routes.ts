@@ -1,9 +1,9 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { FertilizerForm } from '@/lib/forms';
-import type { Fertilizer, Group } from '@/lib/model';
-import type { LocalDate } from '@/lib/dates';
+import type { FertilizerForm } from '@/lib/forms/forms';
+import type { Fertilizer, Group } from '@/lib/rules/model';
+import type { LocalDate } from '@/lib/time/dates';
 
 export type TabRoutes = Record<'calendar' | 'groups' | 'fertilizers' | 'settings', undefined>;
 

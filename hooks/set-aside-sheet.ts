@@ -5,10 +5,10 @@ import { create } from 'zustand';
 
 import { useGarden } from '@/contexts/garden';
 import { hasFeeding } from '@/lib/db/history';
-import { keepingDeleted } from '@/lib/feeding-draft';
+import { keepingDeleted } from '@/lib/forms/feeding-draft';
 import type { Garden } from '@/lib/garden';
-import { rowsOf, type GardenState } from '@/lib/garden-state';
-import type { Translate } from '@/lib/i18n';
+import { rowsOf, type GardenState } from '@/lib/rules/garden-state';
+import type { Translate } from '@/lib/text/i18n';
 
 import { askToDiscard } from './ask-to-discard';
 import { useStack } from './routes';

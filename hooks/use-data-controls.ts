@@ -6,8 +6,8 @@ import { describeTotals, totalsOf } from '@/lib/backup/describe';
 import type { Backup } from '@/lib/backup/format';
 import { readTotals } from '@/lib/db/whole-tables';
 import type { Garden } from '@/lib/garden';
-import { TRANSLATIONS } from '@/lib/i18n';
-import { nameKey } from '@/lib/names';
+import { TRANSLATIONS } from '@/lib/text/i18n';
+import { nameKey } from '@/lib/text/names';
 
 import { dropSheets } from './set-aside-sheet';
 import { ask } from './stores/confirm';

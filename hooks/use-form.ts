@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useLocale } from '@/contexts/locale';
-import type { Problem } from '@/lib/field-rules';
-import type { Problems } from '@/lib/forms';
+import type { Problem } from '@/lib/forms/field-rules';
+import type { Problems } from '@/lib/forms/forms';
 import type { Garden } from '@/lib/garden';
 import type { Result } from '@/lib/result';
 

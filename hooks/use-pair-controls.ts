@@ -1,6 +1,6 @@
 import { useLocale } from '@/contexts/locale';
 import { switchPairs } from '@/lib/actions/schedules';
-import type { Pair } from '@/lib/model';
+import type { Pair } from '@/lib/rules/model';
 
 import { useAction } from './use-action';
 import { useResultToasts } from './use-result-toasts';

@@ -5,7 +5,7 @@ import { useLocale } from '@/contexts/locale';
 import type { Logged } from '@/lib/actions/feedings';
 import type { Moved } from '@/lib/actions/next-feeding';
 import type { Replaced } from '@/lib/db/writer';
-import { formatDose, formatNextDue, joinFacts } from '@/lib/format';
+import { formatDose, formatNextDue, joinFacts } from '@/lib/text/format';
 
 import { releaseAllRounds } from './stores/held-rounds';
 import { showToast, showUndoToast } from './stores/toast';

@@ -1,8 +1,8 @@
 import { useLocale } from '@/contexts/locale';
 import { logRound } from '@/lib/actions/feedings';
-import type { DuePair } from '@/lib/due-pairs';
 import type { Garden } from '@/lib/garden';
-import { withRounds, type Round } from '@/lib/rounds';
+import type { DuePair } from '@/lib/rules/due-pairs';
+import { withRounds, type Round } from '@/lib/rules/rounds';
 
 import { holdRound, releaseRound, showAsLogged, useHeldRounds } from './stores/held-rounds';
 import { showToast } from './stores/toast';

@@ -1,12 +1,12 @@
 import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
-import { duePairsOn } from '@/lib/due-pairs';
-import { draftForEdit, draftForNewFeeding, type FeedingPrefill } from '@/lib/feeding-draft';
-import { toScheduleForm } from '@/lib/forms';
-import type { FeedingWithGroups, Pair, Schedule } from '@/lib/model';
-import type { NextFeedingForm } from '@/lib/next-feeding';
-import { gatherRounds, type Round } from '@/lib/rounds';
-import { startingTargets } from '@/lib/targets';
+import { draftForEdit, draftForNewFeeding, type FeedingPrefill } from '@/lib/forms/feeding-draft';
+import { toScheduleForm } from '@/lib/forms/forms';
+import type { NextFeedingForm } from '@/lib/forms/next-feeding';
+import { startingTargets } from '@/lib/forms/targets';
+import { duePairsOn } from '@/lib/rules/due-pairs';
+import type { FeedingWithGroups, Pair, Schedule } from '@/lib/rules/model';
+import { gatherRounds, type Round } from '@/lib/rules/rounds';
 
 import { openSheet } from './set-aside-sheet';
 import { createDraft } from './stores/form';

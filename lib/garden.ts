@@ -1,4 +1,3 @@
-import type { Moment } from './clock';
 import { readCheckedState } from './db/checks';
 import type { Database, Reader } from './db/database';
 import { faultOf } from './db/faults';
@@ -8,10 +7,11 @@ import { stateAfter } from './db/state';
 import type { Storage } from './db/storage';
 import type { TableName } from './db/tables';
 import { createWriter, type Replaced, type Writer } from './db/writer';
-import type { GardenState } from './garden-state';
 import { createRebuild } from './reminders/rebuild';
 import type { ReminderReport } from './reminders/status';
+import type { GardenState } from './rules/garden-state';
 import type { Device, Services } from './services';
+import type { Moment } from './time/clock';
 
 export interface Transaction {
   writer: Writer;

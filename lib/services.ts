@@ -1,8 +1,8 @@
-import type { Clock } from './clock';
 import type { Storage } from './db/storage';
-import type { FertilizerForm } from './forms';
+import type { FertilizerForm } from './forms/forms';
 import type { Reminders } from './reminders/reminders';
 import type { Result } from './result';
+import type { Clock } from './time/clock';
 
 export type PhotoSource = 'camera' | 'library';
 

@@ -1,6 +1,6 @@
 import { useCalendars } from 'expo-localization';
 
-import type { Conventions } from '@/lib/format-dates';
+import type { Conventions } from '@/lib/text/format-dates';
 
 export function useDeviceConventions(): Conventions {
   const [{ firstWeekday, uses24hourClock }] = useCalendars();

@@ -1,4 +1,4 @@
-import type { Conventions } from '@/lib/format-dates';
+import type { Conventions } from '@/lib/text/format-dates';
 
 // expo-localization gives null for both in a browser. Intl counts from Monday as 1, and Firefox has no week info.
 const locale: Intl.Locale & { getWeekInfo?: () => { firstDay: number } } = new Intl.Locale(

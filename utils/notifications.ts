@@ -26,7 +26,6 @@ import {
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { dateParts } from '@/lib/dates';
 import {
   BUTTON_SETS,
   dateOfReminder,
@@ -36,6 +35,7 @@ import {
   type Reminder,
   type Reminders,
 } from '@/lib/reminders/reminders';
+import { dateParts } from '@/lib/time/dates';
 
 import { logError } from './log';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { FertilizerForm } from '@/lib/forms';
+import type { FertilizerForm } from '@/lib/forms/forms';
 import { accept, refuse } from '@/lib/result';
 import type { Photos } from '@/lib/services';
 

@@ -20,9 +20,9 @@ import { markRevealed, useDueSoonRequest } from '@/hooks/stores/due-soon';
 import { useToday } from '@/hooks/stores/now';
 import { useHeaderUnderButton } from '@/hooks/use-header-under-button';
 import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
-import { isPaused } from '@/lib/due-date';
-import { duePairsOn } from '@/lib/due-pairs';
-import { dueSoon, gatherRounds, keepingUnchanged, type Round } from '@/lib/rounds';
+import { isPaused } from '@/lib/rules/due-date';
+import { duePairsOn } from '@/lib/rules/due-pairs';
+import { dueSoon, gatherRounds, keepingUnchanged, type Round } from '@/lib/rules/rounds';
 
 interface Props {
   /** Set where the Calendar lies over an editor, in place of being a tab. */

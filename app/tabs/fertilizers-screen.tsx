@@ -13,8 +13,8 @@ import { useLocale } from '@/contexts/locale';
 import { useGardenState } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import type { Fertilizer } from '@/lib/model';
-import { searchByName } from '@/lib/names';
+import type { Fertilizer } from '@/lib/rules/model';
+import { searchByName } from '@/lib/text/names';
 
 /** With text this large, two cards side by side would break their words. */
 const ONE_COLUMN_FONT_SCALE = 1.4;

@@ -13,7 +13,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useGardenState } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
-import { searchByName } from '@/lib/names';
+import { searchByName } from '@/lib/text/names';
 
 export function GroupsScreen(): ReactElement {
   const { t } = useLocale();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, ROW_TEXT_SCALE, SPACE, STROKE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { themedStyles } from '@/hooks/themed-styles';
-import { dateParts, type LocalDate } from '@/lib/dates';
+import { dateParts, type LocalDate } from '@/lib/time/dates';
 
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';

@@ -7,9 +7,9 @@ import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useFeedingCounts } from '@/hooks/queries';
 import { useStack } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
-import { addDays, firstOfMonth, monthWeeks, type LocalDate } from '@/lib/dates';
-import { duePairsOn } from '@/lib/due-pairs';
-import { countRounds, type Stretch } from '@/lib/forecast';
+import { duePairsOn } from '@/lib/rules/due-pairs';
+import { countRounds, type Stretch } from '@/lib/rules/forecast';
+import { addDays, firstOfMonth, monthWeeks, type LocalDate } from '@/lib/time/dates';
 
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';

@@ -5,8 +5,8 @@ import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useStack } from '@/hooks/routes';
 import { useNow } from '@/hooks/stores/now';
 import { useReminderStatus } from '@/hooks/use-reminder-controls';
-import type { LocalDate } from '@/lib/dates';
 import { noticeFor } from '@/lib/reminders/status';
+import type { LocalDate } from '@/lib/time/dates';
 
 import { OfferCard } from '../reminders/offer-card';
 import { StatusLine } from '../reminders/status-line';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { formatPastName } from '@/lib/format';
-import type { FedGroup } from '@/lib/model';
+import type { FedGroup } from '@/lib/rules/model';
+import { formatPastName } from '@/lib/text/format';
 
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';

@@ -5,8 +5,8 @@ import { ask } from '@/hooks/stores/confirm';
 import { useAction } from '@/hooks/use-action';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { deleteFeeding } from '@/lib/actions/feedings';
-import { formatDose, joinFacts, nameGroups } from '@/lib/format';
-import type { FeedingWithGroups } from '@/lib/model';
+import type { FeedingWithGroups } from '@/lib/rules/model';
+import { formatDose, joinFacts, nameGroups } from '@/lib/text/format';
 
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';

@@ -6,10 +6,10 @@ import { useWholeState } from '@/hooks/garden-state';
 import { useOtherFeedings } from '@/hooks/queries';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
-import { chosenFertilizer, type FeedingDraft, type DosedGroups } from '@/lib/feeding-draft';
-import { previewFeeding, RESTS } from '@/lib/feeding-preview';
-import { formatMix, formatNextDue, joinFacts } from '@/lib/format';
-import { groupsLeftOut, toggleGroups } from '@/lib/targets';
+import { chosenFertilizer, type FeedingDraft, type DosedGroups } from '@/lib/forms/feeding-draft';
+import { previewFeeding, RESTS } from '@/lib/forms/feeding-preview';
+import { groupsLeftOut, toggleGroups } from '@/lib/forms/targets';
+import { formatMix, formatNextDue, joinFacts } from '@/lib/text/format';
 
 import { Remark } from '../forms/remark';
 import { Button } from '../ui/button';

@@ -14,9 +14,9 @@ import {
   splitByDose,
   typingAmount,
   type FeedingDraft,
-} from '@/lib/feeding-draft';
-import { formatPastName } from '@/lib/format';
-import { formatNumber } from '@/lib/numbers';
+} from '@/lib/forms/feeding-draft';
+import { formatPastName } from '@/lib/text/format';
+import { formatNumber } from '@/lib/text/numbers';
 
 import { DoseField } from '../forms/dose-field';
 import { FormSheet } from '../forms/form-sheet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { formatDose, formatPastName, joinFacts } from '@/lib/format';
-import type { FedGroup, Feeding } from '@/lib/model';
+import type { FedGroup, Feeding } from '@/lib/rules/model';
+import { formatDose, formatPastName, joinFacts } from '@/lib/text/format';
 
 import { Column } from '../ui/layout';
 import { Text } from '../ui/text';

@@ -5,8 +5,8 @@ import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
-import { addDays, latest } from '@/lib/dates';
-import type { FeedingDraft } from '@/lib/feeding-draft';
+import type { FeedingDraft } from '@/lib/forms/feeding-draft';
+import { addDays, latest } from '@/lib/time/dates';
 
 import { Chip, useChipStyles } from '../ui/chip';
 import { Field } from '../ui/field';

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE, STROKE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { formatCycle, formatDose, joinFacts } from '@/lib/format';
-import type { Fertilizer } from '@/lib/model';
-import { needsOf } from '@/lib/schedule';
+import type { Fertilizer } from '@/lib/rules/model';
+import { needsOf } from '@/lib/rules/schedule';
+import { formatCycle, formatDose, joinFacts } from '@/lib/text/format';
 
 import { Card } from '../ui/card';
 import { FittedText } from '../ui/fitted-text';

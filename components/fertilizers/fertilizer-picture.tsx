@@ -6,8 +6,8 @@ import { PALETTES, RADIUS } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { usePhotoAddress } from '@/hooks/queries';
 import { themedStyles } from '@/hooks/themed-styles';
-import type { Fertilizer } from '@/lib/model';
-import type { FertilizerType } from '@/lib/choices';
+import type { FertilizerType } from '@/lib/rules/choices';
+import type { Fertilizer } from '@/lib/rules/model';
 
 import { Icon, type IconName } from '../ui/icon';
 

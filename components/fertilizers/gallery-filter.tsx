@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useGalleryFilter } from '@/hooks/stores/gallery-filter';
-import { FERTILIZER_TYPES } from '@/lib/choices';
+import { FERTILIZER_TYPES } from '@/lib/rules/choices';
 
 import { Chip } from '../ui/chip';
 import { Column, Row } from '../ui/layout';

@@ -4,7 +4,7 @@ import { useGarden } from '@/contexts/garden';
 import { useLocale } from '@/contexts/locale';
 import { useAction } from '@/hooks/use-action';
 import { deleteUnusedPhotos } from '@/lib/actions/photos';
-import type { FertilizerForm } from '@/lib/forms';
+import type { FertilizerForm } from '@/lib/forms/forms';
 import type { Queue } from '@/lib/queue';
 import type { Photos, PhotoSource } from '@/lib/services';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { formatCycle } from '@/lib/format';
+import { formatCycle } from '@/lib/text/format';
 
 import { Button } from '../ui/button';
 import { TextField } from '../ui/text-field';

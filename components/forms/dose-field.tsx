@@ -3,9 +3,9 @@ import { Platform, StyleSheet, type KeyboardTypeOptions } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import type { DoseUnit } from '@/lib/dose';
-import { formatDoseUnit } from '@/lib/format';
-import { PERS, UNITS } from '@/lib/choices';
+import { PERS, UNITS } from '@/lib/rules/choices';
+import type { DoseUnit } from '@/lib/rules/dose';
+import { formatDoseUnit } from '@/lib/text/format';
 
 import { Button } from '../ui/button';
 import { ChoiceField } from '../ui/choice-field';

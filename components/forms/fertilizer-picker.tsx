@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
 import { useGardenState } from '@/hooks/garden-state';
-import { formatPastName } from '@/lib/format';
+import { formatPastName } from '@/lib/text/format';
 
 import { Chip } from '../ui/chip';
 import { Field } from '../ui/field';

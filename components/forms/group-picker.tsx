@@ -1,9 +1,9 @@
 import { Children, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { FEW_GROUPS, nameFirst } from '@/lib/format';
-import type { Group } from '@/lib/model';
-import { chosenGroups, toggleGroups, type GroupChoice } from '@/lib/targets';
+import { chosenGroups, toggleGroups, type GroupChoice } from '@/lib/forms/targets';
+import type { Group } from '@/lib/rules/model';
+import { FEW_GROUPS, nameFirst } from '@/lib/text/format';
 
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';

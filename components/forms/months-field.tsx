@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import type { Form } from '@/hooks/use-form';
-import { MONTHS } from '@/lib/choices';
-import type { Group } from '@/lib/model';
+import { MONTHS } from '@/lib/rules/choices';
+import type { Group } from '@/lib/rules/model';
 
 import { Chip } from '../ui/chip';
 import { Field } from '../ui/field';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useLocale } from '@/contexts/locale';
 import { useWholeState } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
-import type { PairRows } from '@/lib/due-date';
-import { nameFirst } from '@/lib/format';
-import { previewMonths } from '@/lib/months-preview';
+import { previewMonths } from '@/lib/forms/months-preview';
+import type { PairRows } from '@/lib/rules/due-date';
+import { nameFirst } from '@/lib/text/format';
 
 import { Text } from '../ui/text';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { searchByName } from '@/lib/names';
+import { searchByName } from '@/lib/text/names';
 
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';

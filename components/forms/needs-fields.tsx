@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Form } from '@/hooks/use-form';
-import type { DoseUnit } from '@/lib/dose';
-import type { FertilizerForm } from '@/lib/forms';
+import type { FertilizerForm } from '@/lib/forms/forms';
+import type { DoseUnit } from '@/lib/rules/dose';
 
 import { CycleField } from './cycle-field';
 import { DoseField } from './dose-field';

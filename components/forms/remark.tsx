@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { nameFirst } from '@/lib/format';
-import type { Group } from '@/lib/model';
+import type { Group } from '@/lib/rules/model';
+import { nameFirst } from '@/lib/text/format';
 
 import { Text } from '../ui/text';
 

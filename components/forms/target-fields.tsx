@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useGardenState } from '@/hooks/garden-state';
 import type { Form } from '@/hooks/use-form';
-import type { Targets } from '@/lib/targets';
+import type { Targets } from '@/lib/forms/targets';
 
 import { FertilizerPicker } from './fertilizer-picker';
 import { GroupPicker } from './group-picker';

@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
-import { joinFacts } from '@/lib/format';
-import type { Group } from '@/lib/model';
+import type { Group } from '@/lib/rules/model';
+import { joinFacts } from '@/lib/text/format';
 
 import { FittedText } from '../ui/fitted-text';
 import { Column, Row } from '../ui/layout';

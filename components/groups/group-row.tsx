@@ -5,9 +5,9 @@ import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
-import { joinFacts } from '@/lib/format';
-import { summarizeGroup } from '@/lib/group-summary';
-import type { Group } from '@/lib/model';
+import { summarizeGroup } from '@/lib/rules/group-summary';
+import type { Group } from '@/lib/rules/model';
+import { joinFacts } from '@/lib/text/format';
 
 import { DueDate } from '../due-date';
 import { ResumeButton } from '../pauses/resume-button';

@@ -5,8 +5,8 @@ import { useGardenState, useSteady } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import { usePairControls } from '@/hooks/use-pair-controls';
 import { useSheets } from '@/hooks/use-sheets';
-import { listGroupPairs } from '@/lib/group-summary';
 import { isUrgent } from '@/lib/reminders/status';
+import { listGroupPairs } from '@/lib/rules/group-summary';
 
 import { StatusLine } from '../reminders/status-line';
 import { Button } from '../ui/button';

@@ -6,10 +6,10 @@ import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/hooks/garden-state';
 import { themedStyles } from '@/hooks/themed-styles';
 import type { PairControls } from '@/hooks/use-pair-controls';
-import { formatCycle, formatDose, joinFacts } from '@/lib/format';
-import type { GroupPair } from '@/lib/group-summary';
-import type { Schedule } from '@/lib/model';
-import { needsOf } from '@/lib/schedule';
+import type { GroupPair } from '@/lib/rules/group-summary';
+import type { Schedule } from '@/lib/rules/model';
+import { needsOf } from '@/lib/rules/schedule';
+import { formatCycle, formatDose, joinFacts } from '@/lib/text/format';
 
 import { DueDate } from '../due-date';
 import { SummaryRow } from '../forms/summary-row';

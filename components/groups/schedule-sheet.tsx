@@ -8,12 +8,12 @@ import { closeSheet } from '@/hooks/stores/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { checkScheduleForm, doseUnitIn, saveSchedule } from '@/lib/actions/schedules';
-import { dueOn, timingOf } from '@/lib/due-date';
-import { chosenFertilizer } from '@/lib/feeding-draft';
-import { formatCycle, formatDose, formatNextDue } from '@/lib/format';
-import type { ScheduleForm } from '@/lib/forms';
-import { schedulesFor } from '@/lib/garden-state';
-import { needsOf, withOwnDate } from '@/lib/schedule';
+import { chosenFertilizer } from '@/lib/forms/feeding-draft';
+import type { ScheduleForm } from '@/lib/forms/forms';
+import { dueOn, timingOf } from '@/lib/rules/due-date';
+import { schedulesFor } from '@/lib/rules/garden-state';
+import { needsOf, withOwnDate } from '@/lib/rules/schedule';
+import { formatCycle, formatDose, formatNextDue } from '@/lib/text/format';
 
 import { FormSheet } from '../forms/form-sheet';
 import { NeedsFields } from '../forms/needs-fields';

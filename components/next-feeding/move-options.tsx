@@ -6,15 +6,15 @@ import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
-import type { PairRows } from '@/lib/due-date';
-import { formatDateProblem } from '@/lib/format';
 import {
   choosableDates,
   outcomeOf,
   SHORTCUTS,
   type NextFeedingForm,
   type Shortcut,
-} from '@/lib/next-feeding';
+} from '@/lib/forms/next-feeding';
+import type { PairRows } from '@/lib/rules/due-date';
+import { formatDateProblem } from '@/lib/text/format';
 
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';

@@ -4,11 +4,11 @@ import { useLocale } from '@/contexts/locale';
 import { useWholeState } from '@/hooks/garden-state';
 import { useToday } from '@/hooks/stores/now';
 import type { Form } from '@/hooks/use-form';
-import { earliest } from '@/lib/dates';
-import { dueOn, timingOf } from '@/lib/due-date';
-import { formatDose, formatDueDate, joinFacts } from '@/lib/format';
-import { pairsIn, type NextFeedingForm } from '@/lib/next-feeding';
-import { needsOf } from '@/lib/schedule';
+import { pairsIn, type NextFeedingForm } from '@/lib/forms/next-feeding';
+import { dueOn, timingOf } from '@/lib/rules/due-date';
+import { needsOf } from '@/lib/rules/schedule';
+import { formatDose, formatDueDate, joinFacts } from '@/lib/text/format';
+import { earliest } from '@/lib/time/dates';
 
 import { GroupPicker } from '../forms/group-picker';
 import { Checkbox } from '../ui/checkbox';

@@ -10,10 +10,10 @@ import { useForm } from '@/hooks/use-form';
 import { usePairControls } from '@/hooks/use-pair-controls';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { moveNextFeeding } from '@/lib/actions/next-feeding';
-import type { PairRows } from '@/lib/due-date';
-import { formatNextDue } from '@/lib/format';
-import type { LocalDate } from '@/lib/dates';
-import { moveProblems, outcomeOf, pairsIn, type NextFeedingForm } from '@/lib/next-feeding';
+import { moveProblems, outcomeOf, pairsIn, type NextFeedingForm } from '@/lib/forms/next-feeding';
+import type { PairRows } from '@/lib/rules/due-date';
+import { formatNextDue } from '@/lib/text/format';
+import type { LocalDate } from '@/lib/time/dates';
 
 import { FormSheet } from '../forms/form-sheet';
 import { Remark } from '../forms/remark';

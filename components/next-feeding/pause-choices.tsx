@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
 import { closeSheet } from '@/hooks/stores/sheet';
-import type { PairRows } from '@/lib/due-date';
-import { nameFirst } from '@/lib/format';
+import type { PairRows } from '@/lib/rules/due-date';
+import { nameFirst } from '@/lib/text/format';
 
 import { PauseField } from '../pauses/pause-field';
 import { Button } from '../ui/button';

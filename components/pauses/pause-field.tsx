@@ -8,10 +8,10 @@ import { themedStyles } from '@/hooks/themed-styles';
 import { useAction } from '@/hooks/use-action';
 import { useResultToasts } from '@/hooks/use-result-toasts';
 import { pause, pauseRange, type PauseTarget } from '@/lib/actions/pauses';
-import { isPaused } from '@/lib/due-date';
-import type { Problem } from '@/lib/field-rules';
-import { formatDateProblem } from '@/lib/format';
-import type { LocalDate } from '@/lib/dates';
+import type { Problem } from '@/lib/forms/field-rules';
+import { isPaused } from '@/lib/rules/due-date';
+import { formatDateProblem } from '@/lib/text/format';
+import type { LocalDate } from '@/lib/time/dates';
 
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';

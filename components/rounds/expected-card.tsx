@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { formatRoundTitle } from '@/lib/format';
-import type { Round } from '@/lib/rounds';
+import type { Round } from '@/lib/rules/rounds';
+import { formatRoundTitle } from '@/lib/text/format';
 
 import { FedGroups } from '../feeding/fed-groups';
 import { Card } from '../ui/card';

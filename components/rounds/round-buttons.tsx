@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import type { RoundActions } from '@/hooks/use-round-actions';
-import { formatRoundTitle } from '@/lib/format';
-import type { Round } from '@/lib/rounds';
+import type { Round } from '@/lib/rules/rounds';
+import { formatRoundTitle } from '@/lib/text/format';
 
 import { Button } from '../ui/button';
 import { Row } from '../ui/layout';

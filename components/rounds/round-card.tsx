@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useToday } from '@/hooks/stores/now';
 import { themedStyles } from '@/hooks/themed-styles';
-import { FEW_GROUPS, formatRoundTitle, nameGroups } from '@/lib/format';
+import { FEW_GROUPS, formatRoundTitle, nameGroups } from '@/lib/text/format';
 
 import { DueDate } from '../due-date';
 import { Button } from '../ui/button';

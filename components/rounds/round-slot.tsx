@@ -5,9 +5,9 @@ import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { useHeldRounds } from '@/hooks/stores/held-rounds';
 import { themedStyles } from '@/hooks/themed-styles';
-import { cyclesOn } from '@/lib/due-date';
-import { formatNextDue, formatRoundTitle, nameGroups } from '@/lib/format';
-import type { Round } from '@/lib/rounds';
+import { cyclesOn } from '@/lib/rules/due-date';
+import type { Round } from '@/lib/rules/rounds';
+import { formatNextDue, formatRoundTitle, nameGroups } from '@/lib/text/format';
 
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';

@@ -5,8 +5,8 @@ import { PALETTES, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/contexts/locale';
 import { THEME_OF, ThemeContext } from '@/contexts/theme';
 import { revealDueSoon } from '@/hooks/stores/due-soon';
-import { daysBetween } from '@/lib/dates';
-import { formatRoundTitle, nameGroups } from '@/lib/format';
+import { formatRoundTitle, nameGroups } from '@/lib/text/format';
+import { daysBetween } from '@/lib/time/dates';
 
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';

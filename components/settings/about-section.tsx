@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/contexts/locale';
-import { joinFacts } from '@/lib/format';
+import { joinFacts } from '@/lib/text/format';
 
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';

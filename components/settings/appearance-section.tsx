@@ -4,7 +4,7 @@ import { useLocale } from '@/contexts/locale';
 import { useSettings } from '@/hooks/garden-state';
 import { useAction } from '@/hooks/use-action';
 import { changeSettings } from '@/lib/actions/settings';
-import { LANGUAGES, THEMES } from '@/lib/choices';
+import { LANGUAGES, THEMES } from '@/lib/rules/choices';
 
 import { ChoiceField } from '../ui/choice-field';
 import { Section } from '../ui/section';

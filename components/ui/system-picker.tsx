@@ -6,7 +6,7 @@ import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { useLocale } from '@/contexts/locale';
 import { useTheme } from '@/contexts/theme';
 import { useNow } from '@/hooks/stores/now';
-import { earliest, latest } from '@/lib/dates';
+import { earliest, latest } from '@/lib/time/dates';
 
 import type { PickerProps } from './picker-props';
 import { Touchable } from './touchable';

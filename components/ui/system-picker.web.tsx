@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STROKE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/themed-styles';
-import { isRealDate } from '@/lib/dates';
+import { isRealDate } from '@/lib/time/dates';
 
 import { acceptTap } from './double-tap';
 import type { PickerProps } from './picker-props';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Problems } from '@/lib/forms';
+import type { Problems } from '@/lib/forms/forms';
 
 export interface FormState<Values> {
   values: Values;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { FertilizerType } from '@/lib/choices';
+import type { FertilizerType } from '@/lib/rules/choices';
 
 interface GalleryFilter {
   search: string;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Round } from '@/lib/rounds';
+import type { Round } from '@/lib/rules/rounds';
 
 const SHOWN_FOR_MS = 1000;
 

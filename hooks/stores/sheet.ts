@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import type { FeedingDraft } from '@/lib/feeding-draft';
-import type { ScheduleForm } from '@/lib/forms';
-import type { NextFeedingForm } from '@/lib/next-feeding';
+import type { FeedingDraft } from '@/lib/forms/feeding-draft';
+import type { ScheduleForm } from '@/lib/forms/forms';
+import type { NextFeedingForm } from '@/lib/forms/next-feeding';
 
 import type { Draft } from './form';
 

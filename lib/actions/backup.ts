@@ -4,13 +4,13 @@ import { BATCH_SIZE, type OnProgress } from '../backup/progress';
 import { fitToPhone, restoreBackup } from '../backup/restore';
 import { serializeBackup, type BackupSource } from '../backup/serialize';
 import { nextSuggestion } from '../backup/suggestion';
-import { timestamp } from '../clock';
 import { checkNamesDiffer, checkRows, checkWholeFile, readCheckedState } from '../db/checks';
 import { writeSettings } from '../db/settings';
 import { countRows, readInBatches } from '../db/whole-tables';
 import type { Garden } from '../garden';
 import type { Result } from '../result';
 import type { Device } from '../services';
+import { timestamp } from '../time/clock';
 import { bringBackPhotos, deleteUnusedPhotos } from './photos';
 
 export interface Exported {

@@ -1,21 +1,21 @@
 import { removeFeeding, writeFeeding } from '../db/feedings';
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
-import { duePairsOn } from '../due-pairs';
 import {
   changedDose,
   chosenFertilizer,
   feedingProblems,
   splitByDose,
   type FeedingDraft,
-} from '../feeding-draft';
-import { checkForm, feedingForm, type Problems } from '../forms';
+} from '../forms/feeding-draft';
+import { checkForm, feedingForm, type Problems } from '../forms/forms';
 import type { Garden, Transaction } from '../garden';
-import type { Dose } from '../model';
-import type { LocalDate } from '../dates';
 import { accept, refuse, type Result } from '../result';
-import { gatherRounds, type Round } from '../rounds';
-import { ownDose } from '../schedule';
+import { duePairsOn } from '../rules/due-pairs';
+import type { Dose } from '../rules/model';
+import { gatherRounds, type Round } from '../rules/rounds';
+import { ownDose } from '../rules/schedule';
+import type { LocalDate } from '../time/dates';
 
 export interface Logged {
   groupCount: number;

@@ -1,12 +1,12 @@
-import { timestamp } from '../clock';
 import { deleteNamed } from '../db/groups-and-fertilizers';
 import { revisePairs } from '../db/schedules';
 import { stamped } from '../db/writer';
-import { checkForm, fertilizerForm, type FertilizerForm, type Problems } from '../forms';
+import { checkForm, fertilizerForm, type FertilizerForm, type Problems } from '../forms/forms';
 import type { Garden } from '../garden';
-import type { Fertilizer } from '../model';
-import { isNameTaken, withNameKey } from '../names';
 import { refuse, type Result } from '../result';
+import type { Fertilizer } from '../rules/model';
+import { isNameTaken, withNameKey } from '../text/names';
+import { timestamp } from '../time/clock';
 
 export function saveFertilizer(
   garden: Garden,

@@ -1,11 +1,11 @@
-import { timestamp } from '../clock';
 import { deleteNamed } from '../db/groups-and-fertilizers';
 import { stamped } from '../db/writer';
-import { checkForm, groupForm, type GroupForm, type Problems } from '../forms';
+import { checkForm, groupForm, type GroupForm, type Problems } from '../forms/forms';
 import type { Garden } from '../garden';
-import type { Group } from '../model';
-import { isNameTaken, withNameKey } from '../names';
 import { refuse, type Result } from '../result';
+import type { Group } from '../rules/model';
+import { isNameTaken, withNameKey } from '../text/names';
+import { timestamp } from '../time/clock';
 
 export function saveGroup(
   garden: Garden,

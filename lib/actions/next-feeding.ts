@@ -1,9 +1,6 @@
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
-import type { PairRows } from '../due-date';
-import type { Problems } from '../forms';
-import type { Garden, Transaction } from '../garden';
-import type { LocalDate } from '../dates';
+import type { Problems } from '../forms/forms';
 import {
   moveProblems,
   outcomeOf,
@@ -11,9 +8,12 @@ import {
   type Move,
   type NextFeedingForm,
   type Shortcut,
-} from '../next-feeding';
+} from '../forms/next-feeding';
+import type { Garden, Transaction } from '../garden';
 import { accept, refuse, type Result } from '../result';
-import { pairKey } from '../schedule';
+import type { PairRows } from '../rules/due-date';
+import { pairKey } from '../rules/schedule';
+import type { LocalDate } from '../time/dates';
 
 export interface Moved {
   /** The due dates that the pairs now have, the earliest first. */

@@ -1,11 +1,11 @@
-import { addDays, latest } from '../dates';
 import type { Garden } from '../garden';
-import { rowsOf } from '../garden-state';
 import { remindedOn } from '../reminders/days';
 import { digestOf } from '../reminders/digest';
 import { dateOfReminder, type ReminderResponse } from '../reminders/reminders';
 import { accept, refuse, type Result } from '../result';
-import { gatherRounds } from '../rounds';
+import { rowsOf } from '../rules/garden-state';
+import { gatherRounds } from '../rules/rounds';
+import { addDays, latest } from '../time/dates';
 import { writeRound, type Logged } from './feedings';
 import { writeMove, type Moved } from './next-feeding';
 

@@ -1,12 +1,12 @@
-import { timestamp } from '../clock';
-import { addDays, yearAfter, type LocalDate } from '../dates';
 import { writeSettings } from '../db/settings';
 import { stamped, type Replaced } from '../db/writer';
-import { isPaused } from '../due-date';
-import type { Problem } from '../field-rules';
-import { checkDate, type DateRange } from '../forms';
+import type { Problem } from '../forms/field-rules';
+import { checkDate, type DateRange } from '../forms/forms';
 import type { Garden, Transaction } from '../garden';
 import { accept, type Result } from '../result';
+import { isPaused } from '../rules/due-date';
+import { timestamp } from '../time/clock';
+import { addDays, yearAfter, type LocalDate } from '../time/dates';
 
 /** The whole garden, or some groups by their ids. */
 export type PauseTarget = 'garden' | string[];

@@ -1,6 +1,6 @@
-import type { FertilizerForm } from '../forms';
+import type { FertilizerForm } from '../forms/forms';
 import type { Garden } from '../garden';
-import type { Fertilizer } from '../model';
+import type { Fertilizer } from '../rules/model';
 import type { Device } from '../services';
 
 /**

@@ -4,12 +4,12 @@ import { countListRows, type OnProgress } from '../backup/progress';
 import { fitToPhone, restoreBackup } from '../backup/restore';
 import { salvage, salvagePhotos, salvageSettings } from '../backup/salvage';
 import { serializeBackup, type BackupSource } from '../backup/serialize';
-import { timestamp } from '../clock';
 import { checkRows, checkWholeFile } from '../db/checks';
 import { readRemnants } from '../db/damaged-tables';
 import { faultOf, type StorageFault } from '../db/faults';
-import { DEFAULT_SETTINGS } from '../choices';
+import { DEFAULT_SETTINGS } from '../rules/choices';
 import type { Services } from '../services';
+import { timestamp } from '../time/clock';
 import { shareBackup, type Exported } from './backup';
 import { bringBackPhotos } from './photos';
 

@@ -1,7 +1,7 @@
 import { answerOffers, applySettings } from '../db/settings';
 import type { Garden } from '../garden';
-import { TRANSLATIONS } from '../i18n';
-import type { Offer } from '../choices';
+import type { Offer } from '../rules/choices';
+import { TRANSLATIONS } from '../text/i18n';
 
 export const TEST_REMINDER_ID = 'test';
 

@@ -1,16 +1,16 @@
 // A pair's own cycle, dose and switch.
-import { addDays } from '../dates';
-import type { Fertilizer, Pair } from '../model';
 import { revisePairs } from '../db/schedules';
 import type { Replaced } from '../db/writer';
-import { doseOf, isSameUnit, type DoseUnit } from '../dose';
-import { dueOn, timingOf } from '../due-date';
-import { chosenFertilizer } from '../feeding-draft';
-import { checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms';
+import { chosenFertilizer } from '../forms/feeding-draft';
+import { checkForm, scheduleForm, type Problems, type ScheduleForm } from '../forms/forms';
 import type { Garden } from '../garden';
-import { schedulesFor, type GardenState } from '../garden-state';
 import { accept, refuse, type Result } from '../result';
-import { choiceOf, needsOf, ownDose, type ScheduleChanges } from '../schedule';
+import { doseOf, isSameUnit, type DoseUnit } from '../rules/dose';
+import { dueOn, timingOf } from '../rules/due-date';
+import { schedulesFor, type GardenState } from '../rules/garden-state';
+import type { Fertilizer, Pair } from '../rules/model';
+import { choiceOf, needsOf, ownDose, type ScheduleChanges } from '../rules/schedule';
+import { addDays } from '../time/dates';
 
 export function doseUnitIn({ dosageUnit, dosagePer }: ScheduleForm, fertilizer: Fertilizer): DoseUnit {
   return dosageUnit ? { unit: dosageUnit, per: dosagePer } : needsOf(fertilizer).doseUnit;

@@ -1,8 +1,8 @@
 import { applySettings, writeSettings } from '../db/settings';
 import { replaceRecords } from '../db/whole-tables';
 import type { Garden } from '../garden';
-import { DEFAULT_SETTINGS } from '../choices';
-import type { Settings } from '../model';
+import { DEFAULT_SETTINGS } from '../rules/choices';
+import type { Settings } from '../rules/model';
 import { deleteUnusedPhotos } from './photos';
 import { TEST_REMINDER_ID } from './reminders';
 

@@ -1,6 +1,6 @@
 import type { Totals } from '../db/whole-tables';
-import type { DateFormats } from '../format-dates';
-import type { Translate } from '../i18n';
+import type { DateFormats } from '../text/format-dates';
+import type { Translate } from '../text/i18n';
 import type { Backup, BackupRefusal } from './format';
 
 export function describeRefusal(t: Translate, refusal: BackupRefusal): string {

@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 
 import { TABLES, type Row } from '../db/tables';
-import * as fields from '../field-rules';
-import { LIMITS } from '../choices';
+import * as fields from '../forms/field-rules';
+import { LIMITS } from '../rules/choices';
 
 export const BACKUP_VERSION = 3;
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;

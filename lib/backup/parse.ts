@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { problemOf } from '../field-rules';
+import { problemOf } from '../forms/field-rules';
 import { accept, refuse, type Result } from '../result';
 import type { PickedFile } from '../services';
 import {

@@ -1,6 +1,6 @@
 // The rules that span rows: unique ids and names, and references that lead somewhere.
-import type { Problem } from '../field-rules';
-import { nameKey } from '../names';
+import type { Problem } from '../forms/field-rules';
+import { nameKey } from '../text/names';
 import type { BackupLists, BadRow, ListName } from './format';
 
 type Rule<Row> = [field: string, problem: Problem, isBroken: (row: Row) => boolean];

@@ -9,15 +9,15 @@ import type { StoredRow } from '../db/tables';
 import { replaceRecords } from '../db/whole-tables';
 import type { Writer } from '../db/writer';
 import { byId, groupBy } from '../lists';
-import type { Feeding, Fertilizer, Schedule } from '../model';
-import type { LocalDate } from '../dates';
-import { withNameKey } from '../names';
-import { blankSchedule, completedChoice, pairKey, withOwnDate } from '../schedule';
+import type { Feeding, Fertilizer, Schedule } from '../rules/model';
+import { blankSchedule, completedChoice, pairKey, withOwnDate } from '../rules/schedule';
 import type { Device } from '../services';
+import { withNameKey } from '../text/names';
+import type { LocalDate } from '../time/dates';
 import type { Backup, ListName } from './format';
 import { BATCH_SIZE, countListRows, trackProgress, type OnProgress } from './progress';
-import { nextSuggestion } from './suggestion';
 import { salvagePhotos } from './salvage';
+import { nextSuggestion } from './suggestion';
 
 /** The backup as it holds on this phone: with the photos that are here, and reminders only if permitted. */
 export async function fitToPhone(

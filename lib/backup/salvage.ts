@@ -6,10 +6,10 @@ import { GROUP_COLORS } from '@/constants/tokens';
 import type { Remnant } from '../db/damaged-tables';
 import { TABLES, type Row } from '../db/tables';
 import { byId } from '../lists';
-import { LIMITS } from '../choices';
-import type { Fertilizer, Schedule } from '../model';
-import { nameKey } from '../names';
-import { blankSchedule, isInUse, pairKey } from '../schedule';
+import { LIMITS } from '../rules/choices';
+import type { Fertilizer, Schedule } from '../rules/model';
+import { blankSchedule, isInUse, pairKey } from '../rules/schedule';
+import { nameKey } from '../text/names';
 import { ROW_SCHEMAS, settingsSchema, type Backup, type ListName } from './format';
 import { OLDER_SCHEDULE, upgradeSchedules } from './upgrade';
 

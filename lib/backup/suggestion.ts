@@ -1,8 +1,8 @@
 // When the Calendar suggests an export, since a lost phone loses everything else.
-import type { Moment } from '../clock';
-import { addDays, type LocalDate } from '../dates';
-import type { Settings } from '../model';
-import type { GardenState } from '../garden-state';
+import type { GardenState } from '../rules/garden-state';
+import type { Settings } from '../rules/model';
+import type { Moment } from '../time/clock';
+import { addDays, type LocalDate } from '../time/dates';
 
 const FIRST_AFTER_DAYS = 30;
 const AGAIN_AFTER_DAYS = 90;

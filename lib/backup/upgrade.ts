@@ -1,12 +1,12 @@
 // What lifts an older backup to the current format. No other code knows of older ones.
 import type * as v from 'valibot';
 
-import { latest, type LocalDate } from '../dates';
-import type { Feeding, Fertilizer, Schedule } from '../model';
 import { orNull, TABLES } from '../db/tables';
-import * as fields from '../field-rules';
+import * as fields from '../forms/field-rules';
 import { byId } from '../lists';
-import { pairKey, withOwnDate } from '../schedule';
+import type { Feeding, Fertilizer, Schedule } from '../rules/model';
+import { pairKey, withOwnDate } from '../rules/schedule';
+import { latest, type LocalDate } from '../time/dates';
 import { row, ROW_SCHEMAS, type BackupLists, type ListName, type UncheckedBackup } from './format';
 
 const LATER_FIELDS: [version: number, table: ListName | 'settings', columns: string[]][] = [

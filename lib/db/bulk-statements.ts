@@ -1,5 +1,5 @@
 // Statements for any table. Rows travel as one JSON value, because each call is a round trip to another thread.
-import * as fields from '../field-rules';
+import * as fields from '../forms/field-rules';
 import { onlyRow, type Reader, type Sql, type SqlValue } from './database';
 import {
   columnsFollowing,

@@ -1,9 +1,9 @@
 // The checks that a file passes before anything is done on its word. Each throws where it finds damage.
 import * as v from 'valibot';
 
-import * as fields from '../field-rules';
-import type { GardenState } from '../garden-state';
-import { nameKey } from '../names';
+import * as fields from '../forms/field-rules';
+import type { GardenState } from '../rules/garden-state';
+import { nameKey } from '../text/names';
 import type { Reader } from './database';
 import { StorageError } from './faults';
 import { MIGRATIONS } from './migrations';

@@ -1,5 +1,5 @@
 // Reads what is left of a damaged file, in any released format. Nothing here changes it.
-import * as fields from '../field-rules';
+import * as fields from '../forms/field-rules';
 import type { Database, Reader, SqlValue } from './database';
 import { faultOf } from './faults';
 import { columnsFollowing, type TableName } from './tables';

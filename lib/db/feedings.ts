@@ -1,6 +1,6 @@
-import { timestamp } from '../clock';
 import type { Transaction } from '../garden';
-import type { FedGroup, Feeding, FeedingWithGroups, Pair } from '../model';
+import type { FedGroup, Feeding, FeedingWithGroups, Pair } from '../rules/model';
+import { timestamp } from '../time/clock';
 import { refreshLastFed } from './schedules';
 import type { StoredRow } from './tables';
 import { stamped } from './writer';

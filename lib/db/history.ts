@@ -1,7 +1,7 @@
 // Reads of past feedings. Names are the live ones while their records exist, and the snapshots afterwards.
-import { firstOfMonth, type LocalDate, type LocalTime } from '../dates';
-import type { FedGroup, Feeding, FeedingWithGroups } from '../model';
-import { compareNames } from '../names';
+import type { FedGroup, Feeding, FeedingWithGroups } from '../rules/model';
+import { compareNames } from '../text/names';
+import { firstOfMonth, type LocalDate, type LocalTime } from '../time/dates';
 import type { Reader } from './database';
 import { storedColumns } from './tables';
 

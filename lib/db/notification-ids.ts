@@ -1,5 +1,5 @@
-import type { Schedule } from '../model';
-import { pairKey } from '../schedule';
+import type { Schedule } from '../rules/model';
+import { pairKey } from '../rules/schedule';
 import type { Database } from './database';
 
 /** Gives each schedule its id from `ids`, which is by `pairKey`, or else null. Only those that differ are written. */

@@ -1,6 +1,6 @@
-import { DEFAULT_SETTINGS, type Language } from '../choices';
-import type { LocalDate } from '../dates';
-import { completedChoice } from '../schedule';
+import { DEFAULT_SETTINGS, type Language } from '../rules/choices';
+import { completedChoice } from '../rules/schedule';
+import type { LocalDate } from '../time/dates';
 import { insertRows } from './bulk-statements';
 import { checkDefinitions, checkStateTables, readCheckedState, requireSound } from './checks';
 import { onlyRow, type Database, type Reader, type Sql } from './database';

@@ -1,8 +1,8 @@
-import type { GardenState } from '../garden-state';
 import { byId } from '../lists';
-import type { Fertilizer, Group, Pair, Schedule } from '../model';
-import type { LocalDate } from '../dates';
-import { blankSchedule, pairKey, withOwnDate, type ScheduleChanges } from '../schedule';
+import type { GardenState } from '../rules/garden-state';
+import type { Fertilizer, Group, Pair, Schedule } from '../rules/model';
+import { blankSchedule, pairKey, withOwnDate, type ScheduleChanges } from '../rules/schedule';
+import type { LocalDate } from '../time/dates';
 import { cellsOf } from './bulk-statements';
 import { onlyRow, type Reader } from './database';
 import { TABLES } from './tables';

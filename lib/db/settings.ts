@@ -1,7 +1,7 @@
 import type { Transaction } from '../garden';
-import type { GardenState } from '../garden-state';
-import { OFFERS, type Offer } from '../choices';
-import type { Settings } from '../model';
+import { OFFERS, type Offer } from '../rules/choices';
+import type { GardenState } from '../rules/garden-state';
+import type { Settings } from '../rules/model';
 import type { Writer } from './writer';
 
 type Changes = Partial<Settings & Pick<GardenState, 'awaitsPermission'>>;

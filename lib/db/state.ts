@@ -1,9 +1,9 @@
-import type { GardenState } from '../garden-state';
-import type { LocalDate } from '../dates';
-import type { Offer } from '../choices';
-import type { Settings } from '../model';
-import { compareNames } from '../names';
-import { pairKey } from '../schedule';
+import type { Offer } from '../rules/choices';
+import type { GardenState } from '../rules/garden-state';
+import type { Settings } from '../rules/model';
+import { pairKey } from '../rules/schedule';
+import { compareNames } from '../text/names';
+import type { LocalDate } from '../time/dates';
 import { rowsAsJson } from './bulk-statements';
 import { onlyRow, type Reader } from './database';
 import { StorageError } from './faults';

@@ -1,5 +1,5 @@
-import type { Clock } from '../clock';
-import type { Language } from '../choices';
+import type { Language } from '../rules/choices';
+import type { Clock } from '../time/clock';
 import { requireSound } from './checks';
 import { createDatabase, type Connection, type Database } from './database';
 import { faultOf } from './faults';

@@ -1,8 +1,8 @@
 // Each table, described once. Row types, statements, flags and the backup's fields all follow from this.
 import * as v from 'valibot';
 
-import * as fields from '../field-rules';
-import { DEFAULT_SETTINGS, LANGUAGES, OFFERS, THEMES } from '../choices';
+import * as fields from '../forms/field-rules';
+import { DEFAULT_SETTINGS, LANGUAGES, OFFERS, THEMES } from '../rules/choices';
 
 interface Table {
   /** The columns by which a write finds its rows. */

@@ -1,5 +1,5 @@
 // Reads and writes of whole tables, for backups and "Delete all data".
-import type { LocalDate } from '../dates';
+import type { LocalDate } from '../time/dates';
 import { selectByPosition } from './bulk-statements';
 import { onlyRow, type Reader, type Sql } from './database';
 import { TABLE_NAMES, type TableName } from './tables';

@@ -1,9 +1,9 @@
 // On which days pairs are reminded, if nothing is logged until then.
-import { addDays, daysBetween, firstOfMonth, latest, type LocalDate } from '../dates';
-import type { Settings } from '../model';
-import { duePairsOn, type DuePair } from '../due-pairs';
-import type { GardenState } from '../garden-state';
 import { groupBy, onceForEach } from '../lists';
+import { duePairsOn, type DuePair } from '../rules/due-pairs';
+import type { GardenState } from '../rules/garden-state';
+import type { Settings } from '../rules/model';
+import { addDays, daysBetween, firstOfMonth, latest, type LocalDate } from '../time/dates';
 
 const WEEK = 7;
 const FOLLOW_UP_DAYS = [1, 3, WEEK];

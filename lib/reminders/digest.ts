@@ -1,7 +1,7 @@
 import hash from '@emotion/hash';
 
-import type { DuePair } from '../due-pairs';
 import { onceForEach } from '../lists';
+import type { DuePair } from '../rules/due-pairs';
 
 // With follow-ups a pair is in sixteen notifications, and is hashed for only the first.
 const hashOf = onceForEach((pair: DuePair) => parseInt(hash(`${pair.mix} ${pair.groupId}`), 36));

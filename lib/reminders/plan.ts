@@ -1,8 +1,8 @@
-import type { Moment } from '../clock';
-import type { DuePair } from '../due-pairs';
-import type { GardenState } from '../garden-state';
-import type { LocalDate } from '../dates';
-import { gatherRounds } from '../rounds';
+import type { DuePair } from '../rules/due-pairs';
+import type { GardenState } from '../rules/garden-state';
+import { gatherRounds } from '../rules/rounds';
+import type { Moment } from '../time/clock';
+import type { LocalDate } from '../time/dates';
 import { possibleDates, remindedOn, type Reminded } from './days';
 import { digestOf } from './digest';
 import { reminderId, type Reminder } from './reminders';

@@ -1,8 +1,8 @@
-import type { GardenState } from '../garden-state';
-import { TRANSLATIONS } from '../i18n';
-import type { Language } from '../choices';
 import { createQueue } from '../queue';
+import type { Language } from '../rules/choices';
+import type { GardenState } from '../rules/garden-state';
 import type { Device } from '../services';
+import { TRANSLATIONS } from '../text/i18n';
 import { planReminders, type Plan } from './plan';
 import { reconcile, type Scope, type Step } from './reconcile';
 import type { Labels, Reminder, Reminders } from './reminders';

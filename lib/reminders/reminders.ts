@@ -1,4 +1,4 @@
-import type { LocalDate, LocalTime } from '../dates';
+import type { LocalDate, LocalTime } from '../time/dates';
 
 /** `unasked` means that asking would still show the system's prompt. */
 export type Permission = 'granted' | 'denied' | 'unasked';

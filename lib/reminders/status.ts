@@ -1,9 +1,9 @@
 import { suggestsExport } from '../backup/suggestion';
-import type { Moment } from '../clock';
-import { addDays, type LocalDate } from '../dates';
-import { duePairsOn, type DuePair } from '../due-pairs';
-import type { GardenState } from '../garden-state';
-import type { WallClock } from '../zone';
+import { duePairsOn, type DuePair } from '../rules/due-pairs';
+import type { GardenState } from '../rules/garden-state';
+import type { Moment } from '../time/clock';
+import { addDays, type LocalDate } from '../time/dates';
+import type { WallClock } from '../time/zone';
 import type { Permission, Reminder } from './reminders';
 
 /** Travel west can put a feeding this far ahead. Only a wrong clock puts it further. */

@@ -1,4 +1,4 @@
-import type { GardenState } from '../garden-state';
+import type { GardenState } from '../rules/garden-state';
 import { remindedOn } from './days';
 import { digestOf } from './digest';
 import { dateOfReminder, type Delivered } from './reminders';

@@ -1,9 +1,9 @@
-import { daysBetween, type LocalDate } from '../dates';
-import type { Settings } from '../model';
-import type { DuePair } from '../due-pairs';
-import { formatMix, joinFacts, nameFirst } from '../format';
-import { TRANSLATIONS } from '../i18n';
-import type { Round } from '../rounds';
+import type { DuePair } from '../rules/due-pairs';
+import type { Settings } from '../rules/model';
+import type { Round } from '../rules/rounds';
+import { formatMix, joinFacts, nameFirst } from '../text/format';
+import { TRANSLATIONS } from '../text/i18n';
+import { daysBetween, type LocalDate } from '../time/dates';
 import type { Message } from './reminders';
 
 const ROUNDS_NAMED = 4;

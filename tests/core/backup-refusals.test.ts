@@ -1,6 +1,6 @@
 import { describeRefusal } from '@/lib/backup/describe';
 import { parseBackup } from '@/lib/backup/parse';
-import { TRANSLATIONS } from '@/lib/i18n';
+import { TRANSLATIONS } from '@/lib/text/i18n';
 
 import { Phone } from '../support/phone';
 import { sampleGarden } from '../support/sample-backup';

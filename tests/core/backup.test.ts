@@ -9,12 +9,12 @@ import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
 import { describeTotals, totalsOf } from '@/lib/backup/describe';
 import { suggestsExport } from '@/lib/backup/suggestion';
-import { addDays } from '@/lib/dates';
-import { DEFAULT_SETTINGS, MONTHS, UNITS } from '@/lib/choices';
 import { readTotals } from '@/lib/db/whole-tables';
-import { createDateFormats } from '@/lib/format-dates';
-import { TRANSLATIONS } from '@/lib/i18n';
-import { formatNumber } from '@/lib/numbers';
+import { DEFAULT_SETTINGS, MONTHS, UNITS } from '@/lib/rules/choices';
+import { createDateFormats } from '@/lib/text/format-dates';
+import { TRANSLATIONS } from '@/lib/text/i18n';
+import { formatNumber } from '@/lib/text/numbers';
+import { addDays } from '@/lib/time/dates';
 
 import { buildGarden } from '../../bench/gardens';
 import { Phone, ROSES, valueOf } from '../support/phone';

@@ -4,9 +4,9 @@ import { deleteGroup } from '@/lib/actions/groups';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings } from '@/lib/actions/settings';
 import { listOtherFeedings } from '@/lib/db/history';
-import { previewFeeding } from '@/lib/feeding-preview';
-import { listGroupPairs, summarizeGroup } from '@/lib/group-summary';
-import { dueStatus } from '@/lib/rounds';
+import { previewFeeding } from '@/lib/forms/feeding-preview';
+import { listGroupPairs, summarizeGroup } from '@/lib/rules/group-summary';
+import { dueStatus } from '@/lib/rules/rounds';
 
 import { Phone, ROSES } from '../support/phone';
 

@@ -2,9 +2,9 @@
 import * as fc from 'fast-check';
 
 import { saveFeeding } from '@/lib/actions/feedings';
-import { changedDose, splitByDose, typingAmount } from '@/lib/feeding-draft';
-import { PERS } from '@/lib/choices';
-import { toggleGroups } from '@/lib/targets';
+import { changedDose, splitByDose, typingAmount } from '@/lib/forms/feeding-draft';
+import { toggleGroups } from '@/lib/forms/targets';
+import { PERS } from '@/lib/rules/choices';
 
 import { Phone, valueOf } from '../support/phone';
 

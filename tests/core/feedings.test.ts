@@ -1,11 +1,11 @@
 import { saveFeeding } from '@/lib/actions/feedings';
 import { deleteFertilizer } from '@/lib/actions/fertilizers';
 import { deleteGroup } from '@/lib/actions/groups';
-import { addDays } from '@/lib/dates';
 import { readDeletionImpact } from '@/lib/db/groups-and-fertilizers';
 import { countFeedingsByDay, NEWEST, readGroupHistory } from '@/lib/db/history';
-import { splitByDose } from '@/lib/feeding-draft';
-import { createZone } from '@/lib/zone';
+import { splitByDose } from '@/lib/forms/feeding-draft';
+import { addDays } from '@/lib/time/dates';
+import { createZone } from '@/lib/time/zone';
 
 import { Phone } from '../support/phone';
 

@@ -1,6 +1,6 @@
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings } from '@/lib/actions/settings';
-import { addDays } from '@/lib/dates';
+import { addDays } from '@/lib/time/dates';
 
 import { Phone, ROSES } from '../support/phone';
 

@@ -1,7 +1,7 @@
 import { declineOffer, sendTestReminder, turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings } from '@/lib/actions/settings';
-import { createZone } from '@/lib/zone';
+import { createZone } from '@/lib/time/zone';
 
 import { Phone, ROSES } from '../support/phone';
 

@@ -1,9 +1,9 @@
-import { addDays } from '@/lib/dates';
-import { dueOn, timingOf } from '@/lib/due-date';
-import { roundsOn } from '@/lib/forecast';
-import { rowsOf } from '@/lib/garden-state';
-import { dueStatus } from '@/lib/rounds';
-import { pairKey } from '@/lib/schedule';
+import { dueOn, timingOf } from '@/lib/rules/due-date';
+import { roundsOn } from '@/lib/rules/forecast';
+import { rowsOf } from '@/lib/rules/garden-state';
+import { dueStatus } from '@/lib/rules/rounds';
+import { pairKey } from '@/lib/rules/schedule';
+import { addDays } from '@/lib/time/dates';
 
 import cases from '../fixtures/reminder-cases.json';
 import { Phone, valueOf } from '../support/phone';

@@ -1,8 +1,8 @@
 // Pauses and feeding months.
 import { pause, resume } from '@/lib/actions/pauses';
 import { switchPairs } from '@/lib/actions/schedules';
-import { listGroupPairs, summarizeGroup } from '@/lib/group-summary';
-import { previewMonths } from '@/lib/months-preview';
+import { previewMonths } from '@/lib/forms/months-preview';
+import { listGroupPairs, summarizeGroup } from '@/lib/rules/group-summary';
 
 import { Phone, ROSES, valueOf } from '../support/phone';
 

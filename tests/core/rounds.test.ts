@@ -1,6 +1,6 @@
 import { logRound } from '@/lib/actions/feedings';
 import { changeSettings } from '@/lib/actions/settings';
-import { gatherRounds } from '@/lib/rounds';
+import { gatherRounds } from '@/lib/rules/rounds';
 
 import { Phone, ROSES, valueOf } from '../support/phone';
 

@@ -4,9 +4,9 @@ import * as fc from 'fast-check';
 import { deleteFeeding, logRound } from '@/lib/actions/feedings';
 import { pause, resume } from '@/lib/actions/pauses';
 import { changeSettings } from '@/lib/actions/settings';
-import { addDays, firstOfMonth, monthOf } from '@/lib/dates';
-import { MONTHS } from '@/lib/choices';
-import { countRounds, roundsOn } from '@/lib/forecast';
+import { MONTHS } from '@/lib/rules/choices';
+import { countRounds, roundsOn } from '@/lib/rules/forecast';
+import { addDays, firstOfMonth, monthOf } from '@/lib/time/dates';
 
 import { Phone, valueOf } from '../support/phone';
 

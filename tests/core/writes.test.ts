@@ -7,7 +7,7 @@ import { pause, resume } from '@/lib/actions/pauses';
 import { declineOffer, turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings, deleteAllData } from '@/lib/actions/settings';
-import { pairKey } from '@/lib/schedule';
+import { pairKey } from '@/lib/rules/schedule';
 
 import { buildGarden } from '../../bench/gardens';
 import { Phone, ROSES } from '../support/phone';

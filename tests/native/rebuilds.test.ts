@@ -1,7 +1,7 @@
 // Ways to lose a reminder, through the real adapter.
 import { changeSettings } from '@/lib/actions/settings';
-import { addDays } from '@/lib/dates';
-import { createZone } from '@/lib/zone';
+import { addDays } from '@/lib/time/dates';
+import { createZone } from '@/lib/time/zone';
 
 import { backupOf } from '../support/sample-backup';
 import { os } from './notification-os';

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createZone } from '@/lib/zone';
+import { createZone } from '@/lib/time/zone';
 
 import { Phone } from '../support/phone';
 import { openApp, tap, tapText, type } from './open-app';

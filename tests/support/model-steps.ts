@@ -8,7 +8,7 @@ import { pause, resume } from '@/lib/actions/pauses';
 import { turnRemindersOn } from '@/lib/actions/reminders';
 import { switchPairs } from '@/lib/actions/schedules';
 import { changeSettings } from '@/lib/actions/settings';
-import { createZone } from '@/lib/zone';
+import { createZone } from '@/lib/time/zone';
 
 import { dateOf, Model, ZONES } from './garden-model';
 import { Phone, valueOf } from './phone';

@@ -1,5 +1,5 @@
 import { GROUP_COLORS } from '@/constants/tokens';
-import { addDays } from '@/lib/dates';
+import { addDays } from '@/lib/time/dates';
 
 const STAMPS = { createdAt: '2026-01-01T00:00:00.000Z', updatedAt: '2026-01-01T00:00:00.000Z' };
 

@@ -1,5 +1,5 @@
 import { ROW_TEXT_SCALE, TITLE_TEXT_SCALE, TYPE_SIZE } from '@/constants/tokens';
-import { addDays } from '@/lib/dates';
+import { addDays } from '@/lib/time/dates';
 
 import type { Grower } from './grower';
 

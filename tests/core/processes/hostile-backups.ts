@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 
 import { describeRefusal } from '@/lib/backup/describe';
-import { TRANSLATIONS } from '@/lib/i18n';
+import { TRANSLATIONS } from '@/lib/text/i18n';
 
 import { Phone } from '../../support/phone';
 import { sampleGarden } from '../../support/sample-backup';

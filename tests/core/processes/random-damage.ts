@@ -9,7 +9,7 @@ import { recoverFromLastRun } from '@/lib/actions/photos';
 import { diagnose, exportWhatIsLeft, readSettingsLeft, replaceDamaged } from '@/lib/actions/recovery';
 import { LIST_NAMES } from '@/lib/backup/format';
 import { faultOf } from '@/lib/db/faults';
-import { LANGUAGES, THEMES } from '@/lib/choices';
+import { LANGUAGES, THEMES } from '@/lib/rules/choices';
 
 import { buildGarden } from '../../../bench/gardens';
 import { NodeConnection } from '../../support/node-sqlite';

@@ -1,9 +1,9 @@
 // The rounds that a stretch of the calendar will hold, if each is done on its day.
-import { addDays, daysBetween, earliest, type LocalDate } from './dates';
+import { groupBy } from '../lists';
+import { compareNames } from '../text/names';
+import { addDays, daysBetween, earliest, type LocalDate } from '../time/dates';
 import { cyclesOn, nearestMonth, type Timing } from './due-date';
 import type { DuePair } from './due-pairs';
-import { groupBy } from './lists';
-import { compareNames } from './names';
 import { gatherRounds, workDay, type Round } from './rounds';
 
 const REPEATS_WITHIN_DAYS = 365;

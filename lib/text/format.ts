@@ -1,9 +1,9 @@
-import { daysBetween, type LocalDate } from './dates';
-import type { Dose } from './model';
-import type { DoseUnit } from './dose';
-import type { Problem } from './field-rules';
+import type { Problem } from '../forms/field-rules';
+import type { DateRange } from '../forms/forms';
+import type { DoseUnit } from '../rules/dose';
+import type { Dose } from '../rules/model';
+import { daysBetween, type LocalDate } from '../time/dates';
 import type { DateFormats } from './format-dates';
-import type { DateRange } from './forms';
 import type { Translate } from './i18n';
 import { formatNumber } from './numbers';
 

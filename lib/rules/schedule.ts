@@ -1,7 +1,7 @@
 // The rules of one pair: its cycle and dose, and its own date. Writes, imports and previews all use these.
-import { addDays, earliest, FIRST_DATE, isRealDate, latest, type LocalDate } from './dates';
-import type { Dose, Fertilizer, Pair, Schedule } from './model';
+import { addDays, earliest, FIRST_DATE, isRealDate, latest, type LocalDate } from '../time/dates';
 import { doseOf, type DoseUnit } from './dose';
+import type { Dose, Fertilizer, Pair, Schedule } from './model';
 
 export type ScheduleChanges = Partial<Omit<Schedule, keyof Pair | 'nextDueDate' | 'notificationId'>>;
 

@@ -1,7 +1,7 @@
 // The fertilizer and the groups that a feeding or a plan is for.
+import type { GardenState } from '../rules/garden-state';
+import type { Group } from '../rules/model';
 import type { Problems } from './forms';
-import type { GardenState } from './garden-state';
-import type { Group } from './model';
 
 /** "all" stands for the groups that exist at the time of saving. */
 export type GroupChoice = string[] | 'all';

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 
 import type en from '@/constants/locales/en.json';
 
-import { isRealDate } from './dates';
-import { FERTILIZER_TYPES, LIMITS, MONTHS, PERS, UNITS } from './choices';
-import { isBlankName } from './names';
+import { FERTILIZER_TYPES, LIMITS, MONTHS, PERS, UNITS } from '../rules/choices';
+import { isBlankName } from '../text/names';
+import { isRealDate } from '../time/dates';
 
 /** Why a value is refused: a key under `problem` in the translation files. */
 export type Problem = keyof typeof en.problem;

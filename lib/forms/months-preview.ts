@@ -1,9 +1,9 @@
 // What an editor's feeding months would do to the due dates, before Save.
-import { compareDates, type LocalDate } from './dates';
-import type { Group } from './model';
-import { dueOn, timingOf, type PairRows } from './due-date';
-import { rowsOf, type GardenState } from './garden-state';
-import { isInUse } from './schedule';
+import { dueOn, timingOf, type PairRows } from '../rules/due-date';
+import { rowsOf, type GardenState } from '../rules/garden-state';
+import type { Group } from '../rules/model';
+import { isInUse } from '../rules/schedule';
+import { compareDates, type LocalDate } from '../time/dates';
 
 interface MonthsPreview {
   /** The pairs whose due date would change, the earliest first. */

@@ -1,10 +1,10 @@
 // The ways to move a pair's next feeding, worked out alike for the sheet's previews and for the write.
-import { addDays, earliest, latest, yearAfter, type LocalDate } from './dates';
-import type { Pair, Schedule, Settings } from './model';
-import { cyclesOn, dueOn, timingOf, type PairRows } from './due-date';
+import { cyclesOn, dueOn, timingOf, type PairRows } from '../rules/due-date';
+import { rowsOf, type GardenState } from '../rules/garden-state';
+import type { Pair, Schedule, Settings } from '../rules/model';
+import { choiceOf, chosenDateOf, NO_CHOICE, withOwnDate, type ScheduleChanges } from '../rules/schedule';
+import { addDays, earliest, latest, yearAfter, type LocalDate } from '../time/dates';
 import { checkDate, type DateRange, type Problems } from './forms';
-import { rowsOf, type GardenState } from './garden-state';
-import { choiceOf, chosenDateOf, NO_CHOICE, withOwnDate, type ScheduleChanges } from './schedule';
 import { chosenGroups, targetProblems, type Targets } from './targets';
 
 export const SHORTCUTS = ['tomorrow', 'inThreeDays', 'skipRound'] as const;

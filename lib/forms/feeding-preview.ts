@@ -1,10 +1,10 @@
-import { latest, type LocalDate } from './dates';
-import type { Fertilizer, Group } from './model';
-import type { OtherFeedings } from './db/history';
-import { dueOn, isPaused, isResting, timingOf } from './due-date';
+import type { OtherFeedings } from '../db/history';
+import { dueOn, isPaused, isResting, timingOf } from '../rules/due-date';
+import { schedulesFor, type GardenState } from '../rules/garden-state';
+import type { Fertilizer, Group } from '../rules/model';
+import { chosenDateOf, withOwnDate } from '../rules/schedule';
+import { latest, type LocalDate } from '../time/dates';
 import type { FeedingDraft } from './feeding-draft';
-import { schedulesFor, type GardenState } from './garden-state';
-import { chosenDateOf, withOwnDate } from './schedule';
 import { chosenGroups } from './targets';
 
 /** The ways in which a group can be out of the round of feedings. */

@@ -1,5 +1,13 @@
 // A pair's one due date. Every screen, preview and notification gets it from `dueOn`.
-import { addDays, daysBetween, firstOfMonth, isRealDate, latest, monthOf, type LocalDate } from './dates';
+import {
+  addDays,
+  daysBetween,
+  firstOfMonth,
+  isRealDate,
+  latest,
+  monthOf,
+  type LocalDate,
+} from '../time/dates';
 import { MONTHS } from './choices';
 import type { Fertilizer, Group, Schedule, Settings } from './model';
 import { chosenDateOf } from './schedule';

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
+import { accept, refuse, type Result } from '../result';
+import type { Fertilizer, Group, Schedule } from '../rules/model';
+import { formatNumber, parseTypedNumber } from '../text/numbers';
+import type { LocalDate } from '../time/dates';
 import * as fields from './field-rules';
-import type { Fertilizer, Group, Schedule } from './model';
-import type { LocalDate } from './dates';
-import { formatNumber, parseTypedNumber } from './numbers';
-import { accept, refuse, type Result } from './result';
 
 export type Problems<Form> = Partial<Record<keyof Form, fields.Problem>>;
 

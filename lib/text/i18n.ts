@@ -3,7 +3,7 @@ import { createInstance, type TFunction } from 'i18next';
 import en from '@/constants/locales/en.json';
 import hi from '@/constants/locales/hi.json';
 
-import { LIMITS, type Language } from './choices';
+import { LIMITS, type Language } from '../rules/choices';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,11 +1,11 @@
 // The pairs that are switched on and have a due date, as they are seen on a given day. A pair whose rows have
 // not changed stays the same object, so that screens and reminders do no work for it again.
+import { groupBy, onceForEach, sameItems } from '../lists';
+import type { LocalDate } from '../time/dates';
 import { doseKey } from './dose';
 import { dueOn, timingOf, type Due, type PairRows, type Timing } from './due-date';
 import { schedulesByGroup, type GardenState } from './garden-state';
-import { groupBy, onceForEach, sameItems } from './lists';
 import type { Dose, Pair, Schedule } from './model';
-import type { LocalDate } from './dates';
 import { needsOf, pairKey } from './schedule';
 
 interface ActivePair extends Pair {

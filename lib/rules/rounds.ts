@@ -1,9 +1,9 @@
 // Growers mix one can and walk the beds, so screens and notifications speak of rounds.
-import { addDays, compareDates, latest, type LocalDate } from './dates';
-import type { Dose } from './model';
+import { groupBy, sameItems } from '../lists';
+import { compareNames } from '../text/names';
+import { addDays, compareDates, latest, type LocalDate } from '../time/dates';
 import type { DuePair } from './due-pairs';
-import { groupBy, sameItems } from './lists';
-import { compareNames } from './names';
+import type { Dose } from './model';
 
 const DUE_SOON_DAYS = 7;
 

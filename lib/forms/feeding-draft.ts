@@ -1,13 +1,13 @@
-import type { Moment } from './clock';
-import type { NamedTable } from './db/groups-and-fertilizers';
-import { DEFAULT_DOSE_UNIT, doseKey, doseOf, isSameUnit, type DoseUnit } from './dose';
+import type { NamedTable } from '../db/groups-and-fertilizers';
+import { groupBy } from '../lists';
+import { DEFAULT_DOSE_UNIT, doseKey, doseOf, isSameUnit, type DoseUnit } from '../rules/dose';
+import { schedulesFor, type GardenState } from '../rules/garden-state';
+import type { Dose, FedGroup, FeedingWithGroups, Fertilizer } from '../rules/model';
+import { needsOf } from '../rules/schedule';
+import { formatNumber, parseTypedNumber } from '../text/numbers';
+import type { Moment } from '../time/clock';
+import type { LocalDate } from '../time/dates';
 import { checkForm, feedingForm, type FeedingForm, type Problems } from './forms';
-import { schedulesFor, type GardenState } from './garden-state';
-import { groupBy } from './lists';
-import type { Dose, FedGroup, FeedingWithGroups, Fertilizer } from './model';
-import type { LocalDate } from './dates';
-import { formatNumber, parseTypedNumber } from './numbers';
-import { needsOf } from './schedule';
 import { chosenGroups, startingTargets, targetProblems, type Targets } from './targets';
 
 /** What the Log Feeding sheet holds. `fertilizerId` is also null while the deleted one is chosen. */

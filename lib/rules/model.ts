@@ -1,4 +1,4 @@
-import type { Row } from './db/tables';
+import type { Row } from '../db/tables';
 
 export type Unstamped<Stamped> = Omit<Stamped, 'createdAt' | 'updatedAt'>;
 

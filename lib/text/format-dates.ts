@@ -2,8 +2,8 @@ import type { Day, Month } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 
-import { dateParts, daysBetween, toCalendarDate, type LocalDate, type LocalTime } from './dates';
-import { MONTHS, type Language } from './choices';
+import { MONTHS, type Language } from '../rules/choices';
+import { dateParts, daysBetween, toCalendarDate, type LocalDate, type LocalTime } from '../time/dates';
 import type { Translate } from './i18n';
 
 /** How the phone is set to show weeks and hours. */

@@ -1,5 +1,5 @@
-import type { Dose } from './model';
 import type { Per, Unit } from './choices';
+import type { Dose } from './model';
 
 /** A unit and what it is per: "ml per litre". */
 export interface DoseUnit {

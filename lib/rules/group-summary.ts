@@ -1,8 +1,8 @@
 // Where a group stands, for its row and for Group detail.
-import { compareDates, latest, type LocalDate } from './dates';
-import type { Group } from './model';
+import { compareDates, latest, type LocalDate } from '../time/dates';
 import { dueOn, isPaused, isResting, timingOf, type Due, type PairRows, type Timing } from './due-date';
 import { rowsOf, schedulesByGroup, type GardenState } from './garden-state';
+import type { Group } from './model';
 import { isInUse } from './schedule';
 
 export interface GroupPair extends PairRows {

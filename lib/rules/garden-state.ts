@@ -1,9 +1,9 @@
 // All that is stored apart from the history. It does not grow with the years.
-import type { PairRows } from './due-date';
-import { byId, groupBy, onceForEach } from './lists';
-import type { Fertilizer, Group, Pair, Schedule, Settings } from './model';
-import type { LocalDate } from './dates';
+import { byId, groupBy, onceForEach } from '../lists';
+import type { LocalDate } from '../time/dates';
 import type { Offer } from './choices';
+import type { PairRows } from './due-date';
+import type { Fertilizer, Group, Pair, Schedule, Settings } from './model';
 import { blankSchedule } from './schedule';
 
 export interface GardenState {

@@ -1,4 +1,4 @@
-import { accept, refuse, type Result } from './result';
+import { accept, refuse, type Result } from '../result';
 
 const DEVANAGARI_ZERO = 0x966;
 const DECIMAL = /^(\d+([.,]\d*)?|[.,]\d+)$/;
