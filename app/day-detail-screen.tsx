@@ -13,7 +13,7 @@ import { useGardenState } from '@/hooks/garden-state';
 import { useFeedingsOn } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
 import { useToday } from '@/hooks/stores/now';
-import { useRoundActions, useRoundsWithHeld } from '@/hooks/use-round-actions';
+import { useRoundActions, useRoundsWithHeld, useStillWhileHeld } from '@/hooks/use-round-actions';
 import { useSheets } from '@/hooks/use-sheets';
 import { duePairsOn } from '@/lib/rules/due-pairs';
 import { roundsOn } from '@/lib/rules/forecast';
@@ -23,7 +23,7 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
   const { t, dates } = useLocale();
   const sheets = useSheets();
   const actions = useRoundActions();
-  const feedings = useFeedingsOn(date);
+  const feedings = useStillWhileHeld(useFeedingsOn(date));
   const today = useToday();
   const { next, expected } = roundsOn(
     useGardenState((state) => duePairsOn(state, today)),
@@ -34,13 +34,12 @@ export function DayDetailScreen({ route, navigation }: ScreenProps<'dayDetail'>)
   const future = date > today;
   return (
     <Screen title={dates.full(date)} onBack={navigation.goBack}>
-      {/* Rounds come first, so that the feeding which Done adds does not move them under the finger. */}
       <List
         spacing="gutter"
         initialNumToRender={3}
         data={
           feedings
-            ? [...rounds, ...feedings, ...expected.map((round) => ({ key: `expected ${round.key}`, round }))]
+            ? [...feedings, ...rounds, ...expected.map((round) => ({ key: `expected ${round.key}`, round }))]
             : []
         }
         renderItem={({ item }) => {

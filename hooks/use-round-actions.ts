@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useLocale } from '@/contexts/locale';
 import { logRound } from '@/lib/actions/feedings';
 import type { Garden } from '@/lib/garden';
@@ -53,4 +55,12 @@ export function useRoundsWithHeld(rounds: Round[]): Round[] {
         rounds,
         held.map(({ round }) => round),
       );
+}
+
+/** For what stands above the rounds: the feeding that Done adds must not push another Done under the finger. */
+export function useStillWhileHeld<Value>(value: Value): Value {
+  const holding = useHeldRounds(({ held }) => held.length > 0);
+  const [shown, setShown] = useState(value);
+  if (shown !== value && (!holding || shown === undefined)) setShown(value);
+  return shown;
 }

@@ -48,10 +48,10 @@ function LoggedCard({ round, height }: { round: Round; height?: number }): React
         <Text variant="strong" numberOfLines={2}>
           {formatRoundTitle(t, round)}
         </Text>
-        <Text variant="detail" numberOfLines={1}>
+        <Text variant="detail" numberOfLines={2}>
           {nameGroups(t, round.pairs)}
         </Text>
-        <Text variant="detail" tone="inkMuted" numberOfLines={1}>
+        <Text variant="detail" tone="inkMuted" numberOfLines={2}>
           {formatNextDue(t, dates, [...nextDates].sort())}
         </Text>
       </Column>
@@ -66,6 +66,7 @@ const useStyles = themedStyles((palette) =>
       alignItems: 'center',
       gap: SPACE.snug,
       paddingVertical: 0,
+      overflow: 'hidden',
       backgroundColor: palette.well,
     },
   }),

@@ -20,6 +20,9 @@ interface Props extends TextProps {
 
 const CAPITALISED: Variant[] = ['title', 'heading', 'label', 'tag'];
 
+/** The small print, where doses, cycles and times stand. */
+const OF_FACTS: Variant[] = ['detail', 'strongDetail'];
+
 export function Text({
   variant = 'body',
   tone = 'ink',
@@ -38,7 +41,7 @@ export function Text({
       {...props}
       style={[variants[variant], capitals && styles.capitals, tones[tone], style]}
     >
-      {typeof children === 'string' && /\d/.test(children) ? unbroken(children) : children}
+      {typeof children === 'string' && OF_FACTS.includes(variant) ? unbroken(children) : children}
     </NativeText>
   );
 }

@@ -51,7 +51,7 @@ function Banner({ message, detail, tone, onUndo }: Toast): ReactElement {
           {message}
         </Text>
         {detail !== undefined && (
-          <Text variant="detail" tone={textTone} maxFontSizeMultiplier={TITLE_TEXT_SCALE} numberOfLines={1}>
+          <Text variant="detail" tone={textTone} maxFontSizeMultiplier={TITLE_TEXT_SCALE} numberOfLines={2}>
             {detail}
           </Text>
         )}

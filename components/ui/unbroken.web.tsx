@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { NUMBER_PHRASE } from './number-phrase';
 
 /** A box moves to the next line whole, yet wraps if it must, and leaves the text as it is for finding and copying. */
-const BOX = { display: 'inline-block' };
+const BOX = { display: 'inline-block', maxWidth: '100%' };
 
 export function unbroken(text: string): ReactNode {
   const parts = text.split(NUMBER_PHRASE);
