@@ -1,5 +1,6 @@
 // A sheet that waits while the grower is in an editor, or has followed a notification. This module watches what
 // happens meanwhile, so that no editor and no Delete button has to know of it.
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
@@ -69,16 +70,19 @@ function chooseAdded(sheet: OpenSheet, before: GardenState, now: GardenState): v
 export function useVisitEditor(): (record: 'group' | 'fertilizer', name: string) => void {
   const garden = useGarden();
   const stack = useStack();
+  const root = useNavigation();
+  // It has no state before the first navigation.
+  const depth = (): number => root.getState()?.routes.length ?? 1;
   return (record, name) => {
     const sheet = useSheetStore.getState().open;
     if (!sheet) return;
     const before = garden.snapshot();
-    const depth = stack.getState().routes.length;
+    const sheetDepth = depth();
     setAside(sheet);
     closeSheet();
     stack.navigate(`${record}Editor`, { name });
     const stop = stack.addListener('state', () => {
-      if (stack.getState().routes.length > depth) return;
+      if (depth() > sheetDepth) return;
       stop();
       if (useSetAsideSheet.getState() !== sheet) return;
       chooseAdded(sheet, before, garden.snapshot());
