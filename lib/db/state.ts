@@ -38,7 +38,9 @@ const READS: Record<TableName, Read> = {
   eventGroups: [
     `(SELECT json_group_array(json_array(id,
         (SELECT max(date) FROM eventGroups WHERE fertilizerId IS NULL AND groupId = groups.id))) FROM groups)`,
-    (dates: [string, LocalDate | null][]) => ({ lastFedDeletedFertilizer: new Map(dates) }),
+    (dates: [string, LocalDate | null][]) => ({
+      lastFedDeletedFertilizer: new Map(dates.filter(([, date]) => date !== null)),
+    }),
   ],
   schedules: [wholeTable('schedules'), (schedules: GardenState['schedules']) => ({ schedules })],
   settings: [
