@@ -35,7 +35,7 @@ export function growerUsing(app) {
 
   return {
     pause,
-    read: (testId) => findAll(testId).map(textOf),
+    read: (testId) => findAll(testId).map((view) => textOf(view).replaceAll('\u00A0', ' ')),
     async tap(...testIds) {
       for (const testId of testIds) {
         const view = find(testId);

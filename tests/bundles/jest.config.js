@@ -8,7 +8,7 @@ module.exports = {
     rootDir: `${__dirname}/../..`,
     testMatch: ['<rootDir>/tests/bundles/*.test.ts'],
     globals: { platform },
-    moduleNameMapper: { '^react-native$': '<rootDir>/tests/bundles/platform.ts' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^react-native$': '<rootDir>/tests/bundles/platform.ts' },
     // Expo's own stand-ins for its native side come as TypeScript.
     transformIgnorePatterns: ['/node_modules/(?!expo-(modules-core|file-system)/)'],
   })),
