@@ -1,21 +1,24 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 interface Props {
-  children?: ReactNode;
+  children: ReactNode;
   /** How far below its place it starts. */
   distance: number;
   duration: number;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Slides into place, unless the phone is set to reduce motion. */
+/** Slides into place, unless the phone is set to reduce motion. As keyframes, so no script runs for a frame. */
 export function SlideIn({ children, distance, duration, style }: Props): ReactElement {
-  const offset = useSharedValue(distance);
-  useEffect(() => {
-    offset.set(withTiming(0, { duration, easing: Easing.out(Easing.cubic) }));
-  }, [offset, duration]);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  return <Animated.View style={[style, slide]}>{children}</Animated.View>;
+  const slide: CSSAnimationProperties = {
+    animationName: {
+      from: { transform: [{ translateY: distance }] },
+      to: { transform: [{ translateY: 0 }] },
+    },
+    animationDuration: duration,
+    animationTimingFunction: 'ease-out',
+  };
+  return <Animated.View style={[style, !useReducedMotion() && slide]}>{children}</Animated.View>;
 }

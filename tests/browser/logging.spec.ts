@@ -144,3 +144,15 @@ test('the sheet can always add a group, which starts in another colour and comes
   await grower.tap('save');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Aloe/, /Roses/]);
 });
+
+test('a sheet slides in, unless the phone is set to reduce motion', async ({ grower, page }) => {
+  const panel = page.getByRole('dialog').locator('> *');
+  await grower.tap('log-feeding');
+  await expect(panel).toHaveCSS('animation-name', 'none');
+
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await page.reload();
+  await grower.tap('log-feeding');
+  await expect(panel).not.toHaveCSS('animation-name', 'none');
+  await expect(panel).toHaveCSS('transform', 'none');
+});

@@ -94,6 +94,11 @@ export function createUiRuntime(runtime) {
       'markNodeAsRemovable',
       'unmarkNodeAsRemovable',
       'setViewStyle',
+      'registerCSSKeyframes',
+      'unregisterCSSKeyframes',
+      'applyCSSAnimations',
+      'unregisterCSSAnimations',
+      'unregisterCSSTransition',
     ),
   };
 
