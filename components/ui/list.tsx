@@ -33,7 +33,8 @@ export function List<Item>({
       key={filter}
       tabIndex={0}
       initialNumToRender={6}
-      windowSize={3}
+      // A list with a header is mostly opened for the header, so fewer of its rows are drawn ahead.
+      windowSize={props.ListHeaderComponent ? 2 : 3}
       maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       CellRendererComponent={ListCell}
