@@ -15,7 +15,7 @@ export type Translate = TFunction;
 
 const MOST_REMEMBERED = 2000;
 
-/** i18next takes longer to look a string up than React takes to draw it, and most are asked for many times. */
+/** Each write words every reminder again, and most of them as before. See docs/performance.md. */
 function remembering(translate: Translate): Translate {
   const known = new Map<string, unknown>();
   return ((...args: Parameters<Translate>) => {
