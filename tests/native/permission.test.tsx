@@ -74,7 +74,7 @@ test('before a rest of over 60 days, Android alone asks to turn off hibernation,
   expect(phone.status.mayHibernate).toBe(false);
   await phone.act(pause, 'garden', '2026-05-10');
   await openApp(phone);
-  await expectStatus(android ? /Pause app activity if unused/ : /Sun 10 May, around 8\sam$/);
+  await expectStatus(android ? /Pause app activity if unused/ : /Sun 10 May, around\s08:00$/);
   if (android) await tap('mend-reminders');
   await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(android ? 1 : 0));
 });
